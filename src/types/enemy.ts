@@ -1,0 +1,3 @@
+import type { LocalizedText } from './language';
+
+export type Enemy = { id: string; name: LocalizedText; imageUrl?: string };

@@ -1,0 +1,1 @@
+export type LeaderEntry = { id: string; rank: number; player: string; score: number };
