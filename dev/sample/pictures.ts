@@ -1,5 +1,7 @@
 import { icons as iconSet } from '@iconify-json/game-icons';
 
+import weaponGlyphs from './data/weaponGlyphs.json';
+
 /** Width and height of the coordinate system of every glyph in the icon set. */
 const VIEW_BOX_SIZE = 512;
 
@@ -19,7 +21,7 @@ const PALETTES = {
   fire: ['#FFCB57', '#F0442A'],
   glass: ['#EAFDFF', '#6FBBD3'],
   gold: ['#FFF2A8', '#DDA012'],
-  gunmetal: ['#C5CCD6', '#66717F'],
+  gunmetal: ['#D3DAE3', '#778393'],
   hazard: ['#FFE95C', '#E5A400'],
   ivory: ['#FFFBF0', '#C2B496'],
   leather: ['#D9A275', '#8C5333'],
@@ -28,12 +30,15 @@ const PALETTES = {
   plant: ['#BDEE7E', '#35984A'],
   plastic: ['#9BEDE5', '#2C97AC'],
   red: ['#FF9C8C', '#CF3038'],
-  rubber: ['#B4AFB8', '#68626F'],
+  rubber: ['#CBC6D0', '#7C7585'],
   rust: ['#EDA66C', '#A04527'],
   steel: ['#F1F6FB', '#8397AE'],
   violet: ['#E2C6FF', '#8552E8'],
   wood: ['#EBC38A', '#A06A34'],
 } as const satisfies Record<string, Gradient>;
+
+/** Path data by icon name, for weapons and attachments that the icon set lacks. */
+const WEAPON_GLYPH_PATHS: Record<string, string> = weaponGlyphs;
 
 const BLUEPRINT_SHEET_PATH =
   'M56 24H400L488 112V456Q488 488 456 488H56Q24 488 24 456V56Q24 24 56 24Z';
@@ -48,14 +53,23 @@ export function isPaletteName(value: unknown): value is PaletteName {
   return typeof value === 'string' && value in PALETTES;
 }
 
-/** Returns the markup of the glyph `iconName`, centred in the view box at `scale`. */
-function renderGlyph(iconName: string, fill: string, scale: number): string {
+/** Returns the SVG paths of `iconName`, filled with `currentColor`. */
+function getGlyphMarkup(iconName: string): string {
+  const pathData = WEAPON_GLYPH_PATHS[iconName];
+  if (pathData) {
+    return `<path fill="currentColor" fill-rule="evenodd" d="${pathData}"/>`;
+  }
   const icon = iconSet.icons[iconName];
   if (!icon) {
     throw new Error(`Icon "${iconName}" is not in @iconify-json/game-icons`);
   }
+  return icon.body;
+}
+
+/** Returns the markup of the glyph `iconName`, centred in the view box at `scale`. */
+function renderGlyph(iconName: string, fill: string, scale: number): string {
   const offset = Math.round((VIEW_BOX_SIZE * (1 - scale)) / 2);
-  const paths = icon.body.replaceAll('currentColor', fill);
+  const paths = getGlyphMarkup(iconName).replaceAll('currentColor', fill);
   return `<g transform="translate(${offset} ${offset}) scale(${scale})">${paths}</g>`;
 }
 
