@@ -1,4 +1,15 @@
-export const LANGUAGES = ['en', 'de', 'es', 'fr', 'ja', 'ko', 'pl', 'pt-BR', 'ru', 'zh-CN'] as const;
+export const LANGUAGES = [
+  'en',
+  'de',
+  'es',
+  'fr',
+  'ja',
+  'ko',
+  'pl',
+  'pt-BR',
+  'ru',
+  'zh-CN',
+] as const;
 
 export type Language = (typeof LANGUAGES)[number];
 

@@ -1,0 +1,2 @@
+/** The largest inventory or craft quantity. */
+export const MAX_QUANTITY = 9999;

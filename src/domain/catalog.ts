@@ -1,0 +1,68 @@
+import type { HideoutStation, Project } from '@/types/hideout';
+import type { Quest } from '@/types/quest';
+import type { Trader } from '@/types/trader';
+import { indexById } from '@/utils/collections';
+
+import { type BarterUse, indexBarterUses } from './items/barterUses';
+import type { ItemIndex } from './items/itemIndex';
+
+/** The game data that the keep rules read, with its lookup tables. */
+export type Catalog = ItemIndex & {
+  quests: readonly Quest[];
+  questsById: ReadonlyMap<string, Quest>;
+  stations: readonly HideoutStation[];
+  stationsById: ReadonlyMap<string, HideoutStation>;
+  /** Every project, ended ones included. */
+  projectsById: ReadonlyMap<string, Project>;
+  openProjects: readonly Project[];
+  traders: readonly Trader[];
+  barterUsesByItemId: ReadonlyMap<string, BarterUse[]>;
+  /** False until quests, stations and projects have each been loaded. */
+  isDemandKnown: boolean;
+};
+
+/** A dataset is `undefined` until it has been loaded. */
+export type CatalogDatasets = {
+  quests: readonly Quest[] | undefined;
+  stations: readonly HideoutStation[] | undefined;
+  projects: readonly Project[] | undefined;
+  traders: readonly Trader[];
+};
+
+export function isProjectOpen({ startsAt, endsAt, isDisabled }: Project, nowMs: number): boolean {
+  const hasStarted = !startsAt || Date.parse(startsAt) <= nowMs;
+  const hasEnded = endsAt !== undefined && Date.parse(endsAt) <= nowMs;
+  return hasStarted && !hasEnded && !isDisabled;
+}
+
+export function buildCatalog(
+  itemIndex: ItemIndex,
+  datasets: CatalogDatasets,
+  nowMs: number,
+): Catalog {
+  const { quests = [], stations = [], projects = [], traders } = datasets;
+  return {
+    ...itemIndex,
+    quests,
+    questsById: indexById(quests),
+    stations,
+    stationsById: indexById(stations),
+    projectsById: indexById(projects),
+    openProjects: projects.filter((project) => isProjectOpen(project, nowMs)),
+    traders,
+    barterUsesByItemId: indexBarterUses(traders, itemIndex),
+    isDemandKnown: Boolean(datasets.quests && datasets.stations && datasets.projects),
+  };
+}
+
+/**
+ * Returns the last time, at or before `nowMs`, at which a project opened or ended. The open projects
+ * at that time equal those at `nowMs`, so the catalog need not be rebuilt while the clock advances.
+ */
+export function findLastProjectChangeMs(projects: readonly Project[], nowMs: number): number {
+  const pastTimesMs = projects
+    .flatMap(({ startsAt, endsAt }) => [startsAt, endsAt])
+    .map((dateTime) => (dateTime ? Date.parse(dateTime) : 0))
+    .filter((timeMs) => timeMs <= nowMs);
+  return Math.max(0, ...pastTimesMs);
+}

@@ -1,0 +1,21 @@
+import deburr from 'lodash/deburr';
+
+const APOSTROPHES = /['’`]/g;
+/** ASCII, general and CJK punctuation, and white space. */
+const SEPARATORS = /[\s!-/:-@[-`{-~¡«·»¿\u2010-\u205E\u3001-\u3003\u3008-\u3011\u30FB]+/g;
+const KATAKANA = /[\u30A1-\u30F6]/g;
+const KATAKANA_TO_HIRAGANA_OFFSET = -0x60;
+
+/**
+ * Folds case, accents, character width and kana, and reduces punctuation to single spaces.
+ * Hangul is decomposed into jamo, so a partly typed syllable is a prefix of the complete one.
+ */
+export function normalizeText(text: string): string {
+  return deburr(text.normalize('NFKD').toLowerCase())
+    .replace(KATAKANA, (kana) =>
+      String.fromCharCode(kana.charCodeAt(0) + KATAKANA_TO_HIRAGANA_OFFSET),
+    )
+    .replace(APOSTROPHES, '')
+    .replace(SEPARATORS, ' ')
+    .trim();
+}
