@@ -1,0 +1,3 @@
+export type BillingService = {
+  getOwned(): Promise<boolean>;
+};

@@ -1,0 +1,20 @@
+import * as z from 'zod';
+
+import type { Ingredient } from '@/types/item';
+
+const quantitySchema = z.int().positive();
+
+/** `[{itemId, quantity}]`, as quests, stations and projects list ingredients. */
+export const ingredientListSchema = z.array(
+  z.object({ itemId: z.string(), quantity: quantitySchema }),
+);
+
+/** `{<itemId>: quantity}`, as items list ingredients. */
+export const quantityMapSchema = z.record(z.string(), quantitySchema);
+
+export function mapIngredients(
+  quantityMap: Record<string, number> | null | undefined,
+): Ingredient[] {
+  if (!quantityMap) return [];
+  return Object.entries(quantityMap).map(([itemId, quantity]) => ({ itemId, quantity }));
+}

@@ -1,0 +1,80 @@
+import * as z from 'zod';
+
+import type { Project, ProjectPhase, ProjectTask } from '@/types/hideout';
+
+import { epochSecondsSchema } from '../epochSeconds';
+import type { FetchedDataset } from '../gameDataSource';
+import type { JsonClient } from '../jsonClient';
+import { parseEnvelope, parseRecords, recordIdSchema } from '../parseRecords';
+import { ingredientListSchema } from './ingredients';
+import { mapOptionalText, mapText, wireNameSchema, wireTextSchema } from './localizedText';
+import { API_URL } from './urls';
+
+const envelopeSchema = z.object({ projects: z.record(z.string(), z.unknown()) });
+
+const wirePhaseSchema = z.object({
+  phase: z.int().positive(),
+  name: wireNameSchema,
+  description: wireTextSchema.nullish(),
+  requirementItemIds: ingredientListSchema,
+  requirementCategories: z
+    .array(
+      z.object({
+        /** Absent when `valueRequired` is a total item value. */
+        kind: z.string().nullish(),
+        valueRequired: z.number().nullish(),
+        localizations: wireTextSchema.nullish(),
+      }),
+    )
+    .nullish(),
+  rewards: ingredientListSchema.nullish(),
+});
+
+const wireProjectSchema = z.object({
+  id: recordIdSchema,
+  name: wireNameSchema,
+  description: wireTextSchema.nullish(),
+  disabled: z.boolean().nullish(),
+  startDate: epochSecondsSchema.nullish(),
+  endDate: epochSecondsSchema.nullish(),
+  phases: z.array(wirePhaseSchema),
+});
+
+type WirePhase = z.infer<typeof wirePhaseSchema>;
+
+function mapTasks({ requirementCategories, description }: WirePhase): ProjectTask[] {
+  return (requirementCategories ?? []).flatMap(({ kind, valueRequired, localizations }) => {
+    const text = mapOptionalText(localizations ?? description);
+    const requiredValue = kind ? undefined : (valueRequired ?? undefined);
+    return text ? [{ text, requiredValue }] : [];
+  });
+}
+
+function mapPhase(wirePhase: WirePhase): ProjectPhase {
+  return {
+    phase: wirePhase.phase,
+    name: mapText(wirePhase.name),
+    description: mapOptionalText(wirePhase.description),
+    cost: wirePhase.requirementItemIds,
+    tasks: mapTasks(wirePhase),
+    rewards: wirePhase.rewards ?? [],
+  };
+}
+
+function mapProject(wireProject: z.infer<typeof wireProjectSchema>): Project {
+  return {
+    id: wireProject.id,
+    name: mapText(wireProject.name),
+    description: mapOptionalText(wireProject.description),
+    startsAt: wireProject.startDate ?? undefined,
+    endsAt: wireProject.endDate ?? undefined,
+    isDisabled: wireProject.disabled ?? undefined,
+    phases: wireProject.phases.map(mapPhase),
+  };
+}
+
+export async function fetchProjects(client: JsonClient): Promise<FetchedDataset<Project>> {
+  const body = await client.getJson(`${API_URL}/projects`);
+  const { projects } = parseEnvelope('projects', body, envelopeSchema);
+  return parseRecords('projects', Object.values(projects), wireProjectSchema, mapProject);
+}

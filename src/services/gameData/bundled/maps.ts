@@ -1,0 +1,5 @@
+import type { GameMap } from '@/types/map';
+
+export function getBundledMaps(): GameMap[] {
+  return [];
+}

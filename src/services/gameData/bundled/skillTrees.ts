@@ -1,0 +1,5 @@
+import type { SkillTree } from '@/types/skill';
+
+export function getBundledSkillTrees(): SkillTree[] {
+  return [];
+}

@@ -1,0 +1,116 @@
+import { QueryClient, type UseQueryOptions } from '@tanstack/react-query';
+import once from 'lodash/once';
+
+import { HOUR_MS } from '@/constants/time';
+import type { IdentifiedRecord } from '@/types/record';
+
+import type { Services } from '../services';
+import { deleteOrphanedChunks, readCachedDataset, writeCachedDataset } from './datasetCache';
+import { type DatasetDefinition, type DatasetSnapshot, LAUNCH_DATASETS } from './datasets';
+import { mergeCachedRecords } from './mergeCachedRecords';
+
+const SYNC_INTERVAL_MS = 6 * HOUR_MS;
+
+/** Moves datasets from the source and the cache into React Query. The sync methods never reject. */
+export type DatasetSync = {
+  queryClient: QueryClient;
+  /** Options for observing `dataset`. An observer never starts a request. */
+  getQueryOptions<T extends IdentifiedRecord>(
+    dataset: DatasetDefinition<T>,
+  ): UseQueryOptions<DatasetSnapshot<T>>;
+  /** Loads `datasets` from the cache, then fetches those that are missing, failed or 6 hours old. */
+  syncDueDatasets(datasets: readonly DatasetDefinition[]): Promise<void>;
+  /** Fetches all of `datasets`, whatever their age. */
+  syncDatasets(datasets: readonly DatasetDefinition[]): Promise<void>;
+  /** Fetches `datasets` and every due launch dataset, so that one Retry recovers all screens. */
+  retryDatasets(datasets: readonly DatasetDefinition[]): Promise<void>;
+};
+
+function getQueryKey({ name }: DatasetDefinition): string[] {
+  return ['dataset', name];
+}
+
+export function createDatasetSync({
+  gameData,
+  storage,
+}: Pick<Services, 'gameData' | 'storage'>): DatasetSync {
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      queries: { retry: false, networkMode: 'always', gcTime: Infinity, structuralSharing: false },
+    },
+  });
+  const cacheLoads = new Map<string, Promise<void>>();
+  // Orphaned chunks only waste space, so a failure to delete them does not block a sync.
+  const cleanUpCache = once(() => deleteOrphanedChunks(storage).catch(() => undefined));
+
+  async function fetchSnapshot<T extends IdentifiedRecord>(
+    dataset: DatasetDefinition<T>,
+  ): Promise<DatasetSnapshot<T>> {
+    const fetched = (await dataset.fetchDataset(gameData)) ?? { records: [] };
+    const previous = queryClient.getQueryData<DatasetSnapshot<T>>(getQueryKey(dataset));
+    const snapshot = {
+      records: mergeCachedRecords(fetched, previous?.records ?? []),
+      lastSyncedAt: new Date().toISOString(),
+      patch: fetched.patch,
+    };
+    if (dataset.sourceId === 'bundled') return snapshot;
+    try {
+      await writeCachedDataset(storage, dataset, snapshot);
+      return snapshot;
+    } catch {
+      return { ...snapshot, isMemoryOnly: true };
+    }
+  }
+
+  async function loadCache(dataset: DatasetDefinition): Promise<void> {
+    const snapshot = await readCachedDataset(storage, dataset);
+    if (snapshot) queryClient.setQueryData(getQueryKey(dataset), snapshot);
+  }
+
+  async function prepareCaches(datasets: readonly DatasetDefinition[]): Promise<void> {
+    for (const dataset of datasets) {
+      if (!cacheLoads.has(dataset.name)) cacheLoads.set(dataset.name, loadCache(dataset));
+    }
+    await Promise.all([...cacheLoads.values(), cleanUpCache()]);
+  }
+
+  function isDue(dataset: DatasetDefinition): boolean {
+    const state = queryClient.getQueryState<DatasetSnapshot>(getQueryKey(dataset));
+    if (!state?.data || state.error) return true;
+    // The absolute value also expires a timestamp that a wrong device clock put in the future.
+    return Math.abs(Date.now() - Date.parse(state.data.lastSyncedAt)) > SYNC_INTERVAL_MS;
+  }
+
+  /** React Query joins a fetch that is in progress, so overlapping syncs write each dataset once. */
+  async function fetchDatasets(datasets: readonly DatasetDefinition[]): Promise<void> {
+    await Promise.all(
+      datasets.map((dataset) =>
+        queryClient.prefetchQuery({
+          queryKey: getQueryKey(dataset),
+          queryFn: () => fetchSnapshot(dataset),
+        }),
+      ),
+    );
+  }
+
+  return {
+    queryClient,
+    getQueryOptions: (dataset) => ({
+      queryKey: getQueryKey(dataset),
+      queryFn: () => fetchSnapshot(dataset),
+      enabled: false,
+    }),
+    async syncDueDatasets(datasets) {
+      await prepareCaches(datasets);
+      await fetchDatasets(datasets.filter(isDue));
+    },
+    async syncDatasets(datasets) {
+      await prepareCaches(datasets);
+      await fetchDatasets(datasets);
+    },
+    async retryDatasets(datasets) {
+      await prepareCaches(datasets);
+      await fetchDatasets([...datasets, ...LAUNCH_DATASETS.filter(isDue)]);
+    },
+  };
+}

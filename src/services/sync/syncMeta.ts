@@ -1,0 +1,49 @@
+import min from 'lodash/min';
+
+import type { DatasetSnapshot } from './datasets';
+import { getSourceFailure, type SourceFailure } from '../gameData/sourceError';
+
+export type DatasetState = {
+  isBundled: boolean;
+  snapshot: DatasetSnapshot | undefined;
+  error: Error | null;
+  isFetching: boolean;
+};
+
+/** The combined sync state of a group of datasets. */
+export type SyncMeta = {
+  /**
+   * `ok` and `stale`: every dataset has records, and the last fetch succeeded or failed.
+   * `loading` and `error`: a dataset has no records, and its fetch is pending or failed.
+   */
+  status: 'ok' | 'stale' | 'loading' | 'error';
+  /** The oldest successful download in the group, as an ISO 8601 date-time. */
+  lastSyncedAt?: string;
+  patch?: string;
+  failure?: SourceFailure;
+  isFetching: boolean;
+  /** True when a dataset could not be written to the cache. */
+  isMemoryOnly: boolean;
+};
+
+function getSyncStatus(states: DatasetState[]): SyncMeta['status'] {
+  const missingStates = states.filter(({ snapshot }) => !snapshot);
+  if (missingStates.length > 0)
+    return missingStates.some(({ error }) => error) ? 'error' : 'loading';
+  return states.some(({ error }) => error) ? 'stale' : 'ok';
+}
+
+export function computeSyncMeta(states: DatasetState[]): SyncMeta {
+  const downloads = states.flatMap(({ snapshot, isBundled }) =>
+    snapshot && !isBundled ? [snapshot] : [],
+  );
+  const firstError = states.find(({ error }) => error)?.error;
+  return {
+    status: getSyncStatus(states),
+    lastSyncedAt: min(downloads.map(({ lastSyncedAt }) => lastSyncedAt)),
+    patch: downloads.find(({ patch }) => patch)?.patch,
+    failure: firstError ? getSourceFailure(firstError) : undefined,
+    isFetching: states.some(({ isFetching }) => isFetching),
+    isMemoryOnly: downloads.some(({ isMemoryOnly }) => isMemoryOnly),
+  };
+}
