@@ -1,0 +1,52 @@
+import { findSuccessorId, getReferenceName, type NameIndex } from '@/domain/referenceNames';
+import type { ReferenceKind, ReferenceName } from '@/types/reference';
+
+import { getReferenceKey, useReferenceNameStore } from '../referenceNameStore';
+import type { Persistence } from './persistence';
+
+export type NameIndexes = Record<ReferenceKind, NameIndex>;
+
+type Reference = { kind: ReferenceKind; id: string };
+
+function collectReferences(persistence: Persistence): Map<string, Reference> {
+  const referencesByKey = new Map<string, Reference>();
+  persistence.visitReferences((kind, id) => {
+    referencesByKey.set(getReferenceKey(kind, id), { kind, id });
+    return id;
+  });
+  return referencesByKey;
+}
+
+/** Saves the current English name of each game id that `persistence` refers to. */
+export function saveReferenceNames(persistence: Persistence, indexes: NameIndexes): void {
+  const savedNames = useReferenceNameStore.getState();
+  const changedNames: Record<string, ReferenceName> = {};
+  for (const [key, { kind, id }] of collectReferences(persistence)) {
+    const name = getReferenceName(indexes[kind], id);
+    if (name && JSON.stringify(name) !== JSON.stringify(savedNames[key])) changedNames[key] = name;
+  }
+  if (Object.keys(changedNames).length > 0) useReferenceNameStore.setState(changedNames);
+}
+
+/**
+ * Points the records of `persistence` at the successors of renamed ids. A successor that the store
+ * already refers to is skipped, so that one record never overwrites another.
+ */
+export function migrateRenamedReferences(persistence: Persistence, indexes: NameIndexes): void {
+  const savedNames = useReferenceNameStore.getState();
+  const references = collectReferences(persistence);
+  const usedKeys = new Set(references.keys());
+  const successorIds = new Map<string, string>();
+
+  for (const [key, { kind, id }] of references) {
+    const savedName = savedNames[key];
+    if (!savedName || indexes[kind].namesById.has(id)) continue;
+    const successorId = findSuccessorId(indexes[kind], savedName);
+    if (successorId === undefined || usedKeys.has(getReferenceKey(kind, successorId))) continue;
+    usedKeys.add(getReferenceKey(kind, successorId));
+    successorIds.set(key, successorId);
+  }
+
+  if (successorIds.size === 0) return;
+  persistence.renameReferences((kind, id) => successorIds.get(getReferenceKey(kind, id)) ?? id);
+}
