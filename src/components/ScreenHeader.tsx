@@ -1,0 +1,47 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { type ReactNode, useContext } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { BackButton } from './BackButton';
+import { Text } from './ui/Text';
+
+/** A longer title uses a smaller type size, so that it fits between the buttons on a narrow phone. */
+const MAX_LARGE_TITLE_LENGTH = 16;
+
+export type ScreenHeaderProps = {
+  /** Without a title the header has no hairline. */
+  title?: string;
+  /** The default is Back on a stack screen, and nothing on a tab. */
+  headerLeft?: ReactNode;
+  headerRight?: ReactNode;
+};
+
+export function ScreenHeader({ title, headerLeft, headerRight }: ScreenHeaderProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const isTabScreen = useContext(BottomTabBarHeightContext) !== undefined;
+  return (
+    <View
+      className={title ? 'border-b border-foreground/10' : ''}
+      style={{ paddingTop: insets.top }}
+    >
+      <View className="min-h-[52px] flex-row items-center gap-1 px-2">
+        <View className="min-w-11">{headerLeft ?? (!isTabScreen && <BackButton />)}</View>
+        <View className="flex-1">
+          {title !== undefined && (
+            <Text
+              role="heading"
+              variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.15}
+              className="text-center"
+            >
+              {title}
+            </Text>
+          )}
+        </View>
+        <View className="min-w-11 flex-row justify-end">{headerRight}</View>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+type ListRowProps = {
+  title: string;
+  /** A string is rendered as secondary text. */
+  subtitle?: ReactNode;
+  leading?: ReactNode;
+  /** Non-interactive content at the end of the row. */
+  trailing?: ReactNode;
+  /** An interactive element, placed outside the row's touch target. It replaces the chevron. */
+  control?: ReactNode;
+  onPress?(): void;
+};
+
+export function ListRow({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  control,
+  onPress,
+}: ListRowProps): ReactNode {
+  const contentClasses = 'min-h-14 flex-1 flex-row items-center gap-3 py-2.5';
+  const content = (
+    <>
+      {leading}
+      <View className="flex-1">
+        <Text variant="row">{title}</Text>
+        {typeof subtitle === 'string'
+          ? subtitle !== '' && <Text variant="secondary">{subtitle}</Text>
+          : subtitle}
+      </View>
+      {trailing}
+      {onPress && !control && (
+        <View className="-mx-1">
+          <Icon name="chevron-right" color="muted" size={20} />
+        </View>
+      )}
+    </>
+  );
+  return (
+    <View className="flex-row items-center gap-2 px-4">
+      {onPress ? (
+        <Touchable onPress={() => onPress()} className={contentClasses}>
+          {content}
+        </Touchable>
+      ) : (
+        <View className={contentClasses}>{content}</View>
+      )}
+      {control}
+    </View>
+  );
+}

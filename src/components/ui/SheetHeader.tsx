@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useLocale } from '@/hooks/useLocale';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+export type SheetHeaderProps = { title: string; subtitle?: string; onClose(): void };
+
+export function SheetHeader({ title, subtitle, onClose }: SheetHeaderProps): ReactNode {
+  const { t } = useLocale();
+  return (
+    <View className="-mr-2 flex-row items-center gap-2">
+      <View className="flex-1">
+        <Text variant="title" role="heading">
+          {title}
+        </Text>
+        {subtitle !== undefined && <Text variant="secondary">{subtitle}</Text>}
+      </View>
+      <IconButton
+        icon="close"
+        color="muted"
+        accessibilityLabel={t('common.close')}
+        onPress={onClose}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,37 @@
+import mapValues from 'lodash/mapValues';
+import { memoizeOne } from 'memoize-one';
+import { useShallow } from 'zustand/react/shallow';
+
+import { buildKeepContext, type KeepContext } from '@/domain/keep/keepContext';
+import { decideKeepLabel, groupItemsByLabel, type KeepDecision } from '@/domain/keep/keepRule';
+import { useProgressStore } from '@/stores/progressStore';
+import type { Item } from '@/types/item';
+import type { KeepLabel } from '@/types/progress';
+
+import { useCatalog } from './useCatalog';
+
+// Every subscriber passes the same catalog and progress, so each result is computed once per change.
+const getKeepContext = memoizeOne(buildKeepContext);
+const getItemsByLabel = memoizeOne(groupItemsByLabel);
+
+/** Returns `selector` applied to the keep context, and re-renders only on a shallow change of it. */
+export function useKeepSelector<T>(selector: (context: KeepContext) => T): T {
+  const catalog = useCatalog();
+  return useProgressStore(useShallow((progress) => selector(getKeepContext(catalog, progress))));
+}
+
+export function useKeepContext(): KeepContext {
+  return useKeepSelector((context) => context);
+}
+
+export function useKeepDecision(item: Item): KeepDecision {
+  return useKeepSelector((context) => decideKeepLabel(item, context));
+}
+
+export function useItemsByLabel(): Record<KeepLabel, Item[]> {
+  return useKeepSelector(getItemsByLabel);
+}
+
+export function useLabelCounts(): Record<KeepLabel, number> {
+  return useKeepSelector((context) => mapValues(getItemsByLabel(context), (items) => items.length));
+}

@@ -1,0 +1,66 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import type { TFunction } from 'i18next';
+import camelCase from 'lodash/camelCase';
+import memoize from 'lodash/memoize';
+
+import type { Language, LocalizedText } from '@/types/language';
+
+import { i18n } from './index';
+
+type DateInput = string | number | Date;
+
+/** Translation, formatting and collation for one language. */
+export type Locale = {
+  language: Language;
+  t: TFunction;
+  /** Returns game text in this language, or in English when it has no translation. */
+  localizeText(text: LocalizedText): string;
+  /**
+   * Translates a `term` that a source gives only in English, with the key
+   * `<keyPrefix>.<term in camel case>`. A term that has no key is returned unchanged.
+   */
+  translateTerm(keyPrefix: string, term: string): string;
+  formatNumber(value: number): string;
+  /** `options` defaults to the day and the short month. */
+  formatDate(date: DateInput, options?: Intl.DateTimeFormatOptions): string;
+  formatTime(date: DateInput): string;
+  /** Returns a phrase such as `today at 14:02` or `Nov 3 at 08:10`. */
+  formatPastTime(date: DateInput, nowMs: number): string;
+  compareText(left: string, right: string): number;
+};
+
+function createLocale(language: Language): Locale {
+  const t = i18n.getFixedT(language);
+  const numberFormat = new Intl.NumberFormat(language);
+  const collator = new Intl.Collator(language);
+  const getDateFormat = memoize(
+    (options: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(language, options),
+    (options) => JSON.stringify(options),
+  );
+
+  const formatDate: Locale['formatDate'] = (date, options = { day: 'numeric', month: 'short' }) =>
+    getDateFormat(options).format(new Date(date));
+  const formatTime: Locale['formatTime'] = (date) =>
+    formatDate(date, { hour: 'numeric', minute: '2-digit' });
+
+  return {
+    language,
+    t,
+    localizeText: (text) => text[language] || text.en,
+    translateTerm: (keyPrefix, term) =>
+      t(`${keyPrefix}.${camelCase(term)}`, { defaultValue: term }),
+    formatNumber: (value) => numberFormat.format(value),
+    formatDate,
+    formatTime,
+    formatPastTime(date, nowMs) {
+      const time = formatTime(date);
+      const dayCount = differenceInCalendarDays(nowMs, date);
+      if (dayCount === 0) return t('common.todayAt', { time });
+      if (dayCount === 1) return t('common.yesterdayAt', { time });
+      return t('common.dateAt', { date: formatDate(date), time });
+    },
+    compareText: (left, right) => collator.compare(left, right),
+  };
+}
+
+export const getLocale = memoize(createLocale);

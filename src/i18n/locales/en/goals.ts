@@ -1,0 +1,32 @@
+export const goals = {
+  title: 'Goals',
+  kinds: {
+    quest: 'Quest',
+    hideout: 'Hideout',
+    project: 'Project',
+    craft: 'Craft',
+    research: 'Research',
+  },
+  projectPhase: '{{project}}, phase {{phase}}',
+  progress: {
+    materials_one: '{{current, number}} of {{count, number}} material',
+    materials_other: '{{current, number}} of {{count, number}} materials',
+    objectives_one: '{{current, number}} of {{count, number}} objective',
+    objectives_other: '{{current, number}} of {{count, number}} objectives',
+  },
+  noMaterials: 'No materials needed',
+  projectEnded: 'Project ended',
+  tracked: 'Tracked',
+  track: 'Track {{name}}',
+  untrack: 'Stop tracking {{name}}',
+  trackedToast: 'Tracking {{name}}',
+  untrackedToast: 'Stopped tracking {{name}}',
+  finish: 'Done, use up the materials',
+  finishedToast: 'Materials for {{name}} taken from your stash',
+  addTitle: 'Add a goal',
+  add: { quest: 'Choose a quest', hideout: 'Plan a hideout level', craft: 'Find an item to craft' },
+  empty: {
+    title: 'No tracked goals',
+    message: 'Track what you’re working on, and the keep list shows exactly what it needs.',
+  },
+} as const;

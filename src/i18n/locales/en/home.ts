@@ -1,0 +1,27 @@
+export const home = {
+  title: 'Keepsack',
+  searchPlaceholder: 'Keep, sell or scrap? Search an item',
+  closestGoal: 'Closest goal',
+  noGoal: {
+    title: 'Track a goal',
+    message: 'Pick a quest, hideout level or craft to see what you still need.',
+  },
+  tiles: {
+    items: 'Items',
+    keep: 'Keep list',
+    quests: 'Quests',
+    traders: 'Traders',
+    maps: 'Maps',
+    bestiary: 'Bestiary',
+    skills: 'Skills',
+    hideout: 'Hideout',
+    guns: 'Gun builder',
+    expeditions: 'Expeditions',
+    trials: 'Trials',
+    leaderboard: 'Leaderboard',
+    notes: 'Field notes',
+    farming: 'Farming',
+    settings: 'Settings',
+  },
+  keepSummary: '{{total, number}} to keep',
+} as const;

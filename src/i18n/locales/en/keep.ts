@@ -1,0 +1,50 @@
+export const keep = {
+  title: 'Keep list',
+  labels: { keep: 'Keep', sell: 'Sell', scrap: 'Scrap' },
+  surplusLabels: { sell: 'Sell extras', scrap: 'Scrap extras' },
+  unknownLabel: 'Not sure yet',
+  reasons: {
+    needed: {
+      all: 'Needed {{quantity, number}} for your goals',
+      tracked: 'Needed {{quantity, number}} for tracked goals',
+    },
+    hold: 'Hold {{quantity, number}} for your goals',
+    comparison: 'Recycle {{recycleValue, number}} vs sell {{sellValue, number}}',
+    noSellValue: 'Recycles for {{recycleValue, number}} · no sell price listed',
+    noYield: 'Sells for {{sellValue, number}} · no recycle yield',
+    noValues: 'No sell price listed · no recycle yield',
+    override: 'Your choice',
+    unknown: 'Waiting for quest, hideout and project data',
+  },
+  hints: {
+    neededLater: 'Needed later for {{goal}}',
+    craftsIntoNeeded: 'Crafts into {{item}}, which you need',
+    paysTrader: '{{trader}} takes it as payment',
+    teachesBlueprint: 'Teaches a recipe: learn it before you sell',
+    opensDoor: 'Opens a locked door',
+    feedsResearch: 'Used in research',
+  },
+  onlyTracked: 'Only tracked goals',
+  searchPlaceholder: 'Search this list',
+  inventoryOf: '{{name}} in my stash',
+  shortfall: {
+    missing: '{{quantity, number}} short',
+    total: 'of {{quantity, number}}',
+    covered: 'All {{quantity, number}} in your stash',
+  },
+  adviceTitle: 'Worth scrapping for your goals',
+  adviceYield: '{{covered, number}} of the {{needed, number}} {{item}} you need',
+  scrapTitle: 'Worth more scrapped',
+  empty: {
+    keep: {
+      title: 'Nothing to keep',
+      message: 'Track a quest, hideout level or craft, and its materials show up here.',
+    },
+    sell: { title: 'Nothing to sell', message: 'No item is labelled Sell right now.' },
+    scrap: { title: 'Nothing to scrap', message: 'No item is worth more recycled right now.' },
+    unknownMessage:
+      'Keepsack won’t tell you to sell or scrap until it knows what quests, the hideout and projects need.',
+    chooseGoal: 'Choose a goal',
+    browseItems: 'Browse items',
+  },
+} as const;
