@@ -1,0 +1,15 @@
+import type { Services } from '@/services/services';
+import type { KeyValueStorage } from '@/services/storage/keyValueStorage';
+
+import { fakeGameData } from './fakeGameData';
+import { fakeNetwork } from './fakeNetwork';
+
+export function createFakeServices(storage: KeyValueStorage): Services {
+  return {
+    gameData: fakeGameData,
+    storage,
+    network: fakeNetwork,
+    ads: { showBanner: () => null },
+    billing: { getOwned: async () => false },
+  };
+}

@@ -1,0 +1,3 @@
+import type { Enemy } from '@/types/enemy';
+
+export const SAMPLE_ENEMIES: Enemy[] = [];

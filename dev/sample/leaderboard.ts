@@ -1,0 +1,3 @@
+import type { LeaderEntry } from '@/types/leaderboard';
+
+export const SAMPLE_LEADERBOARD: LeaderEntry[] = [];

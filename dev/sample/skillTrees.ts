@@ -1,0 +1,3 @@
+import type { SkillTree } from '@/types/skill';
+
+export const SAMPLE_SKILL_TREES: SkillTree[] = [];

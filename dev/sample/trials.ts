@@ -1,0 +1,5 @@
+import type { Trial } from '@/types/trial';
+
+export function createSampleTrials(_nowMs: number): Trial[] {
+  return [];
+}

@@ -1,0 +1,5 @@
+import type { Attachment, Weapon } from '@/types/weapon';
+
+export const SAMPLE_WEAPONS: Weapon[] = [];
+
+export const SAMPLE_ATTACHMENTS: Attachment[] = [];

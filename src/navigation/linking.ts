@@ -1,0 +1,35 @@
+import type { LinkingOptions } from '@react-navigation/native';
+
+import type { RootStackParams } from '@/types/navigation';
+
+export const LINKING: LinkingOptions<RootStackParams> = {
+  prefixes: ['keepsack://'],
+  config: {
+    // Puts the tabs below a linked screen, so that Back leads into the app.
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: { screens: { Home: '', Items: 'items', Keep: 'keep', Quests: 'quests', Maps: 'maps' } },
+      ItemDetail: 'items/:itemId',
+      DependencyGraph: 'items/:itemId/graph',
+      Goals: 'goals',
+      QuestDetail: 'quests/:questId',
+      Hideout: 'hideout',
+      Traders: 'traders',
+      MapView: 'maps/:mapId',
+      Bestiary: 'bestiary',
+      EnemyDetail: 'bestiary/:enemyId',
+      Farming: 'farming',
+      FarmingGuide: 'farming/:itemId',
+      SkillPlanner: 'skills',
+      GunBuilder: 'guns',
+      Expeditions: 'expeditions',
+      ExpeditionEditor: 'expeditions/edit',
+      Trials: 'trials',
+      Leaderboard: 'leaderboard',
+      Notes: 'notes',
+      NoteEditor: 'notes/edit',
+      Settings: 'settings',
+      DataSources: 'settings/sources',
+    },
+  },
+};

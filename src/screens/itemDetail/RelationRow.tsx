@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+
+import { GoalIcon } from '@/components/goals/GoalIcon';
+import { TrackGoalButton } from '@/components/goals/TrackGoalButton';
+import { ItemListRow } from '@/components/items/ItemListRow';
+import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import type { ItemRelation } from '@/domain/items/itemRelations';
+import { useLocale } from '@/hooks/useLocale';
+import { useOpenGoal } from '@/hooks/useOpenGoal';
+import { formatGoalName } from '@/i18n/keepText';
+import { joinDetails } from '@/utils/joinDetails';
+
+import { BarterUseRow } from './BarterUseRow';
+
+type RelationRowProps = { relation: ItemRelation };
+
+export function RelationRow({ relation }: RelationRowProps): ReactNode {
+  const locale = useLocale();
+  const { t, formatNumber } = locale;
+  const openGoal = useOpenGoal();
+  if (relation.kind === 'barter') return <BarterUseRow barterUse={relation} />;
+
+  const quantity = (
+    <Text variant="row" isNumeric>
+      ×{formatNumber(relation.quantity)}
+    </Text>
+  );
+
+  if (relation.kind === 'link') {
+    const { linkKind, otherItem } = relation;
+    return (
+      <ItemListRow
+        item={otherItem}
+        subtitle={t(`itemDetail.relations.${linkKind}`)}
+        trailing={quantity}
+      />
+    );
+  }
+
+  const { goal } = relation;
+  const goalName = formatGoalName(relation, locale);
+  const isRequirement = relation.kind === 'requirement';
+  return (
+    <ListRow
+      title={goalName}
+      subtitle={
+        isRequirement
+          ? joinDetails(t(`goals.kinds.${goal.kind}`), relation.isTracked && t('goals.tracked'))
+          : t(`itemDetail.relations.${relation.kind}`)
+      }
+      leading={<GoalIcon goal={goal} />}
+      trailing={quantity}
+      control={
+        isRequirement && (
+          <TrackGoalButton goal={goal} goalName={goalName} isTracked={relation.isTracked} />
+        )
+      }
+      onPress={() => openGoal(goal)}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+
+import { GOAL_STYLES } from '@/components/goals/goalStyles';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { listItemUses } from '@/domain/items/itemRelations';
+import { useKeepContext } from '@/hooks/useKeepDecisions';
+import { useLocale } from '@/hooks/useLocale';
+import type { Item } from '@/types/item';
+
+import { RelationSection } from './RelationSection';
+
+type UsesSectionProps = { item: Item };
+
+export function UsesSection({ item }: UsesSectionProps): ReactNode {
+  const { t } = useLocale();
+  const context = useKeepContext();
+  const researchRow = item.researchPoints !== undefined && (
+    <ListRow
+      title={t('itemDetail.research.points', { count: item.researchPoints })}
+      subtitle={t('itemDetail.relations.research')}
+      leading={<IconTile {...GOAL_STYLES.research} />}
+    />
+  );
+  return (
+    <RelationSection
+      title={t('itemDetail.uses')}
+      relations={listItemUses(item, context)}
+      firstRow={researchRow}
+    />
+  );
+}

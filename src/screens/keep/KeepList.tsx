@@ -1,0 +1,66 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+
+import { ScreenList } from '@/components/ScreenList';
+import { ListSectionHeader } from '@/components/ui/ListSectionHeader';
+import { NoResultsState } from '@/components/ui/NoResultsState';
+import { ADVICE_PREVIEW_COUNT, type KeepListRow } from '@/domain/keep/keepListRows';
+import { useLocale } from '@/hooks/useLocale';
+import type { KeepLabel } from '@/types/progress';
+
+import { KeepEmptyState } from './KeepEmptyState';
+import { KeepRow } from './KeepRow';
+import { RemovedItemRow } from './RemovedItemRow';
+import { useKeepListRows } from './useKeepListRows';
+import { ValueRow } from './ValueRow';
+
+type KeepListProps = { label: KeepLabel; query: string; onClearQuery(): void };
+
+export function KeepList({ label, query, onClearQuery }: KeepListProps): ReactNode {
+  const { t } = useLocale();
+  const [isAdviceExpanded, setIsAdviceExpanded] = useState(false);
+  const rows = useKeepListRows(label, query, isAdviceExpanded);
+
+  function renderRow({ item: row }: { item: KeepListRow }): ReactElement {
+    switch (row.kind) {
+      case 'keepItem':
+        return <KeepRow item={row.item} />;
+      case 'valueItem':
+        return <ValueRow item={row.item} />;
+      case 'advice':
+        return <ValueRow {...row.advice} />;
+      case 'removedItem':
+        return <RemovedItemRow itemId={row.itemId} />;
+      case 'scrapHeader':
+        return <ListSectionHeader title={t('keep.scrapTitle')} />;
+      case 'adviceHeader': {
+        const toggleLabel = isAdviceExpanded
+          ? t('common.showLess')
+          : t('common.seeAll', { total: row.adviceCount });
+        return (
+          <ListSectionHeader
+            title={t('keep.adviceTitle')}
+            detail={row.adviceCount > ADVICE_PREVIEW_COUNT ? toggleLabel : undefined}
+            onPressDetail={() => setIsAdviceExpanded(!isAdviceExpanded)}
+          />
+        );
+      }
+    }
+  }
+
+  return (
+    <ScreenList
+      data={rows}
+      keyExtractor={({ key }) => key}
+      getItemType={({ kind }) => kind}
+      renderItem={renderRow}
+      scrollResetKey={`${label}:${query}`}
+      ListEmptyComponent={
+        query === '' ? (
+          <KeepEmptyState label={label} />
+        ) : (
+          <NoResultsState onClearFilters={onClearQuery} />
+        )
+      }
+    />
+  );
+}

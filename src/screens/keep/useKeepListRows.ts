@@ -1,0 +1,49 @@
+import { useIsFocused } from '@react-navigation/native';
+
+import {
+  buildKeepRows,
+  buildRemovedRows,
+  buildScrapRows,
+  buildValueRows,
+  type KeepListRow,
+} from '@/domain/keep/keepListRows';
+import { listScrapAdvice } from '@/domain/keep/scrapAdvice';
+import { useItemSearch } from '@/hooks/useItemSearch';
+import { useItemsByLabel, useKeepContext } from '@/hooks/useKeepDecisions';
+import type { Item } from '@/types/item';
+import type { KeepLabel } from '@/types/progress';
+
+import { useRetainedItems } from './useRetainedItems';
+
+/** Returns the rows of the tab `label` that match `query`. */
+export function useKeepListRows(
+  label: KeepLabel,
+  query: string,
+  isAdviceExpanded: boolean,
+): KeepListRow[] {
+  const context = useKeepContext();
+  const itemsByLabel = useItemsByLabel();
+  const matches = useItemSearch(query);
+  const isFocused = useIsFocused();
+  const keepItems = useRetainedItems(
+    itemsByLabel.keep,
+    [label, query, context.progress.demandScope, isFocused].join(),
+  );
+
+  const filterMatches = (items: ReadonlySet<Item>): Item[] =>
+    matches.filter((item) => items.has(item));
+
+  if (label === 'keep') {
+    return [
+      ...buildKeepRows(filterMatches(keepItems), context),
+      ...(query === '' ? buildRemovedRows(context) : []),
+    ];
+  }
+  const sellItems = filterMatches(new Set(itemsByLabel.sell));
+  if (label === 'sell') return buildValueRows(sellItems);
+  return buildScrapRows(
+    filterMatches(new Set(itemsByLabel.scrap)),
+    listScrapAdvice(sellItems, context),
+    isAdviceExpanded,
+  );
+}
