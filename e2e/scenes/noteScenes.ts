@@ -1,0 +1,3 @@
+import type { ListScenes } from '../support/scene';
+
+export const listNoteScenes: ListScenes = () => [];

@@ -1,0 +1,43 @@
+const RECORDED_TESTS_PATTERN = '<rootDir>/tests/recorded/';
+
+/** Prefixes of the packages that ship untranspiled code. */
+const UNTRANSPILED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  '@gorhom',
+  '@shopify/flash-list',
+  'kdbush',
+  'memoize-one',
+  'nativewind',
+  'sonner-native',
+  'standard-navigation',
+];
+
+function createProject(displayName, platform, options) {
+  return {
+    displayName,
+    preset: `jest-expo/${platform}`,
+    resolver: 'react-native-worklets/jest/resolver.js',
+    roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/tests'],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/setup.tsx'],
+    moduleNameMapper: {
+      '\\.css$': '<rootDir>/tests/support/emptyModule.js',
+      '^@/(.*)$': '<rootDir>/src/$1',
+    },
+    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+    ...options,
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    createProject('ios', 'ios', {
+      testMatch: ['**/*.test.ts?(x)'],
+      testPathIgnorePatterns: [RECORDED_TESTS_PATTERN],
+    }),
+    createProject('android', 'android', { testMatch: ['<rootDir>/tests/acceptance/*.test.tsx'] }),
+    createProject('recorded', 'ios', { testMatch: [`${RECORDED_TESTS_PATTERN}*.test.ts?(x)`] }),
+  ],
+};
