@@ -1,1 +1,31 @@
-export const builds = {} as const;
+export const builds = {
+  title: 'Saved builds',
+  save: 'Save build',
+  saved: 'Saved',
+  saveAsNew: 'Save as new',
+  saveTitle: 'Name your build',
+  savedToast: 'Saved {{name}}',
+  startNew: 'New build',
+  active: 'Open now',
+  unsavedChanges: 'You have unsaved changes',
+  renameTitle: 'Rename build',
+  renameNamed: 'Rename {{name}}',
+  nameLabel: 'Build name',
+  nameErrors: {
+    empty: 'Give the build a name.',
+    tooLong: 'That name is too long. The limit is {{max, number}}.',
+    duplicate: 'Another build already has that name.',
+  },
+  count_one: '{{count, number}} build',
+  count_other: '{{count, number}} builds',
+  discard: {
+    title: 'Discard unsaved changes?',
+    message: 'The build you’re working on has changes that aren’t saved.',
+    confirm: 'Discard changes',
+  },
+  empty: {
+    title: 'No saved builds yet',
+    message: 'Save a build and it waits here for your next raid.',
+    action: 'Start planning',
+  },
+} as const;
