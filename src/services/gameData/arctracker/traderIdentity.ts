@@ -15,9 +15,17 @@ const PORTRAIT_FILES = new Map([
   ['tian_wen', 'tianwen.png'],
 ]);
 
+const ORDERED_TRADER_IDS = ['celeste', 'shani', 'tian_wen', 'apollo', 'lance'];
+
 export function getTraderIdentity(wireName: string): TraderIdentity {
   const name = CURRENT_NAMES.get(wireName) ?? wireName;
   const id = snakeCase(name);
   const portraitFile = PORTRAIT_FILES.get(id);
   return { id, name, portraitUrl: portraitFile && `${IMAGES_URL}/traders/${portraitFile}` };
+}
+
+/** Returns the sort key of a trader. The source defines no order; an unknown trader sorts last. */
+export function getTraderSortIndex({ id }: TraderIdentity): number {
+  const index = ORDERED_TRADER_IDS.indexOf(id);
+  return index === -1 ? ORDERED_TRADER_IDS.length : index;
 }
