@@ -1,0 +1,12 @@
+import type { GameMap, MapFloor } from '@/types/map';
+
+/** Returns the floor `floorId` of `map`, or its first floor when there is no such floor. */
+export function getFloor(map: GameMap, floorId: string | undefined): MapFloor {
+  const floor = map.floors.find(({ id }) => id === floorId) ?? map.floors[0];
+  if (!floor) throw new Error(`Map "${map.id}" has no floors`);
+  return floor;
+}
+
+export function isOnFloor(location: { floorId?: string }, floorId: string): boolean {
+  return location.floorId === undefined || location.floorId === floorId;
+}
