@@ -6,6 +6,7 @@ import { App } from '@/App';
 
 import { createFakeServices } from './fakeServices';
 import { parseScenario, setScenario } from './scenario';
+import { ScenarioRow } from './ScenarioRow';
 
 const services = createFakeServices(AsyncStorage);
 
@@ -20,5 +21,5 @@ export function DevApp(): ReactNode {
     });
   }, []);
 
-  return isScenarioApplied && <App services={services} />;
+  return isScenarioApplied && <App services={services} settingsFooter={<ScenarioRow />} />;
 }

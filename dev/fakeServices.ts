@@ -1,6 +1,8 @@
 import type { Services } from '@/services/services';
 import type { KeyValueStorage } from '@/services/storage/keyValueStorage';
 
+import { fakeAds } from './fakeAds';
+import { fakeBilling } from './fakeBilling';
 import { fakeGameData } from './fakeGameData';
 import { fakeNetwork } from './fakeNetwork';
 
@@ -9,7 +11,7 @@ export function createFakeServices(storage: KeyValueStorage): Services {
     gameData: fakeGameData,
     storage,
     network: fakeNetwork,
-    ads: { showBanner: () => null },
-    billing: { getOwned: async () => false },
+    ads: fakeAds,
+    billing: fakeBilling,
   };
 }

@@ -5,6 +5,12 @@ export const SCENARIO_OPTIONS = {
   source: ['success', 'delay', 'networkError', 'http500'],
   network: ['cellular', 'wifi', 'offline'],
   leaderboard: ['present', 'missing'],
+  ad: ['success', 'failure'],
+  store: ['available', 'delay', 'unreachable', 'unavailable'],
+  /** The outcome of the next purchase. */
+  purchase: ['success', 'pending', 'cancelled', 'failure'],
+  /** What the store account holds. Only Restore finds a `restorable` purchase. */
+  ownership: ['none', 'pending', 'owned', 'restorable', 'refunded'],
 } as const;
 
 export type Scenario = {

@@ -17,10 +17,11 @@ import { CatalogContext, useCatalogValue } from '@/hooks/useCatalog';
 import { useCurrentLocale } from '@/hooks/useCurrentLocale';
 import { LocaleContext } from '@/hooks/useLocale';
 import { useNetworkMonitor } from '@/hooks/useNetworkMonitor';
-import { useOwnershipCheck } from '@/hooks/useOwnershipCheck';
+import { OwnershipStatusContext, useOwnershipCheck } from '@/hooks/useOwnershipCheck';
 import { useReferenceReconciliation } from '@/hooks/useReferenceReconciliation';
 import { type Runtime, RuntimeContext } from '@/hooks/useRuntime';
 import { AppNavigation } from '@/navigation/AppNavigation';
+import { SettingsFooterContext } from '@/screens/settings/SettingsFooterContext';
 import type { Services } from '@/services/services';
 import { LAUNCH_DATASETS } from '@/services/sync/datasets';
 import { createDatasetSync } from '@/services/sync/datasetSync';
@@ -42,20 +43,26 @@ function HydratedApp(): ReactNode {
   useNetworkMonitor();
   useAutomaticSync(LAUNCH_DATASETS);
   useReferenceReconciliation();
-  useOwnershipCheck();
+  const ownershipStatus = useOwnershipCheck();
   const catalog = useCatalogValue();
   return (
     <CatalogContext value={catalog}>
-      <AppNavigation />
+      <OwnershipStatusContext value={ownershipStatus}>
+        <AppNavigation />
+      </OwnershipStatusContext>
       <StorageFaultDialog />
       <ToastHost />
     </CatalogContext>
   );
 }
 
-type AppProps = { services: Services };
+type AppProps = {
+  services: Services;
+  /** Rendered at the end of the Settings screen. */
+  settingsFooter?: ReactNode;
+};
 
-export function App({ services }: AppProps): ReactNode {
+export function App({ services, settingsFooter }: AppProps): ReactNode {
   const [runtime] = useState(() => createRuntime(services));
   const isReady = useAppStartup(runtime.playerData);
   const locale = useCurrentLocale();
@@ -71,7 +78,9 @@ export function App({ services }: AppProps): ReactNode {
         <RuntimeContext value={runtime}>
           <QueryClientProvider client={runtime.datasetSync.queryClient}>
             <LocaleContext value={locale}>
-              <ErrorBoundary>{isReady && <HydratedApp />}</ErrorBoundary>
+              <SettingsFooterContext value={settingsFooter}>
+                <ErrorBoundary>{isReady && <HydratedApp />}</ErrorBoundary>
+              </SettingsFooterContext>
             </LocaleContext>
           </QueryClientProvider>
         </RuntimeContext>

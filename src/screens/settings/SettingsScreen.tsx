@@ -14,6 +14,7 @@ import { AboutNotice } from './AboutNotice';
 import { ClearDataCard } from './ClearDataCard';
 import { GameDataRow } from './GameDataRow';
 import { LanguageRow } from './LanguageRow';
+import { RemoveAdsCard } from './RemoveAdsCard';
 import { SettingsFooterContext } from './SettingsFooterContext';
 
 export function SettingsScreen(): ReactNode {
@@ -23,6 +24,7 @@ export function SettingsScreen(): ReactNode {
   return (
     <Screen title={t('settings.title')} optionalDatasets={LAUNCH_DATASETS}>
       <ScreenScrollView>
+        <RemoveAdsCard />
         <Section title={t('settings.general')}>
           <ListGroup>
             <LanguageRow />

@@ -1,1 +1,20 @@
-export const purchase = {} as const;
+export const purchase = {
+  title: 'Remove ads',
+  subtitle: 'One purchase. No subscription.',
+  buy: 'Buy',
+  buyFor: 'Buy for {{price}}',
+  restore: 'Restore',
+  ownedTitle: 'Ads removed',
+  ownedSubtitle: 'Thank you for supporting Keepsack.',
+  notices: {
+    pending: 'Your purchase is pending. Ads go away as soon as the store confirms it.',
+    cancelled: 'Cancelled. You weren’t charged.',
+    failed: 'The store couldn’t complete the request.',
+    unreachable: 'The store can’t be reached. Check your connection and try again.',
+    unavailable: 'The store is unavailable on this device.',
+    notFound: 'No purchase found. Check that you’re online and using the account you bought with.',
+    revoked: 'The store refunded or withdrew this purchase.',
+  },
+  storeReason: 'The store says: {{reason}}',
+  ad: { label: 'Advertisement', title: 'Enjoy Keepsack without ads' },
+} as const;
