@@ -9,8 +9,11 @@ export type QuestObjective = {
   isOptional?: boolean;
   /** Items that the objective consumes or requires the player to carry. */
   itemIds: string[];
-  /** Present when `requiredCount` of the objectives that share `groupId` are sufficient. */
-  choice?: { groupId: string; requiredCount: number };
+  /**
+   * Present when `requiredCount` of the options in `groupId` are sufficient. The objectives that
+   * share `optionId` form one option; without it, the objective is an option by itself.
+   */
+  choice?: { groupId: string; requiredCount: number; optionId?: string };
 };
 
 export type Quest = {

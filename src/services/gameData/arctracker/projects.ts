@@ -10,6 +10,9 @@ import { ingredientListSchema } from './ingredients';
 import { mapOptionalText, mapText, wireNameSchema, wireTextSchema } from './localizedText';
 import { API_URL } from './urls';
 
+/** The source gives a permanent project an end date in 2049. */
+const PERMANENT_END_THRESHOLD_MS = Date.UTC(2049, 0, 1);
+
 const envelopeSchema = z.object({ projects: z.record(z.string(), z.unknown()) });
 
 const wirePhaseSchema = z.object({
@@ -61,13 +64,17 @@ function mapPhase(wirePhase: WirePhase): ProjectPhase {
   };
 }
 
+function mapEndDate(endDate: string | null | undefined): string | undefined {
+  return endDate && Date.parse(endDate) < PERMANENT_END_THRESHOLD_MS ? endDate : undefined;
+}
+
 function mapProject(wireProject: z.infer<typeof wireProjectSchema>): Project {
   return {
     id: wireProject.id,
     name: mapText(wireProject.name),
     description: mapOptionalText(wireProject.description),
     startsAt: wireProject.startDate ?? undefined,
-    endsAt: wireProject.endDate ?? undefined,
+    endsAt: mapEndDate(wireProject.endDate),
     isDisabled: wireProject.disabled ?? undefined,
     phases: wireProject.phases.map(mapPhase),
   };

@@ -41,8 +41,12 @@ export function mapObjectives(
 ): QuestObjective[] {
   if (node.type !== 'step') {
     const isChoice = node.type === 'any' || node.type === 'count';
-    const childChoice = isChoice ? { groupId: node.id, requiredCount: node.need ?? 1 } : choice;
-    return node.children.flatMap((child) => mapObjectives(child, texts, childChoice));
+    return node.children.flatMap((child) => {
+      const childChoice = isChoice
+        ? { groupId: node.id, requiredCount: node.need ?? 1, optionId: child.id }
+        : choice;
+      return mapObjectives(child, texts, childChoice);
+    });
   }
 
   const text = texts[node.index];
