@@ -1,7 +1,70 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
+import { View } from 'react-native';
 
 import { Screen } from '@/components/Screen';
+import { SearchField } from '@/components/ui/SearchField';
+import { SearchToggleButton } from '@/components/ui/SearchToggleButton';
+import { filterQuestsByMap } from '@/domain/quests/questListRows';
+import { countQuestsByStatus, getQuestStatus } from '@/domain/quests/questStatus';
+import { useCollapsibleSearch } from '@/hooks/useCollapsibleSearch';
+import { useLocale } from '@/hooks/useLocale';
+import { getLocalizedNames, useSearch } from '@/hooks/useSearch';
+import type { Locale } from '@/i18n/locale';
+import { DATASETS } from '@/services/sync/datasets';
+import type { Quest } from '@/types/quest';
+import { joinDetails } from '@/utils/joinDetails';
+
+import { QuestFilterBar, type QuestFilters } from './QuestFilterBar';
+import { QuestList } from './QuestList';
+import { useQuestContext } from './useQuestContext';
+
+function getQuestSearchNames(quest: Quest, locale: Locale): string[] {
+  return [...getLocalizedNames(quest, locale), quest.trader.name];
+}
 
 export function QuestsScreen(): ReactNode {
-  return <Screen />;
+  const { t } = useLocale();
+  const context = useQuestContext();
+  const search = useCollapsibleSearch();
+  const [filters, setFilters] = useState<QuestFilters>({});
+  const appliedQuery = useDeferredValue(search.query.trim());
+  const matches = useSearch(context.graph.orderedQuests, appliedQuery, getQuestSearchNames);
+  const questsOnMap = filterQuestsByMap(matches, filters.mapId);
+  const visibleQuests = questsOnMap.filter(
+    ({ id }) => !filters.status || getQuestStatus(id, context) === filters.status,
+  );
+
+  function clearFilters(): void {
+    search.setQuery('');
+    setFilters({});
+  }
+
+  return (
+    <Screen
+      title={t('quests.title')}
+      headerRight={<SearchToggleButton search={search} />}
+      requiredDatasets={[DATASETS.quests]}
+    >
+      <View className="gap-1.5 px-4 pt-2">
+        {search.isOpen && (
+          <SearchField
+            autoFocus
+            value={search.query}
+            onChangeText={search.setQuery}
+            placeholder={t('quests.searchPlaceholder')}
+          />
+        )}
+        <QuestFilterBar
+          filters={filters}
+          statusCounts={countQuestsByStatus(questsOnMap, context)}
+          onChange={setFilters}
+        />
+      </View>
+      <QuestList
+        quests={visibleQuests}
+        filterKey={joinDetails(appliedQuery, filters.status, filters.mapId)}
+        onClearFilters={clearFilters}
+      />
+    </Screen>
+  );
 }

@@ -1,0 +1,85 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { getStationPlan } from '@/domain/hideout/stationPlan';
+import { useKeepSelector } from '@/hooks/useKeepDecisions';
+import { useLocale } from '@/hooks/useLocale';
+import type { HideoutStation } from '@/types/hideout';
+
+import { BuildLevelButton } from './BuildLevelButton';
+import { LevelSteppers } from './LevelSteppers';
+import { SegmentedProgressBar } from './SegmentedProgressBar';
+import { StationLevelList } from './StationLevelList';
+import { StationPicture } from './StationPicture';
+
+const PICTURE_SIZE = 52;
+
+type StationCardProps = { station: HideoutStation; isExpanded: boolean; onToggle(): void };
+
+export function StationCard({ station, isExpanded, onToggle }: StationCardProps): ReactNode {
+  const { t, localizeText } = useLocale();
+  const plan = useKeepSelector(({ progress }) => getStationPlan(station, progress));
+  const { builtLevel, targetLevel, maxLevel, buildableLevel } = plan;
+  const name = localizeText(station.name);
+  const picture = <StationPicture station={station} size={PICTURE_SIZE} />;
+
+  if (maxLevel === 0) {
+    return (
+      <Card testID={`station-card-${station.id}`} className="py-1">
+        <ListRow title={name} subtitle={t('hideout.noLevels')} leading={picture} />
+        <StationLevelList station={station} plan={plan} />
+      </Card>
+    );
+  }
+
+  return (
+    <Card testID={`station-card-${station.id}`}>
+      <Touchable
+        aria-label={name}
+        aria-expanded={isExpanded}
+        onPress={() => onToggle()}
+        className="flex-row items-center gap-3 px-4 pb-2 pt-3"
+      >
+        {picture}
+        <View className="flex-1 gap-2">
+          <View className="min-h-6 flex-row items-center gap-1.5">
+            <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-0.5">
+              <Text variant="row" className="shrink">
+                {name}
+              </Text>
+              {targetLevel > builtLevel && (
+                <Chip icon="crosshairs-gps" color="primary" label={t('goals.tracked')} />
+              )}
+              {builtLevel === maxLevel && (
+                <Chip icon="check" color="foreground" label={t('hideout.maxLevel')} />
+              )}
+            </View>
+            <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="muted" size={20} />
+          </View>
+          <SegmentedProgressBar
+            segments={station.levels.map(({ level }) => ({
+              isDone: level <= builtLevel,
+              isTracked: level <= targetLevel,
+            }))}
+          />
+        </View>
+      </Touchable>
+      <LevelSteppers station={station} plan={plan} />
+      {buildableLevel && (
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2 bg-primary/10 px-4 py-2.5">
+          <Text variant="label" color="primary">
+            {t('hideout.build.ready', { level: buildableLevel.level })}
+          </Text>
+          <BuildLevelButton station={station} level={buildableLevel} />
+        </View>
+      )}
+      {isExpanded && <StationLevelList station={station} plan={plan} />}
+    </Card>
+  );
+}

@@ -1,0 +1,36 @@
+import { type ReactNode, useMemo } from 'react';
+
+import { FIRST_STATION_LEVEL, groupUnlocksByLevel } from '@/domain/hideout/levelUnlocks';
+import type { StationPlan } from '@/domain/hideout/stationPlan';
+import { useCatalog } from '@/hooks/useCatalog';
+import { useLocale } from '@/hooks/useLocale';
+import type { HideoutStation } from '@/types/hideout';
+
+import { StationLevel } from './StationLevel';
+import { UnlocksRow } from './UnlocksRow';
+
+type StationLevelListProps = { station: HideoutStation; plan: StationPlan };
+
+export function StationLevelList({ station, plan }: StationLevelListProps): ReactNode {
+  const { localizeText } = useLocale();
+  const { items } = useCatalog();
+  const unlocksByLevel = useMemo(() => groupUnlocksByLevel(items, station.id), [items, station.id]);
+
+  if (station.levels.length === 0) {
+    return (
+      <UnlocksRow
+        title={localizeText(station.name)}
+        unlocks={unlocksByLevel.get(FIRST_STATION_LEVEL)}
+      />
+    );
+  }
+  return station.levels.map((level) => (
+    <StationLevel
+      key={level.level}
+      station={station}
+      level={level}
+      plan={plan}
+      unlocks={unlocksByLevel.get(level.level)}
+    />
+  ));
+}

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+
+import { GOAL_STYLES } from '@/components/goals/goalStyles';
+import type { IconName } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
+import { Picture } from '@/components/ui/Picture';
+import type { HideoutStation } from '@/types/hideout';
+
+/** Glyphs by station id, for the stations that the source has no picture of. */
+const FALLBACK_ICONS = new Map<string, IconName>([
+  ['research_station', 'flask'],
+  ['scrappy', 'bird'],
+  ['stash', 'archive'],
+]);
+
+type StationPictureProps = { station: HideoutStation; size: number };
+
+export function StationPicture({ station, size }: StationPictureProps): ReactNode {
+  const icon = FALLBACK_ICONS.get(station.id) ?? GOAL_STYLES.hideout.icon;
+
+  return (
+    <Picture
+      url={station.imageUrl}
+      contentFit="contain"
+      style={{ width: size, height: size }}
+      fallback={<IconTile icon={icon} color={GOAL_STYLES.hideout.color} size={size} />}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { TraderPortrait } from '@/components/TraderPortrait';
+import { Icon } from '@/components/ui/Icon';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import type { TraderProgress } from '@/domain/quests/questListRows';
+import { useLocale } from '@/hooks/useLocale';
+
+import { useQuestTrader } from './useQuestTrader';
+
+type TraderHeaderProps = { progress: TraderProgress; isExpanded: boolean; onToggle(): void };
+
+export function TraderHeader({
+  progress: { trader, doneCount, questCount },
+  isExpanded,
+  onToggle,
+}: TraderHeaderProps): ReactNode {
+  const { t, formatNumber } = useLocale();
+  const { name, openTrader } = useQuestTrader(trader);
+
+  return (
+    <View className="flex-row items-center gap-2 px-1 pb-2.5 pt-3.5">
+      <Touchable
+        role="link"
+        aria-label={name}
+        disabled={!openTrader}
+        onPress={openTrader}
+        className="min-h-11 shrink flex-row items-center gap-3"
+      >
+        <TraderPortrait trader={trader} size={42} />
+        <Text variant="heading" className="shrink">
+          {name}
+        </Text>
+      </Touchable>
+      <Touchable
+        aria-label={t('quests.traderProgress', {
+          trader: name,
+          current: doneCount,
+          total: questCount,
+        })}
+        aria-expanded={isExpanded}
+        onPress={() => onToggle()}
+        className="min-h-11 min-w-[100px] flex-1 flex-row items-center justify-end gap-2"
+      >
+        <ProgressBar
+          key={trader.id}
+          value={doneCount}
+          total={questCount}
+          className="max-w-[72px] flex-1"
+        />
+        <Text variant="secondary" isNumeric>
+          {formatNumber(doneCount)}/{formatNumber(questCount)}
+        </Text>
+        <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="muted" size={20} />
+      </Touchable>
+    </View>
+  );
+}

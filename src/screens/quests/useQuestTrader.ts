@@ -1,0 +1,23 @@
+import { useCatalog } from '@/hooks/useCatalog';
+import { useLocale } from '@/hooks/useLocale';
+import { useOpenScreen } from '@/hooks/useOpenScreen';
+import type { TraderIdentity } from '@/types/trader';
+
+type QuestTrader = { name: string; openTrader?(): void };
+
+/** Resolves the name and the link of a quest's trader. Research quests name a station as their trader. */
+export function useQuestTrader({ id, name }: TraderIdentity): QuestTrader {
+  const { localizeText } = useLocale();
+  const openScreen = useOpenScreen();
+  const { stationsById, traders } = useCatalog();
+  const station = stationsById.get(id);
+
+  if (station) {
+    return {
+      name: localizeText(station.name),
+      openTrader: () => openScreen('Hideout', { stationId: id }),
+    };
+  }
+  if (!traders.some((trader) => trader.id === id)) return { name };
+  return { name, openTrader: () => openScreen('Traders', { traderId: id }) };
+}
