@@ -1,7 +1,75 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
+import { View } from 'react-native';
 
+import { NoteRow } from '@/components/notes/NoteRow';
+import { useLatestRevisions } from '@/components/notes/useLatestRevisions';
 import { Screen } from '@/components/Screen';
+import { ScreenList } from '@/components/ScreenList';
+import { Button, type ButtonProps } from '@/components/ui/Button';
+import { FullScreenState } from '@/components/ui/FullScreenState';
+import { NoResultsState } from '@/components/ui/NoResultsState';
+import { SearchField } from '@/components/ui/SearchField';
+import { Text } from '@/components/ui/Text';
+import { MINUTE_MS } from '@/constants/time';
+import { useLocale } from '@/hooks/useLocale';
+import { useNow } from '@/hooks/useNow';
+import { useOpenScreen } from '@/hooks/useOpenScreen';
+
+import { useNoteSearch } from './useNoteSearch';
 
 export function NotesScreen(): ReactNode {
-  return <Screen />;
+  const { t } = useLocale();
+  const openScreen = useOpenScreen();
+  const nowMs = useNow(MINUTE_MS);
+  const [query, setQuery] = useState('');
+  const appliedQuery = useDeferredValue(query.trim());
+  const allNotes = useLatestRevisions();
+  const notes = useNoteSearch(allNotes, appliedQuery);
+
+  function createNote(): void {
+    // An active query could hide the new note from the list.
+    setQuery('');
+    openScreen('NoteEditor');
+  }
+
+  const createAction: ButtonProps = {
+    label: t('notes.newNote'),
+    icon: 'plus',
+    onPress: createNote,
+  };
+
+  if (allNotes.length === 0) {
+    return (
+      <Screen title={t('notes.title')}>
+        <FullScreenState
+          icon="notebook-outline"
+          title={t('notes.empty.title')}
+          message={t('notes.empty.message')}
+          action={createAction}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen title={t('notes.title')} footer={<Button className="flex-1" {...createAction} />}>
+      <View className="gap-3 px-4 pb-2 pt-3">
+        <SearchField
+          value={query}
+          onChangeText={setQuery}
+          placeholder={t('notes.searchPlaceholder')}
+        />
+        <Text variant="section" aria-live="polite" className="px-1">
+          {t('notes.count', { count: notes.length })}
+        </Text>
+      </View>
+      <ScreenList
+        data={notes}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <NoteRow note={item} nowMs={nowMs} query={appliedQuery} />}
+        scrollResetKey={`${appliedQuery}:${notes[0]?.id}`}
+        ListEmptyComponent={<NoResultsState onClearFilters={() => setQuery('')} />}
+      />
+    </Screen>
+  );
 }

@@ -1,0 +1,34 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+
+import { useLocale } from '@/hooks/useLocale';
+import type { NavigationGuard } from '@/hooks/useNavigationGuard';
+
+import { Button } from '../ui/Button';
+import { Dialog } from '../ui/Dialog';
+
+type UnsavedChangesDialogProps = PropsWithChildren<{ guard: NavigationGuard; onDiscard(): void }>;
+
+/** Opens when `guard` blocks a navigation. Its children are additional buttons. */
+export function UnsavedChangesDialog({
+  guard,
+  onDiscard,
+  children,
+}: UnsavedChangesDialogProps): ReactNode {
+  const { t } = useLocale();
+  return (
+    <Dialog
+      isOpen={guard.isBlocking}
+      title={t('notes.form.unsavedChanges.title')}
+      message={t('notes.form.unsavedChanges.message')}
+      onClose={guard.cancelNavigation}
+    >
+      <Button label={t('notes.form.unsavedChanges.keepEditing')} onPress={guard.cancelNavigation} />
+      {children}
+      <Button
+        label={t('notes.form.unsavedChanges.discard')}
+        variant="destructive"
+        onPress={onDiscard}
+      />
+    </Dialog>
+  );
+}

@@ -1,0 +1,24 @@
+import escapeRegExp from 'lodash/escapeRegExp';
+
+/** More than two lines on any phone; the row adds the trailing ellipsis. */
+const EXCERPT_LENGTH = 240;
+const LEADING_CONTEXT_LENGTH = 24;
+
+function findExcerptStart(body: string, term: string): number {
+  const matchIndex = body.search(new RegExp(escapeRegExp(term), 'i'));
+  const contextIndex = matchIndex - LEADING_CONTEXT_LENGTH;
+  if (contextIndex <= 0) return 0;
+  const spaceOffset = body.slice(contextIndex, matchIndex).search(/\s/);
+  return spaceOffset === -1 ? matchIndex : contextIndex + spaceOffset;
+}
+
+/** Returns one line of `body`, from just before the first word of `query` or else from the start. */
+export function getNoteExcerpt(body: string, query: string): string {
+  const [firstTerm = ''] = query.trim().split(/\s/);
+  const startIndex = findExcerptStart(body, firstTerm);
+  const excerpt = body
+    .slice(startIndex, startIndex + EXCERPT_LENGTH)
+    .replace(/\s+/g, ' ')
+    .trim();
+  return startIndex > 0 ? `…${excerpt}` : excerpt;
+}

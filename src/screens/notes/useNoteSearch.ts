@@ -1,0 +1,48 @@
+import { useEffect, useMemo } from 'react';
+
+import { useLinkTargets } from '@/components/notes/useLinkTargets';
+import { parseNoteLink } from '@/domain/notes/noteContent';
+import { cacheNoteBodies, searchNotes } from '@/domain/notes/noteSearch';
+import { buildSearchIndex } from '@/domain/search/searchIndex';
+import { useLocale } from '@/hooks/useLocale';
+import { getLocalizedNames } from '@/hooks/useSearch';
+import type { NoteRevision } from '@/types/note';
+
+/** Small enough to be normalized within one frame without a JIT. */
+const BATCH_CHARACTER_COUNT = 50_000;
+
+/** Normalizes the bodies of `notes` in batches, so that the first keystroke does not have to. */
+function useBodyCaching(notes: readonly NoteRevision[]): void {
+  useEffect(() => {
+    function cacheNextBatch(): void {
+      if (!cacheNoteBodies(notes, BATCH_CHARACTER_COUNT)) timer = setTimeout(cacheNextBatch);
+    }
+    let timer = setTimeout(cacheNextBatch);
+    return () => clearTimeout(timer);
+  }, [notes]);
+}
+
+/** Returns the `notes` whose title, linked name or body matches `query`; all of them if it is empty. */
+export function useNoteSearch(
+  notes: readonly NoteRevision[],
+  query: string,
+): readonly NoteRevision[] {
+  const locale = useLocale();
+  const targets = useLinkTargets();
+  const isSearching = query !== '';
+  useBodyCaching(notes);
+
+  const titleIndex = useMemo(() => {
+    if (!isSearching) return undefined;
+    return buildSearchIndex(notes, (note) => {
+      const link = parseNoteLink(note);
+      const target = link && targets[link.linkType].get(link.linkId);
+      return target ? [note.title, ...getLocalizedNames(target, locale)] : [note.title];
+    });
+  }, [isSearching, notes, targets, locale]);
+
+  return useMemo(
+    () => (titleIndex ? searchNotes(titleIndex, query) : notes),
+    [titleIndex, query, notes],
+  );
+}
