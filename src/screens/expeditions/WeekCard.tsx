@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { CoinAmount } from '@/components/CoinAmount';
+import { Card } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Text } from '@/components/ui/Text';
+import type { WeekSummary } from '@/domain/expeditions/weekSummary';
+import { useLocale } from '@/hooks/useLocale';
+
+import { OUTCOME_STYLES } from './outcomeStyles';
+import { WeekChart } from './WeekChart';
+
+type WeekCardProps = { summary: WeekSummary; nowMs: number };
+
+export function WeekCard({ summary, nowMs }: WeekCardProps): ReactNode {
+  const { t } = useLocale();
+  const { days, earnedValue, lostValue, extractedCount, diedCount, extractionPercent } = summary;
+  return (
+    <Card testID="week-card" className="gap-3 p-4">
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <View>
+          <Text variant="section" role="heading">
+            {t('expeditions.week.title')}
+          </Text>
+          <CoinAmount amount={earnedValue} variant="hero" />
+        </View>
+        {extractionPercent !== undefined && (
+          <View className="items-end gap-1">
+            <Chip
+              label={t('expeditions.week.extracted', { count: extractedCount })}
+              {...OUTCOME_STYLES.extracted}
+            />
+            <Chip
+              label={t('expeditions.week.died', { count: diedCount })}
+              {...OUTCOME_STYLES.died}
+            />
+          </View>
+        )}
+      </View>
+      <WeekChart days={days} nowMs={nowMs} />
+      <View className="gap-2 border-t border-foreground/5 pt-3">
+        {extractionPercent === undefined ? (
+          <Text variant="secondary">{t('expeditions.week.noExpeditions')}</Text>
+        ) : (
+          <>
+            <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+              <Text variant="label">
+                {t('expeditions.week.extractionRate', { percent: extractionPercent })}
+              </Text>
+              {lostValue > 0 && (
+                <Text variant="secondary">{t('expeditions.lostValue', { value: lostValue })}</Text>
+              )}
+            </View>
+            <ProgressBar value={extractionPercent} total={100} />
+          </>
+        )}
+      </View>
+    </Card>
+  );
+}

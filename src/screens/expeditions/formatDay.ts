@@ -1,0 +1,17 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isSameYear } from 'date-fns/isSameYear';
+
+import type { Locale } from '@/i18n/locale';
+
+/** Returns `Today`, `Yesterday`, or the weekday and date, with the year if it is not the current one. */
+export function formatDay({ t, formatDate }: Locale, dayMs: number, nowMs: number): string {
+  const dayCount = differenceInCalendarDays(nowMs, dayMs);
+  if (dayCount === 0) return t('expeditions.today');
+  if (dayCount === 1) return t('expeditions.yesterday');
+  return formatDate(dayMs, {
+    weekday: 'long',
+    day: 'numeric',
+    month: 'short',
+    ...(!isSameYear(dayMs, nowMs) && { year: 'numeric' }),
+  });
+}
