@@ -1,10 +1,17 @@
-import type { Trader, TraderOffer } from '@/types/trader';
+import type { Trader } from '@/types/trader';
 import { appendToList } from '@/utils/collections';
 
-import { type ItemIndex, resolveItemReference } from './itemIndex';
+import type { ItemIndex } from './itemIndex';
+import { type ResolvedOffer, resolveOffers } from '../traders/offerIndex';
 
 /** An offer that accepts `quantity` units of an item as payment. */
-export type BarterUse = { trader: Trader; offer: TraderOffer; quantity: number };
+export type BarterUse = {
+  trader: Trader;
+  offer: ResolvedOffer;
+  quantity: number;
+  /** What one unit counts towards a value barter, which accepts any quantity. */
+  barterValue?: number;
+};
 
 export function indexBarterUses(
   traders: readonly Trader[],
@@ -12,11 +19,9 @@ export function indexBarterUses(
 ): Map<string, BarterUse[]> {
   const usesByItemId = new Map<string, BarterUse[]>();
   for (const trader of traders) {
-    for (const offer of trader.offers.filter(({ kind }) => kind !== 'sell')) {
-      for (const costItem of offer.costItems) {
-        const item = resolveItemReference(costItem, itemIndex);
-        if (item)
-          appendToList(usesByItemId, item.id, { trader, offer, quantity: costItem.quantity });
+    for (const offer of resolveOffers(trader, itemIndex)) {
+      for (const { item, quantity, barterValue } of offer.costItems) {
+        if (item) appendToList(usesByItemId, item.id, { trader, offer, quantity, barterValue });
       }
     }
   }

@@ -1,30 +1,38 @@
 import type { ReactNode } from 'react';
 
-import { TraderPortrait } from '@/components/TraderPortrait';
-import { ListRow } from '@/components/ui/ListRow';
+import { OfferLinkRow } from '@/components/traders/OfferLinkRow';
 import { Text } from '@/components/ui/Text';
 import type { BarterUse } from '@/domain/items/barterUses';
 import { useLocale } from '@/hooks/useLocale';
-import { useOpenScreen } from '@/hooks/useOpenScreen';
+import { formatOfferItem } from '@/i18n/offerText';
 
 type BarterUseRowProps = { barterUse: BarterUse };
 
-export function BarterUseRow({
-  barterUse: { trader, offer, quantity },
-}: BarterUseRowProps): ReactNode {
-  const { t, formatNumber } = useLocale();
-  const openScreen = useOpenScreen();
+export function BarterUseRow({ barterUse }: BarterUseRowProps): ReactNode {
+  const locale = useLocale();
+  const { t, formatNumber } = locale;
+  const { trader, offer, quantity, barterValue } = barterUse;
+  const title = formatOfferItem(offer.tradedItem, locale);
+  const action = t(`traders.actions.${offer.kind}`, { trader: trader.name });
+
+  if (offer.requiredValue !== undefined) {
+    const valueShare =
+      barterValue === undefined
+        ? t('traders.barter.unlistedValue')
+        : t('traders.barter.valueShare', { value: barterValue, total: offer.requiredValue });
+    return <OfferLinkRow offer={offer} title={title} details={[action, valueShare]} />;
+  }
+
   return (
-    <ListRow
-      title={offer.rewardItems[0]?.englishName ?? trader.name}
-      subtitle={t('itemDetail.relations.barter', { trader: trader.name })}
-      leading={<TraderPortrait trader={trader} />}
+    <OfferLinkRow
+      offer={offer}
+      title={title}
+      details={[action]}
       trailing={
         <Text variant="row" isNumeric>
           ×{formatNumber(quantity)}
         </Text>
       }
-      onPress={() => openScreen('Traders', { traderId: trader.id, offerId: offer.id })}
     />
   );
 }

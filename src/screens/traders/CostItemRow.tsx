@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+
+import { KeepLabelChip } from '@/components/keep/KeepLabelChip';
+import { getInventoryQuantity } from '@/domain/progress';
+import type { ResolvedOfferItem } from '@/domain/traders/offerIndex';
+import { countRequiredUnits } from '@/domain/traders/valueBarter';
+import { useLocale } from '@/hooks/useLocale';
+import { useProgressStore } from '@/stores/progressStore';
+import { joinDetails } from '@/utils/joinDetails';
+
+import { OfferItemRow } from './OfferItemRow';
+
+type CostItemRowProps = { costItem: ResolvedOfferItem; requiredValue: number | undefined };
+
+export function CostItemRow({ costItem, requiredValue }: CostItemRowProps): ReactNode {
+  const { t } = useLocale();
+  const { item, barterValue } = costItem;
+  const quantity = useProgressStore((progress) =>
+    item ? getInventoryQuantity(progress, item.id) : 0,
+  );
+
+  function formatDetails(): string {
+    const inventoryText = t('traders.inventory', { quantity });
+    if (requiredValue === undefined) return inventoryText;
+    if (barterValue === undefined) return t('traders.barter.unlistedValue');
+    const count = countRequiredUnits(requiredValue, barterValue);
+    return joinDetails(
+      t('traders.barter.unitValue', { value: barterValue }),
+      t('traders.barter.requiredUnits', { count }),
+      quantity > 0 && inventoryText,
+    );
+  }
+
+  return (
+    <OfferItemRow
+      offerItem={costItem}
+      subtitle={formatDetails()}
+      trailing={item && <KeepLabelChip item={item} />}
+    />
+  );
+}

@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { TraderPortrait } from '@/components/TraderPortrait';
+import { OfferItemIcon } from '@/components/traders/OfferItemIcon';
+import { OfferPrice } from '@/components/traders/OfferPrice';
+import { StaleOfferChip } from '@/components/traders/StaleOfferChip';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { listOfferComparisons } from '@/domain/traders/offerComparisons';
+import type { ResolvedOffer } from '@/domain/traders/offerIndex';
+import { useCatalog } from '@/hooks/useCatalog';
+import { useLocale } from '@/hooks/useLocale';
+import { formatOfferComparisons, formatOfferItem, formatOfferLimits } from '@/i18n/offerText';
+
+import { BarterCostPreview } from './BarterCostPreview';
+import { DemandChip } from './DemandChip';
+
+type OfferCardProps = {
+  offer: ResolvedOffer;
+  isStale: boolean;
+  isHighlighted?: boolean;
+  isTraderVisible?: boolean;
+  onOpen(offer: ResolvedOffer): void;
+};
+
+export function OfferCard({
+  offer,
+  isStale,
+  isHighlighted = false,
+  isTraderVisible = false,
+  onOpen,
+}: OfferCardProps): ReactNode {
+  const locale = useLocale();
+  const { kind, trader, tradedItem } = offer;
+  const limits = formatOfferLimits(offer, locale);
+  const comparisons = formatOfferComparisons(listOfferComparisons(offer, useCatalog()), locale);
+  return (
+    <Touchable
+      testID={`offer-${offer.key}`}
+      onPress={() => onOpen(offer)}
+      className={`gap-2.5 rounded-row border bg-surface p-[9px] pr-3 ${isHighlighted ? 'border-primary' : 'border-surface'}`}
+    >
+      <View className="flex-row items-center gap-3">
+        <OfferItemIcon offerItem={tradedItem} size={52} />
+        <View className="flex-1 gap-0.5">
+          <View className="flex-row items-center gap-2">
+            <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
+              <Text variant="row" className="shrink">
+                {formatOfferItem(tradedItem, locale)}
+              </Text>
+              {tradedItem.item && <DemandChip item={tradedItem.item} />}
+            </View>
+            <OfferPrice offer={offer} />
+          </View>
+          {isTraderVisible && (
+            <View className="flex-row items-center gap-1.5">
+              <TraderPortrait trader={trader} size={20} />
+              <Text variant="secondary" color="foreground" className="flex-1">
+                {locale.t(`traders.actions.${kind}`, { trader: trader.name })}
+              </Text>
+            </View>
+          )}
+          {limits !== '' && <Text variant="secondary">{limits}</Text>}
+          {comparisons !== '' && <Text variant="secondary">{comparisons}</Text>}
+          {isStale && <StaleOfferChip />}
+        </View>
+      </View>
+      {kind === 'barter' && <BarterCostPreview offer={offer} />}
+    </Touchable>
+  );
+}

@@ -1,0 +1,60 @@
+import sortBy from 'lodash/sortBy';
+import { type ReactNode, useDeferredValue } from 'react';
+import { View } from 'react-native';
+
+import { ScreenList } from '@/components/ScreenList';
+import { NoResultsState } from '@/components/ui/NoResultsState';
+import { SearchField } from '@/components/ui/SearchField';
+import type { ResolvedOffer } from '@/domain/traders/offerIndex';
+import type { CollapsibleSearch } from '@/hooks/useCollapsibleSearch';
+import { useLocale } from '@/hooks/useLocale';
+import { useOfferIndex } from '@/hooks/useOfferIndex';
+import { useSearch } from '@/hooks/useSearch';
+import type { Locale } from '@/i18n/locale';
+import { formatOfferItemName } from '@/i18n/offerText';
+
+import { OfferCard } from './OfferCard';
+
+function getOfferNames({ tradedItem }: ResolvedOffer, locale: Locale): string[] {
+  return [formatOfferItemName(tradedItem, locale), tradedItem.englishName];
+}
+
+type OfferSearchProps = {
+  search: CollapsibleSearch;
+  isRotationExpired: boolean;
+  onOpenOffer(offer: ResolvedOffer): void;
+};
+
+/** Searches the offers of all traders. Sell prices follow the ways to get an item. */
+export function OfferSearch({ search, isRotationExpired, onOpenOffer }: OfferSearchProps): ReactNode {
+  const { t } = useLocale();
+  const appliedQuery = useDeferredValue(search.query.trim());
+  const matches = useSearch(useOfferIndex().offers, appliedQuery, getOfferNames);
+  return (
+    <>
+      <View className="px-4 py-3">
+        <SearchField
+          autoFocus
+          value={search.query}
+          onChangeText={search.setQuery}
+          placeholder={t('traders.searchPlaceholder')}
+        />
+      </View>
+      <ScreenList
+        data={sortBy(matches, ({ kind }) => kind === 'sell')}
+        keyExtractor={({ key }) => key}
+        getItemType={({ kind }) => kind}
+        renderItem={({ item: offer }) => (
+          <OfferCard
+            offer={offer}
+            isTraderVisible
+            isStale={offer.trader.isRotating && isRotationExpired}
+            onOpen={onOpenOffer}
+          />
+        )}
+        scrollResetKey={appliedQuery}
+        ListEmptyComponent={<NoResultsState onClearFilters={() => search.setQuery('')} />}
+      />
+    </>
+  );
+}

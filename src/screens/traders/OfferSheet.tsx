@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { OfferPrice } from '@/components/traders/OfferPrice';
+import { StaleOfferChip } from '@/components/traders/StaleOfferChip';
+import { Section } from '@/components/ui/Section';
+import { Sheet } from '@/components/ui/Sheet';
+import { SECOND_MS } from '@/constants/time';
+import { listOfferComparisons } from '@/domain/traders/offerComparisons';
+import type { ResolvedOffer } from '@/domain/traders/offerIndex';
+import { hasRotationEnded } from '@/domain/traders/rotation';
+import { useCatalog } from '@/hooks/useCatalog';
+import { useLocale } from '@/hooks/useLocale';
+import { useNow } from '@/hooks/useNow';
+import { formatOfferComparisons, formatOfferLimits } from '@/i18n/offerText';
+
+import { OfferCostSection } from './OfferCostSection';
+import { OfferItemRow } from './OfferItemRow';
+
+type OfferSheetProps = { offer: ResolvedOffer; isOpen: boolean; onClose(): void };
+
+/** Both sides of an offer, with a link to each item. */
+export function OfferSheet({ offer, ...sheetProps }: OfferSheetProps): ReactNode {
+  const locale = useLocale();
+  const { t } = locale;
+  const comparisons = listOfferComparisons(offer, useCatalog());
+  const isStale = hasRotationEnded(offer.trader, useNow(SECOND_MS));
+  return (
+    <Sheet
+      {...sheetProps}
+      title={t(`traders.actions.${offer.kind}`, { trader: offer.trader.name })}
+      subtitle={formatOfferLimits(offer, locale) || undefined}
+    >
+      {isStale && <StaleOfferChip />}
+      <Section title={t('traders.barter.reward')}>
+        <View className="-mx-3">
+          <OfferItemRow
+            offerItem={offer.tradedItem}
+            subtitle={formatOfferComparisons(comparisons, locale)}
+            trailing={<OfferPrice offer={offer} />}
+          />
+        </View>
+      </Section>
+      {offer.kind === 'barter' && <OfferCostSection offer={offer} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,83 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { ScreenList } from '@/components/ScreenList';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import type { ResolvedOffer } from '@/domain/traders/offerIndex';
+import { findCurrencyItem, getDefaultOfferKind } from '@/domain/traders/offerLists';
+import type { ExpirySync } from '@/hooks/useExpirySync';
+import { useLocale } from '@/hooks/useLocale';
+import { OFFER_KINDS, type OfferKind, type Trader } from '@/types/trader';
+
+import { CurrencyCard } from './CurrencyCard';
+import { OfferCard } from './OfferCard';
+import { OffersEmptyState } from './OffersEmptyState';
+import { RotationCard } from './RotationCard';
+import { useTraderOffers } from './useTraderOffers';
+
+type TraderOffersProps = {
+  trader: Trader;
+  /** The offer that a link leads to. Its list opens with it highlighted at the top. */
+  linkedOffer: ResolvedOffer | undefined;
+  rotationSync: ExpirySync;
+  onOpenOffer(offer: ResolvedOffer): void;
+};
+
+export function TraderOffers({
+  trader,
+  linkedOffer,
+  rotationSync,
+  onOpenOffer,
+}: TraderOffersProps): ReactNode {
+  const { t, formatNumber } = useLocale();
+  const offers = useTraderOffers(trader, linkedOffer);
+  const [selectedKind, setSelectedKind] = useState<OfferKind>();
+  const defaultKind = getDefaultOfferKind(offers);
+  const kind = selectedKind ?? linkedOffer?.kind ?? defaultKind;
+  const listedOffers = offers.filter((offer) => offer.kind === kind);
+  const currencyItem = findCurrencyItem(listedOffers);
+
+  const header = (
+    <View className="gap-3 pb-3">
+      {trader.rotationEndsAt !== undefined && (
+        <RotationCard endsAt={trader.rotationEndsAt} rotationSync={rotationSync} />
+      )}
+      <SegmentedControl
+        segments={OFFER_KINDS.map((value) => ({
+          value,
+          label: t(`traders.kinds.${value}`),
+          detail: formatNumber(offers.filter((offer) => offer.kind === value).length),
+          detailColor: value === kind ? 'primary' : 'muted',
+        }))}
+        value={kind}
+        onChange={setSelectedKind}
+      />
+      {currencyItem && <CurrencyCard item={currencyItem} />}
+    </View>
+  );
+
+  return (
+    <ScreenList
+      data={listedOffers}
+      keyExtractor={({ key }) => key}
+      renderItem={({ item: offer }) => (
+        <OfferCard
+          offer={offer}
+          isHighlighted={offer === linkedOffer}
+          isStale={trader.isRotating && rotationSync.isExpired}
+          onOpen={onOpenOffer}
+        />
+      )}
+      scrollResetKey={kind}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <OffersEmptyState
+          traderName={trader.name}
+          kind={kind}
+          suggestedKind={defaultKind}
+          onSelectKind={setSelectedKind}
+        />
+      }
+    />
+  );
+}
