@@ -1,3 +1,9 @@
 import type { LeaderEntry } from '@/types/leaderboard';
 
-export const SAMPLE_LEADERBOARD: LeaderEntry[] = [];
+import leaderboard from './data/leaderboard.json';
+
+export const SAMPLE_LEADERBOARD: LeaderEntry[] = leaderboard.map((row, index) => ({
+  ...row,
+  id: row.player,
+  rank: index + 1,
+}));

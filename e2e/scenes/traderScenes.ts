@@ -1,3 +1,111 @@
-import type { ListScenes } from '../support/scene';
+import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
 
-export const listTraderScenes: ListScenes = () => [];
+import { createProgress } from '../../tests/support/builders';
+import type { ListScenes, Scene } from '../support/scene';
+
+const FIXTURES = {
+  sample: {
+    coinTraderId: 'brannock',
+    rotatingTraderId: 'vesper',
+    valueBarterId: 'power_core-barter',
+    fixedBarterId: 'brass_astrolabe-barter',
+    soldItemId: 'power_core',
+    acceptedItemId: 'gold_bar',
+    query: 'journeyman',
+    inventory: { trade_scrip: 34, gnat_rotor: 6, watcher_eye: 2 },
+    goal: { kind: 'hideout', refId: 'armory', targetLevel: 2 },
+  },
+  recorded: {
+    coinTraderId: 'tian_wen',
+    rotatingTraderId: 'cassio',
+    valueBarterId: 'dd0aa881-99b2-4a14-aede-0c245e8a8893',
+    fixedBarterId: 'de245442-1382-45aa-af27-4355e14da9d8',
+    soldItemId: 'combat_mk1',
+    acceptedItemId: 'bronze_statuette',
+    query: 'combat',
+    inventory: { assorted_seeds: 34, wasp_driver: 12, shredder_gyro: 3 },
+    goal: { kind: 'hideout', refId: 'weapon_bench', targetLevel: 3 },
+  },
+} as const;
+
+const TIME_AFTER_ROTATION = '2026-11-05T19:00:00Z';
+
+async function searchOffers(page: Page, t: TFunction, query: string) {
+  await page.getByRole('button', { name: t('common.search'), exact: true }).tap();
+  await page.getByRole('searchbox').fill(query);
+}
+
+function scrollToHeading(page: Page, name: string) {
+  return page
+    .getByRole('heading', { name, exact: true })
+    .evaluate((heading) => heading.scrollIntoView());
+}
+
+const SOURCE_SCENES: Record<keyof typeof FIXTURES, Scene[]> = {
+  sample: [{ name: 'traders-loading', path: '/traders?source=delay', isLoading: true }],
+  recorded: [
+    {
+      name: 'traders-stale-rotation',
+      path: '/traders?traderId=cassio',
+      async prepare(page, t) {
+        await page.clock.setFixedTime(TIME_AFTER_ROTATION);
+        await page.getByText(t('traders.rotation.staleMessage')).waitFor();
+      },
+    },
+  ],
+};
+
+export const listTraderScenes: ListScenes = (dataSource) => {
+  const fixture = FIXTURES[dataSource];
+  const { inventory, goal } = fixture;
+  const playerValues = {
+    progress: createProgress({ demandScope: 'tracked', inventory, goals: [goal] }),
+  };
+  const rotatingTraderPath = `/traders?traderId=${fixture.rotatingTraderId}`;
+  return [
+    { name: 'traders', path: '/traders', playerValues },
+    { name: 'traders-coins', path: `/traders?traderId=${fixture.coinTraderId}` },
+    {
+      name: 'traders-sell',
+      path: `/traders?traderId=${fixture.coinTraderId}`,
+      prepare: (page, t) => page.getByRole('tab', { name: t('traders.kinds.sell') }).tap(),
+    },
+    { name: 'traders-rotating', path: rotatingTraderPath },
+    {
+      name: 'traders-empty-list',
+      path: rotatingTraderPath,
+      prepare: (page, t) => page.getByRole('tab', { name: t('traders.kinds.sell') }).tap(),
+    },
+    {
+      name: 'traders-value-barter',
+      path: `${rotatingTraderPath}&offerId=${fixture.valueBarterId}`,
+      playerValues,
+    },
+    {
+      name: 'traders-fixed-barter',
+      path: `${rotatingTraderPath}&offerId=${fixture.fixedBarterId}`,
+    },
+    {
+      name: 'traders-search',
+      path: '/traders',
+      prepare: (page, t) => searchOffers(page, t, fixture.query),
+    },
+    {
+      name: 'traders-no-results',
+      path: '/traders',
+      prepare: (page, t) => searchOffers(page, t, 'zzzz'),
+    },
+    {
+      name: 'traders-item-sold-by',
+      path: `/items/${fixture.soldItemId}`,
+      prepare: (page, t) => scrollToHeading(page, t('traders.soldBy')),
+    },
+    {
+      name: 'traders-item-barter-uses',
+      path: `/items/${fixture.acceptedItemId}`,
+      prepare: (page, t) => scrollToHeading(page, t('itemDetail.uses')),
+    },
+    ...SOURCE_SCENES[dataSource],
+  ];
+};

@@ -1,4 +1,4 @@
-import memoizeOne from 'memoize-one';
+import { memoizeOne } from 'memoize-one';
 
 import { buildOfferIndex, type OfferIndex } from '@/domain/traders/offerIndex';
 

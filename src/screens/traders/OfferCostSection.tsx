@@ -30,7 +30,8 @@ export function OfferCostSection({ offer }: OfferCostSectionProps): ReactNode {
     </View>
   );
 
-  if (requiredValue === undefined) return <Section title={t('traders.barter.cost')}>{rows}</Section>;
+  if (requiredValue === undefined)
+    return <Section title={t('traders.barter.cost')}>{rows}</Section>;
   return (
     <View className="gap-1">
       <RequiredValueCard offer={offer} requiredValue={requiredValue} />

@@ -26,7 +26,11 @@ type OfferSearchProps = {
 };
 
 /** Searches the offers of all traders. Sell prices follow the ways to get an item. */
-export function OfferSearch({ search, isRotationExpired, onOpenOffer }: OfferSearchProps): ReactNode {
+export function OfferSearch({
+  search,
+  isRotationExpired,
+  onOpenOffer,
+}: OfferSearchProps): ReactNode {
   const { t } = useLocale();
   const appliedQuery = useDeferredValue(search.query.trim());
   const matches = useSearch(useOfferIndex().offers, appliedQuery, getOfferNames);
