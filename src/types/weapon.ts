@@ -37,3 +37,10 @@ export type Attachment = {
   id: string;
   modifiers: StatModifier[];
 };
+
+/** The content of a gun build. */
+export type GunLoadout = {
+  weaponId?: string;
+  /** Attachment id by slot id. */
+  attachments: Record<string, string>;
+};
