@@ -1,3 +1,128 @@
-import type { ListScenes } from '../support/scene';
+import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
 
-export const listGunScenes: ListScenes = () => [];
+import type { GunLoadout } from '@/types/weapon';
+
+import { createProgress } from '../../tests/support/builders';
+import type { ListScenes, Scene } from '../support/scene';
+
+const FIXTURES = {
+  sample: {
+    rifle: {
+      weaponId: 'journeyman_ii',
+      attachments: { muzzle: 'ported_brake', magazine: 'casket_mag' },
+    },
+    fourSlots: {
+      weaponId: 'halcyon_iv',
+      attachments: {
+        muzzle: 'coil_accelerator',
+        grip: 'cord_wrapped_grip',
+        magazine: 'banana_mag',
+        stock: 'carbon_stock',
+      },
+    },
+    launcherId: 'bellringer_i',
+    slotlessId: 'daybreak_i',
+    incompatibleId: 'shell_tube',
+    query: 'shotgun',
+    inventory: { ported_brake: 1, coil_spring: 2, steel_ingot: 4 },
+  },
+  recorded: {
+    rifle: {
+      weaponId: 'renegade_ii',
+      attachments: { muzzle: 'compensator_ii', magazine: 'extended_medium_mag_ii' },
+    },
+    fourSlots: {
+      weaponId: 'bobcat_iv',
+      attachments: {
+        muzzle: 'compensator_iii',
+        grip: 'angled_grip_iii',
+        magazine: 'extended_light_mag_iii',
+        stock: 'kinetic_converter',
+      },
+    },
+    launcherId: 'hullcracker_i',
+    slotlessId: 'jupiter',
+    incompatibleId: 'extended_shotgun_mag_i',
+    query: 'drum mag',
+    inventory: { compensator_ii: 1, medium_gun_parts: 2, steel_spring: 4 },
+  },
+};
+
+const REFERENCE_NAMES = {
+  'item:old_musket': { englishName: 'Old Musket', homonymIds: [] },
+  'item:tin_silencer': { englishName: 'Tin Silencer', homonymIds: [] },
+};
+
+const AMPLIFIED_PATH = '/guns?weaponId=rattler_amplified_more_reload_drum_mag_incendiary_rounds';
+
+const SOURCE_SCENES = {
+  sample: [
+    { name: 'guns-loading', path: '/guns?source=delay', isLoading: true },
+    { name: 'guns-failed', path: '/guns?source=http500' },
+  ],
+  recorded: [
+    { name: 'guns-amplified', path: AMPLIFIED_PATH },
+    { name: 'guns-amplified-picker', path: AMPLIFIED_PATH, prepare: openPicker },
+  ],
+} satisfies Record<string, Scene[]>;
+
+function openPicker(page: Page, t: TFunction) {
+  return page.getByRole('button', { name: t('guns.changeWeapon') }).tap();
+}
+
+async function searchWeapons(page: Page, t: TFunction, query: string) {
+  await openPicker(page, t);
+  await page.getByRole('searchbox').fill(query);
+}
+
+export const listGunScenes: ListScenes = (dataSource) => {
+  const { rifle, fourSlots, launcherId, slotlessId, incompatibleId, query, inventory } =
+    FIXTURES[dataSource];
+  const removedAttachments = {
+    ...rifle,
+    attachments: { muzzle: 'tin_silencer', magazine: incompatibleId },
+  };
+  const removedWeapon = { ...rifle, weaponId: 'old_musket' };
+  const builds = Object.entries({
+    'Long lanes': rifle,
+    'Close quarters': fourSlots,
+    'Old faithful': removedWeapon,
+  }).map(([name, content]) => ({ id: name, name, createdAt: '2026-11-01T12:00:00.000Z', content }));
+
+  function createScene(name: string, draft: GunLoadout, prepare?: Scene['prepare']): Scene {
+    const playerValues = {
+      gunBuilds: { builds, draft },
+      progress: createProgress({ inventory }),
+      referenceNames: REFERENCE_NAMES,
+    };
+    return { name, path: '/guns', playerValues, prepare };
+  }
+
+  return [
+    createScene('guns', rifle),
+    createScene('guns-four-slots', fourSlots),
+    createScene('guns-materials', rifle, (page, t) =>
+      page
+        .getByRole('heading', { name: t('guns.parts.title'), exact: true })
+        .evaluate((heading) => heading.scrollIntoView()),
+    ),
+    createScene('guns-tracked', rifle, (page, t) =>
+      page.getByRole('button', { name: t('guns.parts.track') }).tap(),
+    ),
+    createScene('guns-attachments', rifle, (page) => page.getByTestId('gun-slot-muzzle').tap()),
+    createScene('guns-picker', rifle, openPicker),
+    createScene('guns-picker-search', rifle, (page, t) => searchWeapons(page, t, query)),
+    createScene('guns-picker-no-results', rifle, (page, t) => searchWeapons(page, t, 'zzzz')),
+    createScene('guns-saved-builds', rifle, (page, t) =>
+      page.getByRole('button', { name: t('builds.title') }).tap(),
+    ),
+    createScene('guns-removed-attachments', removedAttachments),
+    createScene('guns-removed-weapon', removedWeapon),
+    { name: 'guns-empty', path: '/guns' },
+    { name: 'guns-launcher', path: `/guns?weaponId=${launcherId}` },
+    { name: 'guns-no-slots', path: `/guns?weaponId=${slotlessId}` },
+    { name: 'guns-not-found', path: '/guns?weaponId=constructor' },
+    ...SOURCE_SCENES[dataSource],
+  ];
+};

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { ListGroup } from '@/components/ui/ListGroup';
+import { StatList } from '@/components/items/StatList';
 import { Section } from '@/components/ui/Section';
-import { Text } from '@/components/ui/Text';
+import { useDataset } from '@/hooks/useDataset';
 import { useLocale } from '@/hooks/useLocale';
+import { useOpenScreen } from '@/hooks/useOpenScreen';
+import { DATASETS } from '@/services/sync/datasets';
 import type { Item } from '@/types/item';
 
 import { useItemStats } from './useItemStats';
@@ -13,22 +14,17 @@ type StatsSectionProps = { item: Item };
 
 export function StatsSection({ item }: StatsSectionProps): ReactNode {
   const { t } = useLocale();
-  const stats = useItemStats(item);
+  const openScreen = useOpenScreen();
+  const weapon = useDataset(DATASETS.weapons).find(({ id }) => id === item.id);
+  const stats = useItemStats(item, weapon);
   if (stats.length === 0) return null;
   return (
-    <Section title={t('itemDetail.stats')}>
-      <ListGroup>
-        {stats.map(({ label, value }, index) => (
-          <View
-            key={index}
-            accessible
-            className="flex-row flex-wrap items-center justify-between gap-x-4 px-4 py-2.5"
-          >
-            <Text color="muted">{label}</Text>
-            <Text variant="label">{value}</Text>
-          </View>
-        ))}
-      </ListGroup>
+    <Section
+      title={t('itemDetail.stats')}
+      detail={weapon && t('guns.openBuilder')}
+      onPressDetail={() => openScreen('GunBuilder', { weaponId: item.id })}
+    >
+      <StatList stats={stats} />
     </Section>
   );
 }

@@ -1,20 +1,18 @@
-import { useDataset } from '@/hooks/useDataset';
+import { computeBaseStats, omitComputedEffects } from '@/domain/guns/gunStats';
+import { type DisplayedStat, useDisplayedEffects } from '@/hooks/useDisplayedEffects';
 import { useLocale } from '@/hooks/useLocale';
-import { DATASETS } from '@/services/sync/datasets';
+import { formatStatName, formatStatValue } from '@/i18n/gunText';
 import type { Item } from '@/types/item';
-import { indexById } from '@/utils/collections';
+import type { Weapon } from '@/types/weapon';
 
-type DisplayedStat = { label: string; value: string };
-
-/** Returns the stats of `item` as display text in the current language. */
-export function useItemStats(item: Item): DisplayedStat[] {
-  const { localizeText, translateTerm, formatNumber } = useLocale();
-  const labelsById = indexById(useDataset(DATASETS.statLabels));
-  return Object.entries(item.stats).map(([id, value]) => ({
-    label: localizeText(labelsById.get(id)?.name ?? { en: id }),
-    value:
-      typeof value === 'number'
-        ? formatNumber(value)
-        : value && translateTerm('terms.statValues', value),
+/** Returns the stats of `item` as display text. The figures of its `weapon` record come first. */
+export function useItemStats(item: Item, weapon: Weapon | undefined): DisplayedStat[] {
+  const locale = useLocale();
+  const effects = useDisplayedEffects(weapon ? omitComputedEffects(item.stats) : item.stats);
+  if (!weapon) return effects;
+  const computedStats = computeBaseStats(weapon, []).map((stat) => ({
+    label: formatStatName(stat.statId, locale),
+    value: formatStatValue(stat, locale),
   }));
+  return [...computedStats, ...effects];
 }
