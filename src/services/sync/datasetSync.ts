@@ -18,6 +18,8 @@ export type DatasetSync = {
   getQueryOptions<T extends IdentifiedRecord>(
     dataset: DatasetDefinition<T>,
   ): UseQueryOptions<DatasetSnapshot<T>>;
+  /** Loads `datasets` from the cache without fetching. */
+  loadCachedDatasets(datasets: readonly DatasetDefinition[]): Promise<void>;
   /** Loads `datasets` from the cache, then fetches those that are missing, failed or 6 hours old. */
   syncDueDatasets(datasets: readonly DatasetDefinition[]): Promise<void>;
   /** Fetches all of `datasets`, whatever their age. */
@@ -67,7 +69,7 @@ export function createDatasetSync({
     if (snapshot) queryClient.setQueryData(getQueryKey(dataset), snapshot);
   }
 
-  async function prepareCaches(datasets: readonly DatasetDefinition[]): Promise<void> {
+  async function loadCachedDatasets(datasets: readonly DatasetDefinition[]): Promise<void> {
     for (const dataset of datasets) {
       if (!cacheLoads.has(dataset.name)) cacheLoads.set(dataset.name, loadCache(dataset));
     }
@@ -100,16 +102,17 @@ export function createDatasetSync({
       queryFn: () => fetchSnapshot(dataset),
       enabled: false,
     }),
+    loadCachedDatasets,
     async syncDueDatasets(datasets) {
-      await prepareCaches(datasets);
+      await loadCachedDatasets(datasets);
       await fetchDatasets(datasets.filter(isDue));
     },
     async syncDatasets(datasets) {
-      await prepareCaches(datasets);
+      await loadCachedDatasets(datasets);
       await fetchDatasets(datasets);
     },
     async retryDatasets(datasets) {
-      await prepareCaches(datasets);
+      await loadCachedDatasets(datasets);
       await fetchDatasets([...datasets, ...LAUNCH_DATASETS.filter(isDue)]);
     },
   };

@@ -34,8 +34,9 @@ function getSyncStatus(states: DatasetState[]): SyncMeta['status'] {
 }
 
 export function computeSyncMeta(states: DatasetState[]): SyncMeta {
+  // A dataset that its source does not provide has an empty snapshot, and no request was made for it.
   const downloads = states.flatMap(({ snapshot, isBundled }) =>
-    snapshot && !isBundled ? [snapshot] : [],
+    snapshot?.records.length && !isBundled ? [snapshot] : [],
   );
   const firstError = states.find(({ error }) => error)?.error;
   return {
