@@ -23,7 +23,7 @@ const FIXTURES = {
     materialId: 'mechanical_components',
     hubId: 'metal_parts',
     weaponId: 'anvil_iv',
-    unlinkedId: 'music_box',
+    unlinkedId: 'alien_duck',
     query: 'wasp driver',
     progress: createProgress({
       demandScope: 'tracked',

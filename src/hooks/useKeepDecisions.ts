@@ -35,3 +35,8 @@ export function useItemsByLabel(): Record<KeepLabel, Item[]> {
 export function useLabelCounts(): Record<KeepLabel, number> {
   return useKeepSelector((context) => mapValues(getItemsByLabel(context), (items) => items.length));
 }
+
+/** Returns the ids of the items labelled Keep. */
+export function useNeededItemIds(): ReadonlySet<string> {
+  return useKeepSelector((context) => new Set(getItemsByLabel(context).keep.map(({ id }) => id)));
+}

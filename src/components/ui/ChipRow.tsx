@@ -9,7 +9,7 @@ export function ChipRow({ children }: PropsWithChildren): ReactNode {
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerClassName="items-center gap-2 px-4"
+        contentContainerClassName="grow items-center gap-2 px-4"
       >
         {children}
       </ScrollView>

@@ -1,7 +1,48 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 
+import { NotFoundState } from '@/components/NotFoundState';
 import { Screen } from '@/components/Screen';
+import { IconButton } from '@/components/ui/IconButton';
+import { useCatalog } from '@/hooks/useCatalog';
+import { useLastKnownName } from '@/hooks/useLastKnownName';
+import { useLocale } from '@/hooks/useLocale';
+import { DATASETS } from '@/services/sync/datasets';
+import type { StackScreenProps } from '@/types/navigation';
 
-export function DependencyGraphScreen(): ReactNode {
-  return <Screen />;
+import { CenterItemCard } from './CenterItemCard';
+import type { GraphCanvasHandle } from './GraphCanvas';
+import { GraphSkeleton } from './GraphSkeleton';
+import { GraphView } from './GraphView';
+import { useCenterHistory } from './useCenterHistory';
+
+export function DependencyGraphScreen({ route }: StackScreenProps<'DependencyGraph'>): ReactNode {
+  const { t } = useLocale();
+  const canvasRef = useRef<GraphCanvasHandle>(null);
+  const { centerId, pushCenter } = useCenterHistory(route.params.itemId);
+  const center = useCatalog().itemsById.get(centerId);
+  const lastKnownName = useLastKnownName('item', centerId);
+
+  return (
+    <Screen
+      title={t('graph.title')}
+      headerRight={
+        center && (
+          <IconButton
+            icon="fit-to-screen-outline"
+            accessibilityLabel={t('graph.fitToScreen')}
+            onPress={() => canvasRef.current?.fitToScreen()}
+          />
+        )
+      }
+      requiredDatasets={[DATASETS.items]}
+      skeleton={<GraphSkeleton />}
+      footer={center && <CenterItemCard item={center} />}
+    >
+      {center ? (
+        <GraphView center={center} canvasRef={canvasRef} onSelectCenter={pushCenter} />
+      ) : (
+        <NotFoundState lastKnownName={lastKnownName} />
+      )}
+    </Screen>
+  );
 }

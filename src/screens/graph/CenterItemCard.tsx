@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { ItemIcon } from '@/components/items/ItemIcon';
+import { KeepLabelChip } from '@/components/keep/KeepLabelChip';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useKeepDecision } from '@/hooks/useKeepDecisions';
+import { useLocale } from '@/hooks/useLocale';
+import { useOpenScreen } from '@/hooks/useOpenScreen';
+import { formatKeepReason } from '@/i18n/keepText';
+import type { Item } from '@/types/item';
+
+type CenterItemCardProps = { item: Item };
+
+/** The line limits keep the height constant, so that the canvas does not resize at each tap. */
+export function CenterItemCard({ item }: CenterItemCardProps): ReactNode {
+  const locale = useLocale();
+  const openScreen = useOpenScreen();
+  const decision = useKeepDecision(item);
+  return (
+    <Touchable
+      testID="graph-center-card"
+      onPress={() => openScreen('ItemDetail', { itemId: item.id })}
+      className="min-h-[72px] flex-1 flex-row items-center gap-2.5 rounded-row bg-surface px-2.5 py-1.5"
+    >
+      <ItemIcon item={item} size={48} />
+      <View className="flex-1 gap-0.5">
+        <Text variant="row" numberOfLines={1}>
+          {locale.localizeText(item.name)}
+        </Text>
+        <View className="flex-row items-center gap-2">
+          <KeepLabelChip item={item} />
+          <Text variant="secondary" numberOfLines={2} className="flex-1">
+            {formatKeepReason(decision, locale)}
+          </Text>
+        </View>
+      </View>
+      <Icon name="chevron-right" color="muted" size={20} />
+    </Touchable>
+  );
+}

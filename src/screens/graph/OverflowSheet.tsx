@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+
+import { ItemIcon } from '@/components/items/ItemIcon';
+import { KeepLabelChip } from '@/components/keep/KeepLabelChip';
+import { ListRow } from '@/components/ui/ListRow';
+import { ListSheet } from '@/components/ui/ListSheet';
+import type { OverflowNode } from '@/domain/graph/dependencyGraph';
+import { useLocale } from '@/hooks/useLocale';
+import { joinDetails } from '@/utils/joinDetails';
+
+type OverflowSheetProps = {
+  node: OverflowNode;
+  isOpen: boolean;
+  onClose(): void;
+  onSelectItem(itemId: string): void;
+};
+
+export function OverflowSheet({
+  node,
+  isOpen,
+  onClose,
+  onSelectItem,
+}: OverflowSheetProps): ReactNode {
+  const { t, localizeText, formatNumber } = useLocale();
+
+  function selectItem(itemId: string): void {
+    onClose();
+    onSelectItem(itemId);
+  }
+
+  return (
+    <ListSheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={localizeText(node.parent.name)}
+      subtitle={joinDetails(
+        t(`graph.sides.${node.side}`),
+        t('items.resultCount', { count: node.neighbors.length }),
+      )}
+      rows={node.neighbors}
+      getRowKey={({ item }) => item.id}
+      renderRow={({ item, edgeKind, link }) => (
+        <ListRow
+          title={localizeText(item.name)}
+          subtitle={joinDetails(
+            t(`graph.edgeKinds.${edgeKind}`),
+            `×${formatNumber(link.quantity)}`,
+          )}
+          leading={<ItemIcon item={item} />}
+          trailing={<KeepLabelChip item={item} />}
+          onPress={() => selectItem(item.id)}
+        />
+      )}
+    />
+  );
+}
