@@ -1,3 +1,6 @@
+import { skillTreeSchema } from '@/services/gameData/bundled/skillTrees';
 import type { SkillTree } from '@/types/skill';
 
-export const SAMPLE_SKILL_TREES: SkillTree[] = [];
+import skillTree from './data/skillTree.json';
+
+export const SAMPLE_SKILL_TREES: SkillTree[] = [skillTreeSchema.parse(skillTree)];

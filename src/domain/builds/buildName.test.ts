@@ -1,0 +1,11 @@
+import { parseBuildName } from './buildName';
+
+it.each([
+  ['  Solo   looter ', { name: 'Solo looter' }],
+  ['x'.repeat(40), { name: 'x'.repeat(40) }],
+  ['x'.repeat(41), { error: 'tooLong' }],
+  ['   ', { error: 'empty' }],
+  ['TANK', { error: 'duplicate' }],
+])('parses %j as %j', (text, expectedResult) => {
+  expect(parseBuildName(text, ['Tank'])).toEqual(expectedResult);
+});

@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { PanZoomView } from '@/components/PanZoomView';
+import { IconButton } from '@/components/ui/IconButton';
+import { computeBranchHeight, computeBranchLayout } from '@/domain/skills/branchLayout';
+import { countBranchPoints, findRefusal, getRank } from '@/domain/skills/skillRules';
+import { useLocale } from '@/hooks/useLocale';
+import type { SkillBuild, SkillNode, SkillTree } from '@/types/skill';
+
+import { getBranchColor } from './branchColors';
+import { BranchGraph } from './BranchGraph';
+import { GateMarker } from './GateMarker';
+import { SkillNodeButton } from './SkillNodeButton';
+import { useBranchViewport } from './useBranchViewport';
+
+type BranchCanvasProps = {
+  tree: SkillTree;
+  branchId: string;
+  build: SkillBuild;
+  selectedNodeId: string | undefined;
+  onPressNode(node: SkillNode): void;
+  onLongPressNode(node: SkillNode): void;
+};
+
+export function BranchCanvas({
+  tree,
+  branchId,
+  build,
+  selectedNodeId,
+  onPressNode,
+  onLongPressNode,
+}: BranchCanvasProps): ReactNode {
+  const { t } = useLocale();
+  const branchNodes = tree.nodes.filter((node) => node.branchId === branchId);
+  const { panZoom, contentSize, panBounds, isOverflowing, isOverview, toggleOverview } =
+    useBranchViewport(branchId, computeBranchHeight(branchNodes));
+  const layout = computeBranchLayout(branchNodes, contentSize.width);
+  const color = getBranchColor(tree, branchId);
+  const branchPoints = countBranchPoints(tree, build.ranks, branchId);
+  return (
+    <View className="flex-1">
+      <PanZoomView panZoom={panZoom} contentSize={contentSize} panBounds={panBounds}>
+        <BranchGraph layout={layout} size={contentSize} ranks={build.ranks} color={color} />
+        {layout.nodes.map(({ node, center, cellWidth }) => (
+          <SkillNodeButton
+            key={node.id}
+            node={node}
+            center={center}
+            cellWidth={cellWidth}
+            rank={getRank(build.ranks, node.id)}
+            color={color}
+            isRefused={findRefusal(tree, build, node) !== undefined}
+            isSelected={node.id === selectedNodeId}
+            onPress={() => onPressNode(node)}
+            onLongPress={() => onLongPressNode(node)}
+          />
+        ))}
+        {layout.gates.map((gate) => (
+          <GateMarker key={gate.y} {...gate} branchPoints={branchPoints} color={color} />
+        ))}
+      </PanZoomView>
+      {/* A screen reader cannot pan, so this button is how it reaches the clipped nodes. */}
+      {isOverflowing && (
+        <IconButton
+          icon={isOverview ? 'magnify-plus-outline' : 'magnify-minus-outline'}
+          accessibilityLabel={isOverview ? t('skills.zoomIn') : t('skills.showWholeBranch')}
+          onPress={toggleOverview}
+          className="absolute bottom-6 right-4 bg-control"
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,83 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { countBranchPoints } from '@/domain/skills/skillRules';
+import { useBottomInset } from '@/hooks/useBottomInset';
+import { useLocale } from '@/hooks/useLocale';
+import type { SkillTree } from '@/types/skill';
+
+import { BranchCanvas } from './BranchCanvas';
+import { getBranchColor } from './branchColors';
+import { DeallocationNotice } from './DeallocationNotice';
+import { GestureHints } from './GestureHints';
+import { InvalidSkillsBanner } from './InvalidSkillsBanner';
+import { PointsToolbar } from './PointsToolbar';
+import { SkillDetails } from './SkillDetails';
+import { useSkillPlanner } from './useSkillPlanner';
+
+/** A taller panel overlaps the canvas instead of resizing it, so that no node moves between taps. */
+const PANEL_MIN_HEIGHT = 106;
+
+type SkillPlannerProps = { tree: SkillTree };
+
+export function SkillPlanner({ tree }: SkillPlannerProps): ReactNode {
+  const { localizeText, formatNumber } = useLocale();
+  const bottomInset = useBottomInset();
+  const planner = useSkillPlanner(tree);
+  const { build, invalidSkills, selectedNode, deallocation } = planner;
+  const [branchId, setBranchId] = useState(tree.branches[0]?.id ?? '');
+
+  const segments = tree.branches.map(({ id, name }) => {
+    const points = countBranchPoints(tree, build.ranks, id);
+    return {
+      value: id,
+      label: localizeText(name),
+      detail: points > 0 ? formatNumber(points) : undefined,
+      detailColor: getBranchColor(tree, id),
+    };
+  });
+
+  function selectBranch(nextBranchId: string): void {
+    setBranchId(nextBranchId);
+    planner.selectNode(undefined);
+  }
+
+  function renderPanelContent(): ReactNode {
+    if (deallocation) return <DeallocationNotice deallocation={deallocation} />;
+    if (!selectedNode) return <GestureHints />;
+    return (
+      <SkillDetails
+        tree={tree}
+        build={build}
+        node={selectedNode}
+        onRemoveRanks={(rankCount) => planner.deallocateRanks(selectedNode, rankCount)}
+      />
+    );
+  }
+
+  return (
+    <View className="flex-1" style={{ paddingBottom: bottomInset + PANEL_MIN_HEIGHT }}>
+      <InvalidSkillsBanner invalidSkills={invalidSkills} onClear={planner.clearInvalidSkills} />
+      <View className="gap-1.5 px-4 pt-1.5">
+        <PointsToolbar tree={tree} build={build} onChangeBonusPoints={planner.changeBonusPoints} />
+        <SegmentedControl segments={segments} value={branchId} onChange={selectBranch} />
+      </View>
+      <BranchCanvas
+        tree={tree}
+        branchId={branchId}
+        build={build}
+        selectedNodeId={selectedNode?.id}
+        onPressNode={planner.allocateRank}
+        onLongPressNode={(node) => planner.deallocateRanks(node, node.maxRank)}
+      />
+      <View
+        testID="skill-panel"
+        className="absolute inset-x-4 justify-center rounded-row border border-foreground/10 bg-surface px-3.5 py-2"
+        style={{ bottom: bottomInset, minHeight: PANEL_MIN_HEIGHT }}
+      >
+        {renderPanelContent()}
+      </View>
+    </View>
+  );
+}
