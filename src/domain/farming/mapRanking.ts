@@ -1,0 +1,68 @@
+import orderBy from 'lodash/orderBy';
+
+import type { Item } from '@/types/item';
+import type { GameMap, MapArea, MapPoint } from '@/types/map';
+
+import { type FarmingIndex, listAreaLootZones } from './farmingIndex';
+
+/** Where one item is found on one map. The point lists are empty until its points are loaded. */
+export type MapSources = {
+  map: GameMap;
+  areas: MapArea[];
+  isQuestMap: boolean;
+  questPoints: MapPoint[];
+  itemPoints: MapPoint[];
+  enemyPoints: MapPoint[];
+  /** The map condition that the points need; set only when an ordinary raid has no source. */
+  condition?: string;
+};
+
+function findMapSources(item: Item, map: GameMap, index: FarmingIndex): MapSources {
+  const groups = index.pointGroupsByMapId.get(map.id);
+  const lootZones = listAreaLootZones(item, index);
+  const quests = index.questsByItemId.get(item.id) ?? [];
+  const drops = index.dropsByItemId.get(item.id) ?? [];
+
+  const areas = map.areas.filter((area) => area.lootZones.some((zone) => lootZones.includes(zone)));
+  const questPoints = quests.flatMap(({ slug = '' }) => groups?.pointsByQuestSlug.get(slug) ?? []);
+  const isQuestMap = questPoints.length > 0 || quests.some(({ mapIds }) => mapIds.includes(map.id));
+  const itemPoints = groups?.pointsByItemId.get(item.id) ?? [];
+  const enemyPoints = drops.flatMap(({ enemy }) => groups?.pointsByEnemyId.get(enemy.id) ?? []);
+
+  const points = [...itemPoints, ...enemyPoints];
+  const isInOrdinaryRaid =
+    areas.length > 0 || isQuestMap || points.some(({ conditions }) => !conditions);
+  const condition = isInOrdinaryRaid ? undefined : points[0]?.conditions?.[0];
+  const isPresent = ({ conditions }: MapPoint): boolean =>
+    !conditions || conditions.some((name) => name === condition);
+
+  return {
+    map,
+    areas,
+    isQuestMap,
+    questPoints,
+    itemPoints: itemPoints.filter(isPresent),
+    enemyPoints: enemyPoints.filter(isPresent),
+    condition,
+  };
+}
+
+/**
+ * Returns the maps that have a source of `item`. Those that need no map condition come first, then:
+ * the maps of its quest, the most gathering spots, the most matching areas, the most enemy spawns.
+ */
+export function rankMapsForItem(item: Item, index: FarmingIndex): MapSources[] {
+  const sourcesByMap = index.maps
+    .map((map) => findMapSources(item, map, index))
+    .filter(
+      ({ isQuestMap, areas, itemPoints, enemyPoints }) =>
+        isQuestMap || areas.length + itemPoints.length + enemyPoints.length > 0,
+    );
+  return orderBy(sourcesByMap, [
+    ({ condition }) => condition !== undefined,
+    ({ isQuestMap }) => !isQuestMap,
+    ({ itemPoints }) => -itemPoints.length,
+    ({ areas }) => -areas.length,
+    ({ enemyPoints }) => -enemyPoints.length,
+  ]);
+}
