@@ -9,9 +9,10 @@ import type { MapPoint } from '@/types/map';
 import { useDataset } from './useDataset';
 import { useRuntime } from './useRuntime';
 
-const groupsCache = new WeakMap<MapPoint[], PointGroups>();
+const groupsCache = new WeakMap<readonly MapPoint[], PointGroups>();
 
-function getPointGroups(points: MapPoint[]): PointGroups {
+/** Returns `points` grouped, computed once for each loaded list. */
+export function getPointGroups(points: readonly MapPoint[]): PointGroups {
   const groups = groupsCache.get(points) ?? groupPoints(points);
   groupsCache.set(points, groups);
   return groups;

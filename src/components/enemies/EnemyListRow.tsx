@@ -5,8 +5,8 @@ import { useLocale } from '@/hooks/useLocale';
 import { useOpenScreen } from '@/hooks/useOpenScreen';
 import type { Enemy } from '@/types/enemy';
 
-import { ListRow } from '../ui/ListRow';
 import { EnemyPicture } from './EnemyPicture';
+import { ListRow } from '../ui/ListRow';
 
 type EnemyListRowProps = { enemy: Enemy; subtitle?: string };
 

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Enemy } from '@/types/enemy';
 
+import { getEnemyColor } from './toughnessStyles';
 import { Glow } from '../ui/Glow';
 import { Icon } from '../ui/Icon';
 import { Picture } from '../ui/Picture';
-import { getEnemyColor } from './toughnessStyles';
 
 type EnemyPictureProps = { enemy: Enemy; glyphSize: number };
 

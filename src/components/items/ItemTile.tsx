@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { useLocale } from '@/hooks/useLocale';
 import type { Item } from '@/types/item';
 
+import { ItemIcon } from './ItemIcon';
 import { Badge } from '../ui/Badge';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { ItemIcon } from './ItemIcon';
 
 type ItemTileProps = { item: Item; quantity?: number; onPress(): void };
 

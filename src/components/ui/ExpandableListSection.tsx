@@ -25,7 +25,9 @@ export function ExpandableListSection<Row>({
   const { t } = useLocale();
   const [isExpanded, setIsExpanded] = useState(false);
   if (rows.length === 0) return null;
-  const toggleLabel = isExpanded ? t('common.showLess') : t('common.seeAll', { total: rows.length });
+  const toggleLabel = isExpanded
+    ? t('common.showLess')
+    : t('common.seeAll', { total: rows.length });
   return (
     <Section
       title={title}

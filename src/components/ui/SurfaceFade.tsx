@@ -10,7 +10,11 @@ type SurfaceFadeProps = { height: number };
 export function SurfaceFade({ height }: SurfaceFadeProps): ReactNode {
   const gradientId = useId();
   return (
-    <View aria-hidden className="pointer-events-none absolute inset-x-0 -bottom-px" style={{ height }}>
+    <View
+      aria-hidden
+      className="pointer-events-none absolute inset-x-0 -bottom-px"
+      style={{ height }}
+    >
       <Svg width="100%" height="100%">
         <Defs>
           <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>

@@ -6,8 +6,8 @@ import { appendToList } from '@/utils/collections';
 
 import { type EnemyDrop, indexEnemyDrops } from '../bestiary/enemyDrops';
 import type { Catalog } from '../catalog';
-import { type ItemLinkKind, resolveItemReference } from '../items/itemIndex';
 import type { PointGroups } from './pointGroups';
+import { type ItemLinkKind, resolveItemReference } from '../items/itemIndex';
 
 /** Lookup tables from an item to the ways of getting it. */
 export type ItemSourceIndex = {

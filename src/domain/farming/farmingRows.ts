@@ -15,7 +15,9 @@ export function buildItemRows(
   items: readonly Item[],
   neededItems: readonly NeededItem[],
 ): FarmingRow[] {
-  const missingQuantities = new Map(neededItems.map((entry) => [entry.item, entry.missingQuantity]));
+  const missingQuantities = new Map(
+    neededItems.map((entry) => [entry.item, entry.missingQuantity]),
+  );
   return items.map((item) => ({
     key: item.id,
     kind: 'item',

@@ -5,10 +5,10 @@ import type { GameMap } from '@/types/map';
 import type { Quest } from '@/types/quest';
 import { appendToList } from '@/utils/collections';
 
-import type { KeepContext } from '../keep/keepContext';
-import { decideKeepLabel } from '../keep/keepRule';
 import type { FarmingIndex } from './farmingIndex';
 import { rankMapsForItem } from './mapRanking';
+import type { KeepContext } from '../keep/keepContext';
+import { decideKeepLabel } from '../keep/keepRule';
 
 export type NeededItem = { item: Item; missingQuantity: number; isTracked: boolean };
 

@@ -5,10 +5,10 @@ import without from 'lodash/without';
 
 import type { MapPoint } from '@/types/map';
 
-import { getDistance } from '../maps/geometry';
 import type { MapSources } from './mapRanking';
 import type { PointGroups } from './pointGroups';
 import { isSameFloor, listCandidateStops, type RouteStop } from './routeStops';
+import { getDistance } from '../maps/geometry';
 
 /** Every order of the stops is measured, so the cost grows with the factorial of this value. */
 const MAX_STOP_COUNT = 4;

@@ -4,13 +4,13 @@ import minBy from 'lodash/minBy';
 import sortBy from 'lodash/sortBy';
 
 import type { Point } from '@/types/geometry';
-import type { GameMap, MapPoint } from '@/types/map';
+import type { MapPoint } from '@/types/map';
 
-import { getDistance } from '../maps/geometry';
 import type { MapSources } from './mapRanking';
+import { getDistance } from '../maps/geometry';
 
-/** The radius that one stop covers, as a fraction of the width of the playable area. */
-const STOP_RADIUS_FRACTION = 0.04;
+/** The radius that one stop covers. Neighbouring areas are about 400 map pixels apart. */
+const STOP_RADIUS_PX = 150;
 const MAX_CANDIDATE_COUNT = 8;
 
 export type RouteStop = {
@@ -28,10 +28,6 @@ export function isSameFloor(left: Location, right: Location): boolean {
   return !left.floorId || !right.floorId || left.floorId === right.floorId;
 }
 
-function getStopRadius({ bounds: [minX, , maxX] }: GameMap): number {
-  return (maxX - minX) * STOP_RADIUS_FRACTION;
-}
-
 function isNearby(left: Location, right: Location, radius: number): boolean {
   // The first comparison rejects most points without computing a distance.
   return (
@@ -41,14 +37,13 @@ function isNearby(left: Location, right: Location, radius: number): boolean {
   );
 }
 
-/** Returns a stop at the one of `points` that is nearest to `center`, if any is within `radius`. */
+/** Returns a stop at the one of `points` that is nearest to `center`, if any is within its radius. */
 function createStop(
   kind: RouteStop['kind'],
   center: Location & { name?: string },
   points: MapPoint[],
-  radius: number,
 ): RouteStop | undefined {
-  const nearbyPoints = points.filter((point) => isNearby(point, center, radius));
+  const nearbyPoints = points.filter((point) => isNearby(point, center, STOP_RADIUS_PX));
   const point = minBy(nearbyPoints, (nearbyPoint) => getDistance(nearbyPoint, center));
   return point && { kind, point, pointCount: nearbyPoints.length, areaName: center.name };
 }
@@ -64,25 +59,26 @@ function listClusterCenters(points: MapPoint[], cellSize: number): Location[] {
     .map((cell) => ({ x: meanBy(cell, 'x'), y: meanBy(cell, 'y'), floorId: cell[0]?.floorId }));
 }
 
-function listStops(sources: MapSources, containers: MapPoint[], radius: number): RouteStop[] {
+function listStops(sources: MapSources, containers: MapPoint[]): RouteStop[] {
   const listClusterStops = (kind: RouteStop['kind'], points: MapPoint[]): RouteStop[] =>
-    listClusterCenters(points, radius).flatMap(
-      (center) => createStop(kind, center, points, radius) ?? [],
+    listClusterCenters(points, STOP_RADIUS_PX).flatMap(
+      (center) => createStop(kind, center, points) ?? [],
     );
 
   if (sources.questPoints.length > 0) return listClusterStops('quest', sources.questPoints);
   if (sources.itemPoints.length > 0) return listClusterStops('item', sources.itemPoints);
   if (sources.areas.length === 0) return listClusterStops('enemy', sources.enemyPoints);
-  return sources.areas.flatMap((area) => createStop('area', area, containers, radius) ?? []);
+  return sources.areas.flatMap((area) => createStop('area', area, containers) ?? []);
 }
 
 /** Returns the densest stops for the most direct source in `sources`, no two of them overlapping. */
 export function listCandidateStops(sources: MapSources, containers: MapPoint[]): RouteStop[] {
-  const radius = getStopRadius(sources.map);
-  const stops = sortBy(listStops(sources, containers, radius), ({ pointCount }) => -pointCount);
+  const stops = sortBy(listStops(sources, containers), ({ pointCount }) => -pointCount);
   const candidates: RouteStop[] = [];
   for (const stop of stops) {
-    const isCovered = candidates.some(({ point }) => isNearby(point, stop.point, 2 * radius));
+    const isCovered = candidates.some(({ point }) =>
+      isNearby(point, stop.point, 2 * STOP_RADIUS_PX),
+    );
     if (!isCovered) candidates.push(stop);
   }
   return candidates.slice(0, MAX_CANDIDATE_COUNT);

@@ -14,7 +14,10 @@ export function BestiarySkeleton(): ReactNode {
       {times(ROW_COUNT, (rowIndex) => (
         <View key={rowIndex} className="flex-row gap-2">
           {times(COLUMN_COUNT, (columnIndex) => (
-            <View key={columnIndex} className="h-44 flex-1 justify-end gap-2 rounded-row bg-surface p-3">
+            <View
+              key={columnIndex}
+              className="h-44 flex-1 justify-end gap-2 rounded-row bg-surface p-3"
+            >
               <View className="h-3.5 w-3/5 rounded-full bg-control" />
               <View className="h-6 w-2/5 rounded-full bg-control" />
             </View>

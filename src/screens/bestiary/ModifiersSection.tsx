@@ -29,7 +29,11 @@ export function ModifiersSection({ modifiers }: ModifiersSectionProps): ReactNod
               </Text>
               <Multiplier value={multiplier} />
             </View>
-            <ProgressBar value={multiplier} total={maxMultiplier} color={getMultiplierColor(multiplier)} />
+            <ProgressBar
+              value={multiplier}
+              total={maxMultiplier}
+              color={getMultiplierColor(multiplier)}
+            />
           </View>
         ))}
       </Card>

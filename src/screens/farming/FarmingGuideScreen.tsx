@@ -1,7 +1,30 @@
 import type { ReactNode } from 'react';
 
+import { NotFoundState } from '@/components/NotFoundState';
 import { Screen } from '@/components/Screen';
+import { DetailSkeleton } from '@/components/ui/DetailSkeleton';
+import { useCatalog } from '@/hooks/useCatalog';
+import { useLastKnownName } from '@/hooks/useLastKnownName';
+import { useLocale } from '@/hooks/useLocale';
+import { DATASETS } from '@/services/sync/datasets';
+import type { StackScreenProps } from '@/types/navigation';
 
-export function FarmingGuideScreen(): ReactNode {
-  return <Screen />;
+import { FarmingGuide } from './FarmingGuide';
+import { FARMING_DATASETS } from './useFarmingIndex';
+
+export function FarmingGuideScreen({ route }: StackScreenProps<'FarmingGuide'>): ReactNode {
+  const { itemId } = route.params;
+  const { t } = useLocale();
+  const item = useCatalog().itemsById.get(itemId);
+  const lastKnownName = useLastKnownName('item', itemId);
+  return (
+    <Screen
+      title={t('farming.guideTitle')}
+      requiredDatasets={[DATASETS.items, DATASETS.maps]}
+      optionalDatasets={FARMING_DATASETS}
+      skeleton={<DetailSkeleton />}
+    >
+      {item ? <FarmingGuide item={item} /> : <NotFoundState lastKnownName={lastKnownName} />}
+    </Screen>
+  );
 }

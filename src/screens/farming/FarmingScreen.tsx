@@ -1,7 +1,40 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
+import { View } from 'react-native';
 
 import { Screen } from '@/components/Screen';
+import { SearchField } from '@/components/ui/SearchField';
+import { SearchToggleButton } from '@/components/ui/SearchToggleButton';
+import { useCollapsibleSearch } from '@/hooks/useCollapsibleSearch';
+import { useLocale } from '@/hooks/useLocale';
+import { useMapPointPrefetch } from '@/hooks/useMapPointPrefetch';
+import { DATASETS, KEEP_RULE_DATASETS } from '@/services/sync/datasets';
+
+import { FarmingList } from './FarmingList';
+import { FARMING_DATASETS } from './useFarmingIndex';
 
 export function FarmingScreen(): ReactNode {
-  return <Screen />;
+  const { t } = useLocale();
+  const search = useCollapsibleSearch();
+  const appliedQuery = useDeferredValue(search.query.trim());
+  useMapPointPrefetch();
+  return (
+    <Screen
+      title={t('farming.title')}
+      headerRight={<SearchToggleButton search={search} />}
+      requiredDatasets={[...KEEP_RULE_DATASETS, DATASETS.maps]}
+      optionalDatasets={FARMING_DATASETS}
+    >
+      {search.isOpen && (
+        <View className="px-4 pb-1 pt-3">
+          <SearchField
+            autoFocus
+            value={search.query}
+            onChangeText={search.setQuery}
+            placeholder={t('farming.searchPlaceholder')}
+          />
+        </View>
+      )}
+      <FarmingList query={appliedQuery} onClearQuery={() => search.setQuery('')} />
+    </Screen>
+  );
 }

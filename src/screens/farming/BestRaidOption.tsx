@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { ItemTile } from '@/components/items/ItemTile';
+import { MapPreview } from '@/components/maps/MapPreview';
+import { ChipButton } from '@/components/ui/ChipButton';
+import { Icon } from '@/components/ui/Icon';
+import { SurfaceFade } from '@/components/ui/SurfaceFade';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import type { RaidOption } from '@/domain/farming/nextRaid';
+import { useLocale } from '@/hooks/useLocale';
+import { useOpenScreen } from '@/hooks/useOpenScreen';
+
+import { formatRaidReasons } from './farmingText';
+import { getCenterStrip } from './getCenterStrip';
+
+const PREVIEW_ITEM_COUNT = 4;
+const PREVIEW_QUEST_COUNT = 2;
+
+type BestRaidOptionProps = { option: RaidOption; onPress(): void };
+
+export function BestRaidOption({ option, onPress }: BestRaidOptionProps): ReactNode {
+  const locale = useLocale();
+  const openScreen = useOpenScreen();
+  const { map, neededItems, quests } = option;
+  return (
+    <View className="gap-2 pb-3">
+      <Touchable testID="best-raid-option" onPress={() => onPress()}>
+        <View>
+          <MapPreview map={map} bounds={getCenterStrip(map)} className="h-32" />
+          <SurfaceFade height={72} />
+        </View>
+        <View className="-mt-7 flex-row items-center gap-2 pl-4 pr-3">
+          <View className="flex-1 gap-0.5">
+            <Text variant="title">{locale.localizeText(map.name)}</Text>
+            <Text variant="label" color="primary">
+              {formatRaidReasons(option, locale)}
+            </Text>
+          </View>
+          <Icon name="chevron-right" color="muted" size={20} />
+        </View>
+      </Touchable>
+      {quests.length > 0 && (
+        <View className="flex-row flex-wrap gap-x-2 px-4">
+          {quests.slice(0, PREVIEW_QUEST_COUNT).map(({ id, name }) => (
+            <ChipButton
+              key={id}
+              role="link"
+              icon="flag-variant"
+              iconColor="primary"
+              label={locale.localizeText(name)}
+              onPress={() => openScreen('QuestDetail', { questId: id })}
+            />
+          ))}
+        </View>
+      )}
+      {neededItems.length > 0 && (
+        <View className="flex-row px-1.5 pt-2">
+          {neededItems.slice(0, PREVIEW_ITEM_COUNT).map(({ item, missingQuantity }) => (
+            <ItemTile
+              key={item.id}
+              item={item}
+              quantity={missingQuantity}
+              onPress={() => openScreen('FarmingGuide', { itemId: item.id })}
+            />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}

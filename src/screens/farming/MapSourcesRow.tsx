@@ -1,0 +1,44 @@
+import uniq from 'lodash/uniq';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { ChipButton } from '@/components/ui/ChipButton';
+import { ListRow } from '@/components/ui/ListRow';
+import type { MapSources } from '@/domain/farming/mapRanking';
+import { useLocale } from '@/hooks/useLocale';
+import { useOpenScreen } from '@/hooks/useOpenScreen';
+
+import { formatMapReasons } from './farmingText';
+import { MapThumbnail } from './MapThumbnail';
+
+type MapSourcesRowProps = { sources: MapSources; rank: number };
+
+/** A ranked map with the reasons for its rank, and a link to each matching area. */
+export function MapSourcesRow({ sources, rank }: MapSourcesRowProps): ReactNode {
+  const locale = useLocale();
+  const openScreen = useOpenScreen();
+  const { map } = sources;
+  const areaNames = uniq(sources.areas.map(({ name }) => name));
+  return (
+    <View testID={`map-sources-${map.id}`} className="pt-1.5">
+      <ListRow
+        title={locale.localizeText(map.name)}
+        subtitle={formatMapReasons(sources, locale)}
+        leading={<MapThumbnail map={map} rank={rank} />}
+        onPress={() => openScreen('MapView', { mapId: map.id })}
+      />
+      <View className="flex-row flex-wrap gap-x-1.5 px-4 pb-1.5">
+        {areaNames.map((areaName) => (
+          <ChipButton
+            key={areaName}
+            role="link"
+            icon="map-marker"
+            iconColor="warning"
+            label={areaName}
+            onPress={() => openScreen('MapView', { mapId: map.id, areaName })}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { NoticeCard } from '@/components/ui/NoticeCard';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { useLocale } from '@/hooks/useLocale';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useSyncMeta } from '@/hooks/useSyncMeta';
+import { getMapPointsDataset } from '@/services/sync/mapPointsDataset';
+import { useNetworkStore } from '@/stores/networkStore';
+
+type PendingRouteCardProps = { mapId: string };
+
+/** Stands in for the route while the points of `mapId` load, or after they failed to. */
+export function PendingRouteCard({ mapId }: PendingRouteCardProps): ReactNode {
+  const { t } = useLocale();
+  const { datasetSync } = useRuntime();
+  const isOnline = useNetworkStore((network) => network.isOnline);
+  const datasets = [getMapPointsDataset(mapId)];
+  const { failure } = useSyncMeta(datasets);
+
+  if (!failure) {
+    return (
+      <View className="-mx-4 -mt-3">
+        <Skeleton>
+          <View className="h-[420px] overflow-hidden rounded-card bg-surface">
+            <View className="h-56 bg-control" />
+          </View>
+        </Skeleton>
+      </View>
+    );
+  }
+  if (!isOnline) return <NoticeCard icon="wifi-off" message={t('farming.route.offline')} />;
+  return (
+    <NoticeCard
+      icon="cloud-alert-outline"
+      message={t('farming.route.failed')}
+      detail={t(`sync.failures.${failure}`)}
+      action={{ label: t('common.retry'), onPress: () => datasetSync.retryDatasets(datasets) }}
+    />
+  );
+}
