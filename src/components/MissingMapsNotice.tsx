@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useDataset } from '@/hooks/useDataset';
 import { useLocale } from '@/hooks/useLocale';
-import { usePointGroups } from '@/hooks/usePointGroups';
+import { useSourcePoints } from '@/hooks/useSourcePoints';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSyncMeta } from '@/hooks/useSyncMeta';
 import { DATASETS } from '@/services/sync/datasets';
@@ -16,9 +16,9 @@ export function MissingMapsNotice(): ReactNode {
   const { t } = useLocale();
   const { datasetSync } = useRuntime();
   const isOnline = useNetworkStore((network) => network.isOnline);
-  const pointGroupsByMapId = usePointGroups();
+  const sourcePointsByMapId = useSourcePoints();
   const datasets = useDataset(DATASETS.maps)
-    .filter(({ id }) => !pointGroupsByMapId.has(id))
+    .filter(({ id }) => !sourcePointsByMapId.has(id))
     .map(({ id }) => getMapPointsDataset(id));
   const { isFetching, failure } = useSyncMeta(datasets);
   if (datasets.length === 0) return null;

@@ -6,8 +6,9 @@ import { appendToList } from '@/utils/collections';
 
 import { type EnemyDrop, indexEnemyDrops } from '../bestiary/enemyDrops';
 import type { Catalog } from '../catalog';
-import type { PointGroups } from './pointGroups';
-import { type ItemLinkKind, resolveItemReference } from '../items/itemIndex';
+import type { SourcePoints } from './sourcePoints';
+import type { ItemLinkKind } from '../items/itemIndex';
+import { buildOfferIndex } from '../traders/offerIndex';
 
 /** Lookup tables from an item to the ways of getting it. */
 export type ItemSourceIndex = {
@@ -22,7 +23,7 @@ export type ItemSourceIndex = {
 export type FarmingIndex = ItemSourceIndex & {
   maps: readonly GameMap[];
   /** Holds only the maps whose points have been loaded. */
-  pointGroupsByMapId: ReadonlyMap<string, PointGroups>;
+  sourcePointsByMapId: ReadonlyMap<string, SourcePoints>;
 };
 
 export type SourceKind = 'quest' | 'lootZone' | 'enemy' | 'recycle' | 'trader' | 'craft' | 'reward';
@@ -45,9 +46,6 @@ function indexQuestItems({ quests, itemsById }: Catalog): Map<string, Quest[]> {
 }
 
 export function buildItemSourceIndex(catalog: Catalog, enemies: readonly Enemy[]): ItemSourceIndex {
-  const tradedItemIds = catalog.traders
-    .flatMap(({ offers }) => offers.flatMap(({ rewardItems }) => rewardItems))
-    .flatMap((reference) => resolveItemReference(reference, catalog)?.id ?? []);
   const rewards = [
     ...catalog.quests.flatMap((quest) => [...quest.rewards, ...quest.optionalRewards]),
     ...catalog.openProjects.flatMap(({ phases }) => phases.flatMap((phase) => phase.rewards)),
@@ -56,7 +54,7 @@ export function buildItemSourceIndex(catalog: Catalog, enemies: readonly Enemy[]
     catalog,
     dropsByItemId: indexEnemyDrops(enemies, catalog),
     questsByItemId: indexQuestItems(catalog),
-    tradedItemIds: new Set(tradedItemIds),
+    tradedItemIds: new Set(buildOfferIndex(catalog).offersByRewardId.keys()),
     rewardItemIds: new Set(rewards.map(({ itemId }) => itemId)),
   };
 }

@@ -9,7 +9,8 @@ import { type FarmingIndex, listAreaLootZones } from './farmingIndex';
 export type MapSources = {
   map: GameMap;
   areas: MapArea[];
-  isQuestMap: boolean;
+  /** The quest on this map during which the item is found. */
+  questId?: string;
   questPoints: MapPoint[];
   itemPoints: MapPoint[];
   enemyPoints: MapPoint[];
@@ -18,20 +19,20 @@ export type MapSources = {
 };
 
 function findMapSources(item: Item, map: GameMap, index: FarmingIndex): MapSources {
-  const groups = index.pointGroupsByMapId.get(map.id);
+  const sourcePoints = index.sourcePointsByMapId.get(map.id);
   const lootZones = listAreaLootZones(item, index);
   const quests = index.questsByItemId.get(item.id) ?? [];
   const drops = index.dropsByItemId.get(item.id) ?? [];
 
   const areas = map.areas.filter((area) => area.lootZones.some((zone) => lootZones.includes(zone)));
-  const questPoints = quests.flatMap(({ slug = '' }) => groups?.pointsByQuestSlug.get(slug) ?? []);
-  const isQuestMap = questPoints.length > 0 || quests.some(({ mapIds }) => mapIds.includes(map.id));
-  const itemPoints = groups?.pointsByItemId.get(item.id) ?? [];
-  const enemyPoints = drops.flatMap(({ enemy }) => groups?.pointsByEnemyId.get(enemy.id) ?? []);
+  const quest = quests.find(({ mapIds, slug = '' }) => mapIds.includes(map.id) || sourcePoints?.pointsByQuestSlug.has(slug));
+  const questPoints = sourcePoints?.pointsByQuestSlug.get(quest?.slug ?? '') ?? [];
+  const itemPoints = sourcePoints?.pointsByItemId.get(item.id) ?? [];
+  const enemyPoints = drops.flatMap(({ enemy }) => sourcePoints?.pointsByEnemyId.get(enemy.id) ?? []);
 
   const points = [...itemPoints, ...enemyPoints];
   const isInOrdinaryRaid =
-    areas.length > 0 || isQuestMap || points.some(({ conditions }) => !conditions);
+    areas.length > 0 || quest !== undefined || points.some(({ conditions }) => !conditions);
   const condition = isInOrdinaryRaid ? undefined : points[0]?.conditions?.[0];
   const isPresent = ({ conditions }: MapPoint): boolean =>
     !conditions || conditions.some((name) => name === condition);
@@ -39,7 +40,7 @@ function findMapSources(item: Item, map: GameMap, index: FarmingIndex): MapSourc
   return {
     map,
     areas,
-    isQuestMap,
+    questId: quest?.id,
     questPoints,
     itemPoints: itemPoints.filter(isPresent),
     enemyPoints: enemyPoints.filter(isPresent),
@@ -55,12 +56,12 @@ export function rankMapsForItem(item: Item, index: FarmingIndex): MapSources[] {
   const sourcesByMap = index.maps
     .map((map) => findMapSources(item, map, index))
     .filter(
-      ({ isQuestMap, areas, itemPoints, enemyPoints }) =>
-        isQuestMap || areas.length + itemPoints.length + enemyPoints.length > 0,
+      ({ questId, areas, itemPoints, enemyPoints }) =>
+        questId !== undefined || areas.length + itemPoints.length + enemyPoints.length > 0,
     );
   return orderBy(sourcesByMap, [
     ({ condition }) => condition !== undefined,
-    ({ isQuestMap }) => !isQuestMap,
+    ({ questId }) => questId === undefined,
     ({ itemPoints }) => -itemPoints.length,
     ({ areas }) => -areas.length,
     ({ enemyPoints }) => -enemyPoints.length,

@@ -6,7 +6,7 @@ import without from 'lodash/without';
 import type { MapPoint } from '@/types/map';
 
 import type { MapSources } from './mapRanking';
-import type { PointGroups } from './pointGroups';
+import type { SourcePoints } from './sourcePoints';
 import { isSameFloor, listCandidateStops, type RouteStop } from './routeStops';
 import { getDistance } from '../maps/geometry';
 
@@ -34,7 +34,7 @@ function preferPoints(points: MapPoint[], predicate: (point: MapPoint) => boolea
  * shortest straight-line path to an extract, which is the last stop. Returns no stops when the map
  * has no source point or no extract.
  */
-export function planRoute(sources: MapSources, { containers, extracts }: PointGroups): RouteStop[] {
+export function planRoute(sources: MapSources, { containers, extracts }: SourcePoints): RouteStop[] {
   const candidates = listCandidateStops(sources, containers);
   const densestPoint = candidates[0]?.point;
   if (!densestPoint) return [];

@@ -7,7 +7,7 @@ import { Section } from '@/components/ui/Section';
 import { useDataset } from '@/hooks/useDataset';
 import { useLocale } from '@/hooks/useLocale';
 import { useMapPointPrefetch } from '@/hooks/useMapPointPrefetch';
-import { usePointGroups } from '@/hooks/usePointGroups';
+import { useSourcePoints } from '@/hooks/useSourcePoints';
 import { DATASETS } from '@/services/sync/datasets';
 
 type EnemyMapsSectionProps = { enemyId: string };
@@ -16,11 +16,11 @@ type EnemyMapsSectionProps = { enemyId: string };
 export function EnemyMapsSection({ enemyId }: EnemyMapsSectionProps): ReactNode {
   const { t } = useLocale();
   const maps = useDataset(DATASETS.maps);
-  const pointGroupsByMapId = usePointGroups();
+  const sourcePointsByMapId = useSourcePoints();
   useMapPointPrefetch();
   const mapIds = maps
     .map(({ id }) => id)
-    .filter((mapId) => pointGroupsByMapId.get(mapId)?.pointsByEnemyId.has(enemyId));
+    .filter((mapId) => sourcePointsByMapId.get(mapId)?.pointsByEnemyId.has(enemyId));
 
   if (mapIds.length > 0) {
     return (
@@ -32,7 +32,7 @@ export function EnemyMapsSection({ enemyId }: EnemyMapsSectionProps): ReactNode 
   }
   return (
     <Section title={t('common.showOnMap')}>
-      {pointGroupsByMapId.size < maps.length ? (
+      {sourcePointsByMapId.size < maps.length ? (
         <MissingMapsNotice />
       ) : (
         <NoticeCard icon="map-marker-off-outline" message={t('bestiary.noSpawns')} />

@@ -17,7 +17,9 @@ type MapSourcesRowProps = { sources: MapSources; rank: number };
 export function MapSourcesRow({ sources, rank }: MapSourcesRowProps): ReactNode {
   const locale = useLocale();
   const openScreen = useOpenScreen();
-  const { map } = sources;
+  const { map, questId } = sources;
+  const enemyIds = uniq(sources.enemyPoints.map((point) => point.enemyId));
+  const enemyId = enemyIds.length === 1 ? enemyIds[0] : undefined;
   const areaNames = uniq(sources.areas.map(({ name }) => name));
   return (
     <View testID={`map-sources-${map.id}`} className="pt-1.5">
@@ -25,7 +27,7 @@ export function MapSourcesRow({ sources, rank }: MapSourcesRowProps): ReactNode 
         title={locale.localizeText(map.name)}
         subtitle={formatMapReasons(sources, locale)}
         leading={<MapThumbnail map={map} rank={rank} />}
-        onPress={() => openScreen('MapView', { mapId: map.id })}
+        onPress={() => openScreen('MapView', { mapId: map.id, questId, enemyId })}
       />
       <View className="flex-row flex-wrap gap-x-1.5 px-4 pb-1.5">
         {areaNames.map((areaName) => (

@@ -7,20 +7,20 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { NoticeCard } from '@/components/ui/NoticeCard';
 import { Touchable } from '@/components/ui/Touchable';
 import type { MapSources } from '@/domain/farming/mapRanking';
-import type { PointGroups } from '@/domain/farming/pointGroups';
+import type { SourcePoints } from '@/domain/farming/sourcePoints';
 import { planRoute } from '@/domain/farming/route';
 import { useLocale } from '@/hooks/useLocale';
 import { useOpenScreen } from '@/hooks/useOpenScreen';
 
 import { RouteStopRow } from './RouteStopRow';
 
-type RouteCardProps = { sources: MapSources; pointGroups: PointGroups };
+type RouteCardProps = { sources: MapSources; sourcePoints: SourcePoints };
 
-export function RouteCard({ sources, pointGroups }: RouteCardProps): ReactNode {
+export function RouteCard({ sources, sourcePoints }: RouteCardProps): ReactNode {
   const { t } = useLocale();
   const openScreen = useOpenScreen();
   const { map } = sources;
-  const stops = planRoute(sources, pointGroups);
+  const stops = planRoute(sources, sourcePoints);
   if (stops.length === 0) {
     return <NoticeCard icon="map-marker-off-outline" message={t('farming.route.unavailable')} />;
   }

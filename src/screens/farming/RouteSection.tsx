@@ -7,7 +7,7 @@ import { Section } from '@/components/ui/Section';
 import type { MapSources } from '@/domain/farming/mapRanking';
 import { useLocale } from '@/hooks/useLocale';
 import { useMapPoints } from '@/hooks/useMapPoints';
-import { getPointGroups } from '@/hooks/usePointGroups';
+import { getSourcePoints } from '@/hooks/useSourcePoints';
 
 import { formatCondition } from './farmingText';
 import { PendingRouteCard } from './PendingRouteCard';
@@ -38,7 +38,7 @@ export function RouteSection({ ranking, defaultSources }: RouteSectionProps): Re
         <NoticeCard icon="weather-lightning" message={formatCondition(sources.condition, locale)} />
       )}
       {points ? (
-        <RouteCard sources={sources} pointGroups={getPointGroups(points)} />
+        <RouteCard sources={sources} sourcePoints={getSourcePoints(points)} />
       ) : (
         <PendingRouteCard mapId={sources.map.id} />
       )}

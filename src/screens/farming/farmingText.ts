@@ -35,13 +35,13 @@ export function formatCondition(condition: string, { t, translateTerm }: Locale)
 
 /** Returns why a map is ranked for an item, in the order in which the ranking weighs the reasons. */
 export function formatMapReasons(
-  { isQuestMap, itemPoints, areas, enemyPoints, condition }: MapSources,
+  { questId, itemPoints, areas, enemyPoints, condition }: MapSources,
   locale: Locale,
 ): string {
   const { t } = locale;
   return joinDetails(
     condition && formatCondition(condition, locale),
-    isQuestMap && t('farming.reasons.quest'),
+    questId && t('farming.reasons.quest'),
     itemPoints.length > 0 && t('farming.reasons.itemPoints', { count: itemPoints.length }),
     areas.length > 0 && t('farming.reasons.areas', { count: areas.length }),
     enemyPoints.length > 0 && t('farming.reasons.enemyPoints', { count: enemyPoints.length }),

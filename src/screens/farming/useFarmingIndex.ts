@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import type { FarmingIndex } from '@/domain/farming/farmingIndex';
 import { useDataset } from '@/hooks/useDataset';
 import { useItemSourceIndex } from '@/hooks/useItemSourceIndex';
-import { usePointGroups } from '@/hooks/usePointGroups';
+import { useSourcePoints } from '@/hooks/useSourcePoints';
 import { DATASETS, KEEP_RULE_DATASETS } from '@/services/sync/datasets';
 
 /** The launch datasets that the farming rules read. */
@@ -18,9 +18,9 @@ export const FARMING_DATASETS = [
 export function useFarmingIndex(): FarmingIndex {
   const sourceIndex = useItemSourceIndex();
   const maps = useDataset(DATASETS.maps);
-  const pointGroupsByMapId = usePointGroups();
+  const sourcePointsByMapId = useSourcePoints();
   return useMemo(
-    () => ({ ...sourceIndex, maps, pointGroupsByMapId }),
-    [sourceIndex, maps, pointGroupsByMapId],
+    () => ({ ...sourceIndex, maps, sourcePointsByMapId }),
+    [sourceIndex, maps, sourcePointsByMapId],
   );
 }

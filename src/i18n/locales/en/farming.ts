@@ -27,8 +27,8 @@ export const farming = {
     noMaps: 'No map is known for what you still need.',
   },
   missingMaps: {
-    message_one: 'Spawns and plants on {{count, number}} map aren’t counted yet.',
-    message_other: 'Spawns and plants on {{count, number}} maps aren’t counted yet.',
+    message_one: '{{count, number}} map hasn’t been checked for spawns and plants.',
+    message_other: '{{count, number}} maps haven’t been checked for spawns and plants.',
     cellular: 'Map markers download by themselves on Wi-Fi.',
     offline: 'Connect to download the map markers.',
     loading: 'Downloading the map markers…',

@@ -58,7 +58,7 @@ export async function fetchEnemies(client: JsonClient): Promise<FetchedDataset<E
     }
   }
   throw new SourceError(
-    'responseTooLarge',
+    'invalidResponse',
     `Dataset "enemies" has more than ${MAX_PAGE_COUNT} pages`,
   );
 }

@@ -1,7 +1,7 @@
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
-import { groupPoints, type PointGroups } from '@/domain/farming/pointGroups';
+import { indexSourcePoints, type SourcePoints } from '@/domain/farming/sourcePoints';
 import { DATASETS, type DatasetSnapshot } from '@/services/sync/datasets';
 import { getMapPointsDataset } from '@/services/sync/mapPointsDataset';
 import type { MapPoint } from '@/types/map';
@@ -9,28 +9,28 @@ import type { MapPoint } from '@/types/map';
 import { useDataset } from './useDataset';
 import { useRuntime } from './useRuntime';
 
-const groupsCache = new WeakMap<readonly MapPoint[], PointGroups>();
+const sourcePointsCache = new WeakMap<readonly MapPoint[], SourcePoints>();
 
-/** Returns `points` grouped, computed once for each loaded list. */
-export function getPointGroups(points: readonly MapPoint[]): PointGroups {
-  const groups = groupsCache.get(points) ?? groupPoints(points);
-  groupsCache.set(points, groups);
-  return groups;
+/** Indexes each loaded list of `points` once, however many screens read it. */
+export function getSourcePoints(points: readonly MapPoint[]): SourcePoints {
+  const sourcePoints = sourcePointsCache.get(points) ?? indexSourcePoints(points);
+  sourcePointsCache.set(points, sourcePoints);
+  return sourcePoints;
 }
 
-/** Returns the grouped points of every map that has been loaded, by map id. It starts no request. */
-export function usePointGroups(): ReadonlyMap<string, PointGroups> {
+/** Returns the source points of every map that has been loaded, by map id. It starts no request. */
+export function useSourcePoints(): ReadonlyMap<string, SourcePoints> {
   const { datasetSync } = useRuntime();
   const maps = useDataset(DATASETS.maps);
 
   const combineResults = useCallback(
     (results: UseQueryResult<DatasetSnapshot<MapPoint>>[]) => {
-      const groupsByMapId = new Map<string, PointGroups>();
+      const sourcePointsByMapId = new Map<string, SourcePoints>();
       maps.forEach(({ id }, index) => {
         const points = results[index]?.data?.records;
-        if (points) groupsByMapId.set(id, getPointGroups(points));
+        if (points) sourcePointsByMapId.set(id, getSourcePoints(points));
       });
-      return groupsByMapId;
+      return sourcePointsByMapId;
     },
     [maps],
   );

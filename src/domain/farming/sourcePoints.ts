@@ -2,7 +2,7 @@ import type { MapPoint } from '@/types/map';
 import { appendToList } from '@/utils/collections';
 
 /** The points of one map, grouped by what they offer. */
-export type PointGroups = {
+export type SourcePoints = {
   pointsByItemId: Map<string, MapPoint[]>;
   pointsByEnemyId: Map<string, MapPoint[]>;
   pointsByQuestSlug: Map<string, MapPoint[]>;
@@ -11,8 +11,8 @@ export type PointGroups = {
   extracts: MapPoint[];
 };
 
-export function groupPoints(points: readonly MapPoint[]): PointGroups {
-  const groups: PointGroups = {
+export function indexSourcePoints(points: readonly MapPoint[]): SourcePoints {
+  const sourcePoints: SourcePoints = {
     pointsByItemId: new Map(),
     pointsByEnemyId: new Map(),
     pointsByQuestSlug: new Map(),
@@ -21,11 +21,11 @@ export function groupPoints(points: readonly MapPoint[]): PointGroups {
   };
   for (const point of points) {
     const isAccessible = !point.conditions && !point.isBehindLockedDoor;
-    if (point.itemId) appendToList(groups.pointsByItemId, point.itemId, point);
-    else if (point.enemyId) appendToList(groups.pointsByEnemyId, point.enemyId, point);
-    else if (point.questSlug) appendToList(groups.pointsByQuestSlug, point.questSlug, point);
-    else if (point.type === 'extract') groups.extracts.push(point);
-    else if (point.type === 'loot' && isAccessible) groups.containers.push(point);
+    if (point.itemId) appendToList(sourcePoints.pointsByItemId, point.itemId, point);
+    else if (point.enemyId) appendToList(sourcePoints.pointsByEnemyId, point.enemyId, point);
+    else if (point.questSlug) appendToList(sourcePoints.pointsByQuestSlug, point.questSlug, point);
+    else if (point.type === 'extract') sourcePoints.extracts.push(point);
+    else if (point.type === 'loot' && isAccessible) sourcePoints.containers.push(point);
   }
-  return groups;
+  return sourcePoints;
 }

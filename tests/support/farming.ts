@@ -1,0 +1,53 @@
+import { buildItemSourceIndex, type FarmingIndex } from '@/domain/farming/farmingIndex';
+import { indexSourcePoints } from '@/domain/farming/sourcePoints';
+import type { Enemy } from '@/types/enemy';
+import type { GameMap, MapArea, MapPoint } from '@/types/map';
+
+import { createCatalog } from './builders';
+
+export function createEnemy(id: string, lootItemIds: string[] = [], fields: Partial<Enemy> = {}): Enemy {
+  const loot = lootItemIds.map((itemId) => ({ itemId, englishName: itemId }));
+  return { id, name: { en: id }, weakPoints: [], modifiers: {}, loot, ...fields };
+}
+
+export function createArea(name: string, lootZone: string, x = 0): MapArea {
+  return { name, lootZones: [lootZone], x, y: 0 };
+}
+
+export function createMap(id: string, areas: MapArea[] = []): GameMap {
+  return {
+    id,
+    name: { en: id },
+    bounds: [0, 0, 8000, 8000],
+    areas,
+    size: { width: 8000, height: 8000 },
+    tileSizePx: 512,
+    floors: [],
+    conditions: [],
+  };
+}
+
+export function createPoint(id: string, fields: Partial<MapPoint> = {}): MapPoint {
+  return { id, type: 'loot', kind: 'container', x: 0, y: 0, ...fields };
+}
+
+type FarmingData = Parameters<typeof createCatalog>[0] & {
+  enemies?: Enemy[];
+  maps?: GameMap[];
+  pointsByMapId?: Record<string, MapPoint[]>;
+};
+
+export function createFarmingIndex({
+  enemies = [],
+  maps = [],
+  pointsByMapId = {},
+  ...datasets
+}: FarmingData): FarmingIndex {
+  return {
+    ...buildItemSourceIndex(createCatalog(datasets), enemies),
+    maps,
+    sourcePointsByMapId: new Map(
+      Object.entries(pointsByMapId).map(([mapId, points]) => [mapId, indexSourcePoints(points)]),
+    ),
+  };
+}
