@@ -36,7 +36,12 @@ it('has four enemies without loot', () => {
 });
 
 it('has four bosses', () => {
-  expect(enemies.filter(isBoss).map(({ id }) => id)).toEqual(['turbine', 'bully', 'matriarch', 'queen']);
+  expect(enemies.filter(isBoss).map(({ id }) => id)).toEqual([
+    'turbine',
+    'bully',
+    'matriarch',
+    'queen',
+  ]);
 });
 
 it('recommends only catalog items as gear', () => {
@@ -46,7 +51,10 @@ it('recommends only catalog items as gear', () => {
 });
 
 it('ranks the Jupiter first against armor', async () => {
-  const [best] = rankWeaponsAgainstArmor((await gameData.fetchWeapons()).records, catalog.itemsById);
+  const [best] = rankWeaponsAgainstArmor(
+    (await gameData.fetchWeapons()).records,
+    catalog.itemsById,
+  );
 
   expect(best).toMatchObject({ item: { id: 'jupiter' }, armorMultiplier: 3 });
 });

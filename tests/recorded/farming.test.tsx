@@ -19,7 +19,11 @@ beforeAll(async () => {
   for (const { id } of maps) {
     sourcePointsByMapId.set(id, indexSourcePoints((await gameData.fetchMapPoints(id)).records));
   }
-  index = { ...buildItemSourceIndex(await loadCatalog(gameData), enemies), maps, sourcePointsByMapId };
+  index = {
+    ...buildItemSourceIndex(await loadCatalog(gameData), enemies),
+    maps,
+    sourcePointsByMapId,
+  };
 });
 
 function rankMaps(itemId: string) {

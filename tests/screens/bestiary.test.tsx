@@ -37,7 +37,9 @@ describe('an enemy', () => {
   it('shows the chance and the keep label of a drop', async () => {
     await renderApp({ path: '/bestiary/watcher' });
 
-    expect(screen.getByRole('button', { name: /Watcher Eye/ })).toHaveTextContent(/55% chance.*Keep/);
+    expect(screen.getByRole('button', { name: /Watcher Eye/ })).toHaveTextContent(
+      /55% chance.*Keep/,
+    );
   });
 
   it('shows its damage modifiers', async () => {

@@ -23,7 +23,9 @@ describe('the list', () => {
   it('names the best map for the next raid, and why', async () => {
     await renderApp({ path: '/farming', progress: LEDGER_PROGRESS });
 
-    expect(screen.getByTestId('best-raid-option')).toHaveTextContent(/Harrow Docks.*1 item you need · 1 active quest/);
+    expect(screen.getByTestId('best-raid-option')).toHaveTextContent(
+      /Harrow Docks.*1 item you need · 1 active quest/,
+    );
   });
 
   it('opens a sheet with the quests that a map serves', async () => {
@@ -114,7 +116,10 @@ describe('a guide', () => {
     const fetchItems = async () => ({ records: [createItem('relic')] });
 
     it('says so', async () => {
-      await renderApp({ path: '/farming/relic', services: { gameData: { ...fakeGameData, fetchItems } } });
+      await renderApp({
+        path: '/farming/relic',
+        services: { gameData: { ...fakeGameData, fetchItems } },
+      });
 
       expect(screen.getByRole('heading', { name: 'No known source' })).toBeOnTheScreen();
     });
@@ -122,7 +127,10 @@ describe('a guide', () => {
     it('does not say so while the enemies are missing', async () => {
       const fetchEnemies = () => Promise.reject(new SourceError('serverError', 'HTTP 500'));
 
-      await renderApp({ path: '/farming/relic', services: { gameData: { ...fakeGameData, fetchItems, fetchEnemies } } });
+      await renderApp({
+        path: '/farming/relic',
+        services: { gameData: { ...fakeGameData, fetchItems, fetchEnemies } },
+      });
 
       expect(screen.queryByText('No known source')).toBeNull();
     });

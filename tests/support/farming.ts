@@ -5,7 +5,11 @@ import type { GameMap, MapArea, MapPoint } from '@/types/map';
 
 import { createCatalog } from './builders';
 
-export function createEnemy(id: string, lootItemIds: string[] = [], fields: Partial<Enemy> = {}): Enemy {
+export function createEnemy(
+  id: string,
+  lootItemIds: string[] = [],
+  fields: Partial<Enemy> = {},
+): Enemy {
   const loot = lootItemIds.map((itemId) => ({ itemId, englishName: itemId }));
   return { id, name: { en: id }, weakPoints: [], modifiers: {}, loot, ...fields };
 }

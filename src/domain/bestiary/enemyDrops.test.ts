@@ -14,7 +14,14 @@ describe('buildLootTable', () => {
 
   it.each([
     ['orders by sell value without chances', [alloy, cell], ['cell', 'alloy']],
-    ['orders by chance', [{ ...cell, chance: 0.1 }, { ...alloy, chance: 0.9 }], ['alloy', 'cell']],
+    [
+      'orders by chance',
+      [
+        { ...cell, chance: 0.1 },
+        { ...alloy, chance: 0.9 },
+      ],
+      ['alloy', 'cell'],
+    ],
     ['joins an unknown id by English name', [{ ...cell, itemId: 'part' }], ['cell']],
     ['lists an item once', [cell, { ...cell, itemId: 'part' }], ['cell']],
     ['retains a drop outside the catalog', [{ itemId: 'new', englishName: 'New' }], [undefined]],

@@ -1,7 +1,12 @@
 import type { Item } from '@/types/item';
 import type { Trader } from '@/types/trader';
 
-import { createIngredients, createItem, createQuest, createRecipe } from '../../../tests/support/builders';
+import {
+  createIngredients,
+  createItem,
+  createQuest,
+  createRecipe,
+} from '../../../tests/support/builders';
 import { createEnemy, createFarmingIndex } from '../../../tests/support/farming';
 import { findPrimarySource } from './farmingIndex';
 
@@ -20,8 +25,18 @@ const trader: Trader = {
 it.each<[string | undefined, string, Partial<Item>, Datasets]>([
   ['quest', 'a quest item', { isQuestItem: true }, { quests }],
   ['lootZone', 'an item with a loot zone', { lootZones: ['Industrial'] }, {}],
-  ['enemy', 'a dropped machine part', { lootZones: ['ARC'] }, { enemies: [createEnemy('wasp', ['gear'])] }],
-  ['craft', 'an item with a recipe', { recipe: createRecipe({ bolt: 1 }) }, { items: [createItem('bolt')] }],
+  [
+    'enemy',
+    'a dropped machine part',
+    { lootZones: ['ARC'] },
+    { enemies: [createEnemy('wasp', ['gear'])] },
+  ],
+  [
+    'craft',
+    'an item with a recipe',
+    { recipe: createRecipe({ bolt: 1 }) },
+    { items: [createItem('bolt')] },
+  ],
   ['recycle', 'a recycle yield', {}, { items: [createItem('motor', { recycle: oneGear })] }],
   ['trader', 'an offered item', {}, { traders: [trader] }],
   ['reward', 'a quest reward', {}, { quests: [createQuest('errand', { rewards: oneGear })] }],

@@ -2,7 +2,13 @@ import type { Item } from '@/types/item';
 import type { MapPoint } from '@/types/map';
 
 import { createIngredients, createItem, createQuest } from '../../../tests/support/builders';
-import { createArea, createEnemy, createFarmingIndex, createMap, createPoint } from '../../../tests/support/farming';
+import {
+  createArea,
+  createEnemy,
+  createFarmingIndex,
+  createMap,
+  createPoint,
+} from '../../../tests/support/farming';
 import { rankMapsForItem } from './mapRanking';
 
 const gear = createItem('gear', { lootZones: ['Industrial'] });
@@ -17,9 +23,19 @@ function rankMaps(item: Item, pointsByMapId: Record<string, MapPoint[]>) {
   const index = createFarmingIndex({
     items: [item],
     enemies: [createEnemy('wasp', ['driver'])],
-    quests: [createQuest('search', { slug: 'search', mapIds: ['city'], requiredItems: createIngredients({ journal: 1 }) })],
+    quests: [
+      createQuest('search', {
+        slug: 'search',
+        mapIds: ['city'],
+        requiredItems: createIngredients({ journal: 1 }),
+      }),
+    ],
     maps: [
-      createMap('dam', [createArea('Plant', 'Industrial'), createArea('Wreck', 'ARC'), createArea('Park', 'Nature')]),
+      createMap('dam', [
+        createArea('Plant', 'Industrial'),
+        createArea('Wreck', 'ARC'),
+        createArea('Park', 'Nature'),
+      ]),
       createMap('port', [createArea('Yard', 'Industrial'), createArea('Depot', 'Industrial')]),
       createMap('city'),
     ],
@@ -31,11 +47,31 @@ function rankMaps(item: Item, pointsByMapId: Record<string, MapPoint[]>) {
 it.each<[string, Item, Record<string, MapPoint[]>, string[]]>([
   ['ranks by matching areas without any points', gear, {}, ['port', 'dam']],
   ['claims no map for an enemy part without points', driver, {}, []],
-  ['ranks an enemy part by spawns', driver, { dam: [spawn], city: [spawn, spawn] }, ['city', 'dam']],
-  ['ranks a map that needs a condition last', driver, { dam: [stormSpawn, stormSpawn], city: [spawn] }, ['city', 'dam']],
-  ['ranks gathering spots above areas', lemon, { city: [createPoint('tree', { itemId: 'lemon' })] }, ['city', 'dam']],
+  [
+    'ranks an enemy part by spawns',
+    driver,
+    { dam: [spawn], city: [spawn, spawn] },
+    ['city', 'dam'],
+  ],
+  [
+    'ranks a map that needs a condition last',
+    driver,
+    { dam: [stormSpawn, stormSpawn], city: [spawn] },
+    ['city', 'dam'],
+  ],
+  [
+    'ranks gathering spots above areas',
+    lemon,
+    { city: [createPoint('tree', { itemId: 'lemon' })] },
+    ['city', 'dam'],
+  ],
   ['gives the maps of its quest for a quest item', journal, {}, ['city']],
-  ['adds a map that has a spot of the quest', journal, { dam: [createPoint('spot', { questSlug: 'search' })] }, ['dam', 'city']],
+  [
+    'adds a map that has a spot of the quest',
+    journal,
+    { dam: [createPoint('spot', { questSlug: 'search' })] },
+    ['dam', 'city'],
+  ],
 ])('%s', (_title, item, pointsByMapId, expectedMapIds) => {
   expect(rankMaps(item, pointsByMapId).map(({ map }) => map.id)).toEqual(expectedMapIds);
 });

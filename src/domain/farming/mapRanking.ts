@@ -25,10 +25,14 @@ function findMapSources(item: Item, map: GameMap, index: FarmingIndex): MapSourc
   const drops = index.dropsByItemId.get(item.id) ?? [];
 
   const areas = map.areas.filter((area) => area.lootZones.some((zone) => lootZones.includes(zone)));
-  const quest = quests.find(({ mapIds, slug = '' }) => mapIds.includes(map.id) || sourcePoints?.pointsByQuestSlug.has(slug));
+  const quest = quests.find(
+    ({ mapIds, slug = '' }) => mapIds.includes(map.id) || sourcePoints?.pointsByQuestSlug.has(slug),
+  );
   const questPoints = sourcePoints?.pointsByQuestSlug.get(quest?.slug ?? '') ?? [];
   const itemPoints = sourcePoints?.pointsByItemId.get(item.id) ?? [];
-  const enemyPoints = drops.flatMap(({ enemy }) => sourcePoints?.pointsByEnemyId.get(enemy.id) ?? []);
+  const enemyPoints = drops.flatMap(
+    ({ enemy }) => sourcePoints?.pointsByEnemyId.get(enemy.id) ?? [],
+  );
 
   const points = [...itemPoints, ...enemyPoints];
   const isInOrdinaryRaid =

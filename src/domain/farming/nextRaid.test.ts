@@ -1,7 +1,18 @@
 import type { PlayerProgress } from '@/types/progress';
 
-import { createItem, createProgress, createQuest, createStation } from '../../../tests/support/builders';
-import { createArea, createEnemy, createFarmingIndex, createMap, createPoint } from '../../../tests/support/farming';
+import {
+  createItem,
+  createProgress,
+  createQuest,
+  createStation,
+} from '../../../tests/support/builders';
+import {
+  createArea,
+  createEnemy,
+  createFarmingIndex,
+  createMap,
+  createPoint,
+} from '../../../tests/support/farming';
 import { buildKeepContext } from '../keep/keepContext';
 import { listActiveQuests, listNeededItems, rankRaidOptions } from './nextRaid';
 
@@ -13,7 +24,10 @@ const index = createFarmingIndex({
     createItem('syringe', { lootZones: ['Medical'] }),
     createItem('reactor'),
   ],
-  stations: [createStation('bench', [{ gear: 4, reactor: 2 }]), createStation('lab', [{ syringe: 1 }])],
+  stations: [
+    createStation('bench', [{ gear: 4, reactor: 2 }]),
+    createStation('lab', [{ syringe: 1 }]),
+  ],
   quests: [createQuest('survey', { mapIds: ['city'] }), createQuest('anywhere')],
   enemies: [createEnemy('queen', ['reactor'])],
   maps: [
@@ -32,12 +46,18 @@ describe('listNeededItems', () => {
   it.each<[string, Partial<PlayerProgress>, string[]]>([
     ['lists the largest shortfall first', {}, ['gear 4', 'reactor 2', 'syringe 1']],
     ['subtracts the inventory', { inventory: { gear: 1, reactor: 2 } }, ['gear 3', 'syringe 1']],
-    ['lists the items of a tracked goal first', { goals: [{ kind: 'hideout', refId: 'lab', targetLevel: 1 }] }, ['syringe 1', 'gear 4', 'reactor 2']],
+    [
+      'lists the items of a tracked goal first',
+      { goals: [{ kind: 'hideout', refId: 'lab', targetLevel: 1 }] },
+      ['syringe 1', 'gear 4', 'reactor 2'],
+    ],
     ['follows the demand scope', { demandScope: 'tracked' }, []],
   ])('%s', (_title, progress, expectedEntries) => {
     const neededItems = listNeededItems(createContext(progress));
 
-    expect(neededItems.map(({ item, missingQuantity }) => `${item.id} ${missingQuantity}`)).toEqual(expectedEntries);
+    expect(neededItems.map(({ item, missingQuantity }) => `${item.id} ${missingQuantity}`)).toEqual(
+      expectedEntries,
+    );
   });
 });
 

@@ -19,11 +19,35 @@ function listStopIds(points: MapPoint[], areas: MapArea[] = []) {
 }
 
 it.each([
-  ['orders the stops towards the extract', [createPlant('middle', 2000), createPlant('near', 1000), createPlant('far', 3000), elevator], ['far', 'middle', 'near', 'elevator']],
-  ['ends at the nearest extract', [createPlant('plant', 3000), elevator, { ...elevator, id: 'lift', x: 4000 }], ['plant', 'lift']],
-  ['prefers any extract to a hatch', [createPlant('plant', 3000), elevator, { ...elevator, id: 'hatch', kind: 'hatch', x: 3000 }], ['plant', 'elevator']],
-  ['merges neighbouring points into one stop', [createPlant('left', 1000), createPlant('center', 1010), createPlant('right', 1020), elevator], ['center', 'elevator']],
-  ['stays on one floor', [createPlant('upper', 1000, { floorId: 'top' }), createPlant('lower', 2000, { floorId: 'bottom' }), elevator], ['upper', 'elevator']],
+  [
+    'orders the stops towards the extract',
+    [createPlant('middle', 2000), createPlant('near', 1000), createPlant('far', 3000), elevator],
+    ['far', 'middle', 'near', 'elevator'],
+  ],
+  [
+    'ends at the nearest extract',
+    [createPlant('plant', 3000), elevator, { ...elevator, id: 'lift', x: 4000 }],
+    ['plant', 'lift'],
+  ],
+  [
+    'prefers any extract to a hatch',
+    [createPlant('plant', 3000), elevator, { ...elevator, id: 'hatch', kind: 'hatch', x: 3000 }],
+    ['plant', 'elevator'],
+  ],
+  [
+    'merges neighbouring points into one stop',
+    [createPlant('left', 1000), createPlant('center', 1010), createPlant('right', 1020), elevator],
+    ['center', 'elevator'],
+  ],
+  [
+    'stays on one floor',
+    [
+      createPlant('upper', 1000, { floorId: 'top' }),
+      createPlant('lower', 2000, { floorId: 'bottom' }),
+      elevator,
+    ],
+    ['upper', 'elevator'],
+  ],
   ['has no stops without an extract', [createPlant('plant', 1000)], []],
   ['has no stops without a source', [elevator], []],
 ])('%s', (_title, points, expectedIds) => {
@@ -38,7 +62,10 @@ it('stops at the unlocked container nearest to the centre of an area', () => {
     elevator,
   ];
 
-  expect(listStopIds(points, [createArea('Plant', 'Industrial', 1000)])).toEqual(['central', 'elevator']);
+  expect(listStopIds(points, [createArea('Plant', 'Industrial', 1000)])).toEqual([
+    'central',
+    'elevator',
+  ]);
 });
 
 it('gives one to four distinct stops and then the extract, for any points', () => {

@@ -34,7 +34,10 @@ function preferPoints(points: MapPoint[], predicate: (point: MapPoint) => boolea
  * shortest straight-line path to an extract, which is the last stop. Returns no stops when the map
  * has no source point or no extract.
  */
-export function planRoute(sources: MapSources, { containers, extracts }: SourcePoints): RouteStop[] {
+export function planRoute(
+  sources: MapSources,
+  { containers, extracts }: SourcePoints,
+): RouteStop[] {
   const candidates = listCandidateStops(sources, containers);
   const densestPoint = candidates[0]?.point;
   if (!densestPoint) return [];

@@ -20,7 +20,9 @@ async function fetchEnemy(fields: object) {
 }
 
 it('maps the loot without a chance', async () => {
-  expect((await fetchEnemy({}))?.loot).toEqual([{ itemId: 'hornet_driver', englishName: 'Hornet Driver' }]);
+  expect((await fetchEnemy({}))?.loot).toEqual([
+    { itemId: 'hornet_driver', englishName: 'Hornet Driver' },
+  ]);
 });
 
 it('adds the bundled facts', async () => {
@@ -32,7 +34,10 @@ it('adds the bundled facts', async () => {
 });
 
 it('accepts an enemy that has no bundled facts', async () => {
-  expect(await fetchEnemy({ id: 'newcomer' })).toMatchObject({ toughness: undefined, weakPoints: [] });
+  expect(await fetchEnemy({ id: 'newcomer' })).toMatchObject({
+    toughness: undefined,
+    weakPoints: [],
+  });
 });
 
 it.each(['Hornet placeholder', ' ', null])('omits the description %p', async (description) => {
