@@ -3,7 +3,13 @@ import clamp from 'lodash/clamp';
 import type { Bounds, Point, Size } from '@/types/geometry';
 
 import type { DependencyGraph, GraphEdge, GraphNode } from './dependencyGraph';
-import { BADGE_OVERHANG, getNodeBox, getNodeHeight, getNodeMetrics } from './nodeMetrics';
+import {
+  BADGE_OVERHANG,
+  getNodeBox,
+  getNodeHeight,
+  getNodeMetrics,
+  LABEL_LINE_HEIGHT,
+} from './nodeMetrics';
 import { getSiblingOffsetY, MARGIN_Y, separateRows, spreadFirstHopNodes } from './rowPositions';
 
 const MARGIN_X = 2;

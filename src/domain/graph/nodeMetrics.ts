@@ -3,7 +3,7 @@ import type { Bounds, Point } from '@/types/geometry';
 /** Room above a tile for its quantity badge. */
 export const BADGE_OVERHANG = 8;
 export const LABEL_GAP = 4;
-const LABEL_LINE_HEIGHT = 13;
+export const LABEL_LINE_HEIGHT = 13;
 
 type NodeMetrics = {
   tileSize: number;
