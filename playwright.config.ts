@@ -3,6 +3,8 @@ import { defineConfig } from '@playwright/test';
 import { CHROMIUM_LAUNCH_OPTIONS } from './e2e/support/chromium';
 import type { AppOptions } from './e2e/support/fixtures';
 
+const OTHER_SOURCE_TAGS = { sample: /@recorded/, recorded: /@sample/ };
+
 export default defineConfig<object, AppOptions>({
   testDir: 'e2e',
   outputDir: 'build/test-results',
@@ -23,12 +25,13 @@ export default defineConfig<object, AppOptions>({
     {
       name: dataSource,
       testMatch: [`e2e/${dataSource}/*.spec.ts`, 'e2e/shared/*.spec.ts'],
+      grepInvert: OTHER_SOURCE_TAGS[dataSource],
       use: { dataSource },
     },
     {
       name: `screenshots-${dataSource}`,
       testMatch: 'e2e/screenshots.spec.ts',
-      grep: new RegExp(`@${dataSource}`),
+      grepInvert: OTHER_SOURCE_TAGS[dataSource],
       use: { dataSource, deviceScaleFactor: 2 },
     },
   ]),

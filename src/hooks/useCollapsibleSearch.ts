@@ -1,4 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
+
+import { useBackHandler } from './useBackHandler';
 
 export type CollapsibleSearch = {
   isOpen: boolean;
@@ -17,5 +20,6 @@ export function useCollapsibleSearch(): CollapsibleSearch {
     setQuery('');
   }
 
+  useBackHandler(useIsFocused() && isOpen, toggleSearch);
   return { isOpen, query, setQuery, toggleSearch };
 }

@@ -3,6 +3,7 @@ import deburr from 'lodash/deburr';
 const APOSTROPHES = /['’`]/g;
 /** ASCII, general and CJK punctuation, and white space. */
 const SEPARATORS = /[\s!-/:-@[-`{-~¡«·»¿\u2010-\u205E\u3001-\u3003\u3008-\u3011\u30FB]+/g;
+const DIGIT_AFTER_LETTER = /([a-z])(\d)/g;
 const KATAKANA = /[\u30A1-\u30F6]/g;
 const KATAKANA_TO_HIRAGANA_OFFSET = -0x60;
 
@@ -16,6 +17,7 @@ export function normalizeText(text: string): string {
       String.fromCharCode(kana.charCodeAt(0) + KATAKANA_TO_HIRAGANA_OFFSET),
     )
     .replace(APOSTROPHES, '')
+    .replace(DIGIT_AFTER_LETTER, '$1 $2')
     .replace(SEPARATORS, ' ')
     .trim();
 }
