@@ -1,27 +1,33 @@
 import type { ReactNode } from 'react';
 
-import { Icon, type IconName } from '@/components/ui/Icon';
+import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import type { ColorName } from '@/constants/theme';
+import { useLocale } from '@/hooks/useLocale';
+import { useOpenScreen } from '@/hooks/useOpenScreen';
 
-type SectionTileProps = {
-  icon: IconName;
-  color: ColorName;
-  title: string;
-  summary: string;
-  onPress(): void;
-};
+import type { SECTIONS } from './sections';
+
+type SectionTileProps = { section: (typeof SECTIONS)[number]; summary: string };
 
 /** Three tiles fit in a row, or two on a phone narrower than 360 pt. */
-export function SectionTile({ icon, color, title, summary, onPress }: SectionTileProps): ReactNode {
+export function SectionTile({ section, summary }: SectionTileProps): ReactNode {
+  const { t } = useLocale();
+  const openScreen = useOpenScreen();
+  const title = t(`home.tiles.${section.id}`);
+
+  function openSection(): void {
+    if ('tab' in section) openScreen('Tabs', { screen: section.tab });
+    else openScreen(section.screen);
+  }
+
   return (
     <Touchable
       aria-label={`${title}, ${summary}`}
-      onPress={onPress}
+      onPress={openSection}
       className="min-w-[104px] grow basis-[30%] rounded-row bg-surface py-2.5 pl-3 pr-1.5"
     >
-      <Icon name={icon} color={color} size={24} />
+      <Icon name={section.icon} color={section.color} size={24} />
       <Text variant="label" maxFontSizeMultiplier={1.1} className="mt-1">
         {title}
       </Text>
