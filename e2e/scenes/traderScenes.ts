@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 
 import { createProgress } from '../../tests/support/builders';
 import type { ListScenes, Scene } from '../support/scene';
+import { scrollToHeading } from '../support/scrollToHeading';
 
 const FIXTURES = {
   sample: {
@@ -34,12 +35,6 @@ const TIME_AFTER_ROTATION = '2026-11-05T19:00:00Z';
 async function searchOffers(page: Page, t: TFunction, query: string) {
   await page.getByRole('button', { name: t('common.search'), exact: true }).tap();
   await page.getByRole('searchbox').fill(query);
-}
-
-function scrollToHeading(page: Page, name: string) {
-  return page
-    .getByRole('heading', { name, exact: true })
-    .evaluate((heading) => heading.scrollIntoView());
 }
 
 const SOURCE_SCENES: Record<keyof typeof FIXTURES, Scene[]> = {

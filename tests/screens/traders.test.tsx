@@ -1,0 +1,284 @@
+import { screen, within } from '@testing-library/react-native';
+
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/constants/time';
+import { SourceError } from '@/services/gameData/sourceError';
+
+import { fakeGameData } from '../../dev/fakeGameData';
+import { createMemoryStorage } from '../support/memoryStorage';
+import {
+  advanceTime,
+  pressElement,
+  pressRole,
+  renderApp,
+  resumeAppAfter,
+  typeText,
+} from '../support/renderApp';
+import { createOffer, createTrader } from '../support/traderBuilders';
+
+function getOffer(key: string) {
+  return screen.getByTestId(`offer-${key}`);
+}
+
+function listOfferKeys() {
+  return screen.queryAllByTestId(/^offer-/).map(({ props }) => props.testID.replace('offer-', ''));
+}
+
+describe('offer lists', () => {
+  it('has one tab for each trader', async () => {
+    await renderApp({ path: '/traders' });
+
+    const tabs = screen.getAllByRole('tab', {
+      name: /^(Odile|Brannock|Doc Sorrel|Pim|Kasimir|Vesper)$/,
+    });
+
+    expect(tabs).toHaveLength(6);
+  });
+
+  it('opens a trader who only barters on the Barter list', async () => {
+    await renderApp({ path: '/traders' });
+
+    await pressRole('tab', 'Vesper');
+
+    expect(screen.getByRole('tab', { name: 'Barter 7' })).toBeSelected();
+  });
+
+  it('leads from an empty list to one that has rows', async () => {
+    await renderApp({ path: '/traders?traderId=kasimir' });
+    await pressRole('tab', 'Barter 0');
+
+    await pressRole('button', 'See what’s for sale');
+
+    expect(screen.getByRole('tab', { name: 'Buy 13' })).toBeSelected();
+  });
+
+  it('shows the bundle size', async () => {
+    await renderApp({ path: '/traders?traderId=brannock' });
+
+    expect(getOffer('brannock/pistol_rounds-buy')).toHaveTextContent(/Pistol Rounds ×30/);
+  });
+
+  it('shows the level requirement and the daily limit', async () => {
+    await renderApp({ path: '/traders?traderId=brannock&offerId=heron_i-buy' });
+
+    expect(getOffer('brannock/heron_i-buy')).toHaveTextContent(/Level 15 · 1 a day/);
+  });
+
+  it('shows the value of what is handed in', async () => {
+    await renderApp({ path: '/traders' });
+
+    await pressRole('tab', 'Barter 3');
+
+    expect(getOffer('odile/trade_scrip-barter')).toHaveTextContent(
+      /Payment worth 540.*Sells for 600/,
+    );
+  });
+
+  it('marks an item with its remaining demand', async () => {
+    await renderApp({
+      path: '/traders?traderId=odile&offerId=rags-buy',
+      progress: {
+        demandScope: 'tracked',
+        goals: [{ kind: 'craft', refId: 'field_dressing', quantity: 1 }],
+      },
+    });
+
+    expect(getOffer('odile/rags-buy')).toHaveTextContent(/Need 6/);
+  });
+
+  it('opens the item of a purchase', async () => {
+    await renderApp({ path: '/traders?traderId=brannock' });
+
+    await pressElement(getOffer('brannock/pistol_rounds-buy'));
+
+    expect(screen.getByRole('heading', { name: 'Pistol Rounds' })).toBeOnTheScreen();
+  });
+
+  it('lists the other traders when the rotating trader fails to load', async () => {
+    const fetchRotatingTraders = () => Promise.reject(new SourceError('serverError', 'HTTP 500'));
+
+    await renderApp({
+      path: '/traders',
+      services: { gameData: { ...fakeGameData, fetchRotatingTraders } },
+    });
+
+    expect(screen.getByRole('tab', { name: 'Odile' })).toBeSelected();
+  });
+
+  it.each(['nobody', 'constructor', '__proto__'])(
+    'shows "Not found" for the trader id %s',
+    async (traderId) => {
+      await renderApp({ path: `/traders?traderId=${traderId}` });
+
+      expect(screen.getByRole('heading', { name: 'Not found' })).toBeOnTheScreen();
+    },
+  );
+});
+
+describe('search', () => {
+  async function searchOffers(query: string) {
+    await renderApp({ path: '/traders' });
+    await pressRole('button', 'Search');
+    await typeText('Search all traders', query);
+  }
+
+  it('finds the offers of several traders', async () => {
+    await searchOffers('power core');
+
+    expect(listOfferKeys()).toEqual(['odile/power_core-barter', 'vesper/power_core-barter']);
+  });
+
+  it('offers to clear a query without results', async () => {
+    await searchOffers('zzzz');
+
+    await pressRole('button', 'Clear filters');
+
+    expect(screen.getByLabelText('Search all traders')).toHaveDisplayValue('');
+  });
+});
+
+describe('value barter', () => {
+  it('opens the accepted items with their keep labels', async () => {
+    const overrides = { gold_bar: { label: 'keep', updatedAt: '' } } as const;
+    await renderApp({ path: '/traders?traderId=vesper', progress: { overrides } });
+
+    await pressRole('button', /Hand in 18,000 worth of…/);
+
+    const row = within(screen.getByTestId('barter-cost-items')).getByRole('button', {
+      name: /Gold Bar/,
+    });
+    expect(row).toHaveTextContent(/16,000 each · 2 cover it.*Keep/);
+  });
+
+  it('totals the spare items in the inventory', async () => {
+    await renderApp({
+      path: '/traders?traderId=vesper&offerId=power_core-barter',
+      progress: { demandScope: 'tracked', inventory: { gnat_rotor: 5, watcher_eye: 1 } },
+    });
+
+    expect(screen.getByText('Spares in your stash cover 3,000 of 6,000')).toBeOnTheScreen();
+  });
+});
+
+describe('item detail', () => {
+  it('opens an offer from "Sold by" at the top of its list', async () => {
+    await renderApp({ path: '/items/heron_i' });
+
+    await pressRole('button', /Brannock/);
+
+    expect(listOfferKeys()[0]).toBe('brannock/heron_i-buy');
+  });
+
+  it('has no "Sold by" for an item that no trader offers', async () => {
+    await renderApp({ path: '/items/gold_bar' });
+
+    expect(screen.queryByRole('heading', { name: 'Sold by' })).toBeNull();
+  });
+
+  it('states what an item counts for in a value barter', async () => {
+    await renderApp({ path: '/items/gold_bar' });
+
+    expect(screen.getByText('Counts 16,000 toward 18,000')).toBeOnTheScreen();
+  });
+
+  it('localizes the reward of a barter', async () => {
+    const storage = createMemoryStorage();
+    storage.values.set(
+      'player/settings',
+      JSON.stringify({ version: 1, value: { language: 'de' } }),
+    );
+
+    await renderApp({ path: '/items/portable_generator', storage });
+
+    expect(screen.getByText('Energiekern')).toBeOnTheScreen();
+  });
+});
+
+describe('rotation', () => {
+  const ROTATION = {
+    records: [
+      createTrader([createOffer('gold_bar', { price: 1 })], {
+        isRotating: true,
+        rotationEndsAt: '2026-11-03T06:00:05Z',
+      }),
+    ],
+  };
+
+  /** Opens the rotating trader from an item, five seconds before the end of the rotation. */
+  async function openRotatingTrader() {
+    const fetchRotatingTraders = jest.fn().mockResolvedValue(ROTATION);
+    const app = await renderApp({
+      path: '/items/gold_bar',
+      services: { gameData: { ...fakeGameData, fetchRotatingTraders } },
+    });
+    await pressRole('button', /Trader/);
+    fetchRotatingTraders.mockClear();
+    return { ...app, fetchRotatingTraders };
+  }
+
+  it('counts down each second', async () => {
+    await openRotatingTrader();
+
+    await advanceTime(2 * SECOND_MS);
+
+    expect(screen.getByRole('timer')).toHaveTextContent('00:00:03');
+  });
+
+  it('counts down to the end of the rotation that the source serves at zero', async () => {
+    const { fetchRotatingTraders } = await openRotatingTrader();
+    fetchRotatingTraders.mockResolvedValue({
+      records: [{ ...ROTATION.records[0], rotationEndsAt: '2026-11-10T06:30:00Z' }],
+    });
+
+    await resumeAppAfter(MINUTE_MS);
+
+    expect(screen.getByRole('timer')).toHaveTextContent('7d 0h');
+  });
+
+  it('does not repeat the request when the screen is reopened', async () => {
+    const { fetchRotatingTraders } = await openRotatingTrader();
+    await advanceTime(10 * SECOND_MS);
+
+    await pressRole('button', 'Back');
+    await pressRole('button', /Trader/);
+
+    expect(fetchRotatingTraders).toHaveBeenCalledTimes(1);
+  });
+
+  it('does not repeat a failed request when the screen is reopened', async () => {
+    const { fetchRotatingTraders } = await openRotatingTrader();
+    fetchRotatingTraders.mockRejectedValue(new SourceError('serverError', 'HTTP 500'));
+    await advanceTime(10 * SECOND_MS);
+
+    await pressRole('button', 'Back');
+    await pressRole('button', /Trader/);
+
+    expect(fetchRotatingTraders).toHaveBeenCalledTimes(1);
+  });
+
+  it('does not repeat the request after a restart', async () => {
+    const { fetchRotatingTraders, restartApp } = await openRotatingTrader();
+    await resumeAppAfter(HOUR_MS);
+
+    await restartApp({ path: '/traders' });
+
+    expect(fetchRotatingTraders).toHaveBeenCalledTimes(1);
+  });
+
+  it('lets the player check again', async () => {
+    const { fetchRotatingTraders } = await openRotatingTrader();
+    await resumeAppAfter(HOUR_MS);
+
+    await pressRole('button', 'Check for new offers');
+
+    expect(fetchRotatingTraders).toHaveBeenCalledTimes(2);
+  });
+
+  it('marks a stale offer in "Sold by"', async () => {
+    await openRotatingTrader();
+    await pressRole('button', 'Back');
+
+    await resumeAppAfter(HOUR_MS);
+
+    expect(screen.getByRole('button', { name: /Trader/ })).toHaveTextContent(/May be outdated/);
+  });
+});
