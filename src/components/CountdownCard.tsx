@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useLocale } from '@/hooks/useLocale';
 
@@ -9,6 +9,8 @@ import type { IconName } from './ui/Icon';
 import { IconTile } from './ui/IconTile';
 import { Text } from './ui/Text';
 
+/** In a narrower window the title needs the icon's space. */
+const MIN_WIDTH_FOR_ICON = 350;
 const END_TIME_FORMAT = { weekday: 'short', hour: 'numeric', minute: '2-digit' } as const;
 
 type CountdownCardProps = CountdownProps & { title: string; icon: IconName };
@@ -16,9 +18,14 @@ type CountdownCardProps = CountdownProps & { title: string; icon: IconName };
 /** A titled `Countdown`, with its end in the device's time zone. */
 export function CountdownCard({ title, icon, endsAt, color }: CountdownCardProps): ReactNode {
   const { formatDate } = useLocale();
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcon = width / fontScale >= MIN_WIDTH_FOR_ICON;
   return (
-    <Card tint={color} className="flex-row items-center gap-3 p-2.5 pr-3.5">
-      <IconTile icon={icon} color={color} size={42} />
+    <Card
+      tint={color}
+      className={`flex-row items-center gap-3 py-2.5 pr-4 ${hasIcon ? 'pl-2.5' : 'pl-4'}`}
+    >
+      {hasIcon && <IconTile icon={icon} color={color} size={42} />}
       <View className="flex-1">
         <Text variant="row">{title}</Text>
         <Text variant="secondary">{formatDate(endsAt, END_TIME_FORMAT)}</Text>

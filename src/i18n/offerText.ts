@@ -30,8 +30,6 @@ export function formatOfferLimits(
   );
 }
 
-export function formatOfferComparisons(comparisons: OfferComparison[], { t }: Locale): string {
-  return joinDetails(
-    ...comparisons.map(({ kind, value }) => t(`traders.comparisons.${kind}`, { value })),
-  );
+export function formatOfferComparisons(comparisons: OfferComparison[], { t }: Locale): string[] {
+  return comparisons.map(({ kind, value }) => t(`traders.comparisons.${kind}`, { value }));
 }

@@ -6,6 +6,7 @@ import type { Locale } from '@/i18n/locale';
 import { formatOfferItem, formatOfferItemName, formatOfferLimits } from '@/i18n/offerText';
 import { joinDetails } from '@/utils/joinDetails';
 
+import { TraderPortrait } from '../TraderPortrait';
 import { OfferLinkRow } from './OfferLinkRow';
 import { OfferPrice } from './OfferPrice';
 
@@ -35,6 +36,7 @@ export function ItemOfferRow({ offer }: ItemOfferRowProps): ReactNode {
       offer={offer}
       title={offer.trader.name}
       details={[formatItemCost(offer, locale), terms]}
+      leading={<TraderPortrait trader={offer.trader} />}
       trailing={<OfferPrice offer={offer} />}
     />
   );

@@ -6,7 +6,6 @@ import { hasRotationEnded } from '@/domain/traders/rotation';
 import { useNow } from '@/hooks/useNow';
 import { useOpenScreen } from '@/hooks/useOpenScreen';
 
-import { TraderPortrait } from '../TraderPortrait';
 import { StaleOfferChip } from './StaleOfferChip';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
@@ -16,6 +15,7 @@ type OfferLinkRowProps = {
   title: string;
   /** One line each; empty strings are omitted. */
   details: string[];
+  leading: ReactNode;
   trailing?: ReactNode;
 };
 
@@ -26,7 +26,6 @@ export function OfferLinkRow({ offer, details, ...rowProps }: OfferLinkRowProps)
   return (
     <ListRow
       {...rowProps}
-      leading={<TraderPortrait trader={offer.trader} />}
       subtitle={
         <>
           {details.filter(Boolean).map((detail) => (

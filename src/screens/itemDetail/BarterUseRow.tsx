@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { OfferItemIcon } from '@/components/traders/OfferItemIcon';
 import { OfferLinkRow } from '@/components/traders/OfferLinkRow';
 import { Text } from '@/components/ui/Text';
 import type { BarterUse } from '@/domain/items/barterUses';
@@ -12,7 +13,11 @@ export function BarterUseRow({ barterUse }: BarterUseRowProps): ReactNode {
   const locale = useLocale();
   const { t, formatNumber } = locale;
   const { trader, offer, quantity, barterValue } = barterUse;
-  const title = formatOfferItem(offer.tradedItem, locale);
+  const rowProps = {
+    offer,
+    title: formatOfferItem(offer.tradedItem, locale),
+    leading: <OfferItemIcon offerItem={offer.tradedItem} />,
+  };
   const action = t(`traders.actions.${offer.kind}`, { trader: trader.name });
 
   if (offer.requiredValue !== undefined) {
@@ -20,13 +25,12 @@ export function BarterUseRow({ barterUse }: BarterUseRowProps): ReactNode {
       barterValue === undefined
         ? t('traders.barter.unlistedValue')
         : t('traders.barter.valueShare', { value: barterValue, total: offer.requiredValue });
-    return <OfferLinkRow offer={offer} title={title} details={[action, valueShare]} />;
+    return <OfferLinkRow {...rowProps} details={[action, valueShare]} />;
   }
 
   return (
     <OfferLinkRow
-      offer={offer}
-      title={title}
+      {...rowProps}
       details={[action]}
       trailing={
         <Text variant="row" isNumeric>

@@ -7,7 +7,8 @@ import { Text } from '@/components/ui/Text';
 import type { ResolvedOffer } from '@/domain/traders/offerIndex';
 import { useLocale } from '@/hooks/useLocale';
 import { formatOfferItem } from '@/i18n/offerText';
-import { joinDetails } from '@/utils/joinDetails';
+
+import { DetailPhrases } from './DetailPhrases';
 
 const MAX_ICON_COUNT = 3;
 
@@ -18,14 +19,16 @@ export function BarterCostPreview({ offer }: BarterCostPreviewProps): ReactNode 
   const locale = useLocale();
   const { costItems, requiredValue } = offer;
   const hiddenCount = costItems.length - MAX_ICON_COUNT;
+  const phrases =
+    requiredValue === undefined
+      ? costItems.map((costItem) => formatOfferItem(costItem, locale))
+      : [locale.t('traders.barter.requiredValue', { value: requiredValue })];
   return (
     <View className="flex-row items-center gap-2 border-t border-foreground/5 pl-1 pt-2">
       <Icon name="swap-horizontal" color="warning" size={18} />
-      <Text variant="secondary" color="foreground" className="flex-1">
-        {requiredValue === undefined
-          ? joinDetails(...costItems.map((costItem) => formatOfferItem(costItem, locale)))
-          : locale.t('traders.barter.requiredValue', { value: requiredValue })}
-      </Text>
+      <View className="flex-1">
+        <DetailPhrases phrases={phrases} color="foreground" />
+      </View>
       <View aria-hidden className="flex-row items-center gap-1">
         {costItems.slice(0, MAX_ICON_COUNT).map((costItem, index) => (
           <OfferItemIcon key={index} offerItem={costItem} size={28} />

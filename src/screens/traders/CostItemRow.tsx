@@ -18,23 +18,21 @@ export function CostItemRow({ costItem, requiredValue }: CostItemRowProps): Reac
   const quantity = useProgressStore((progress) =>
     item ? getInventoryQuantity(progress, item.id) : 0,
   );
+  const isInventoryVisible = quantity > 0 || requiredValue === undefined;
 
-  function formatDetails(): string {
-    const inventoryText = t('traders.inventory', { quantity });
-    if (requiredValue === undefined) return inventoryText;
+  function formatBarterValue(): string {
+    if (requiredValue === undefined) return '';
     if (barterValue === undefined) return t('traders.barter.unlistedValue');
-    const count = countRequiredUnits(requiredValue, barterValue);
     return joinDetails(
       t('traders.barter.unitValue', { value: barterValue }),
-      t('traders.barter.requiredUnits', { count }),
-      quantity > 0 && inventoryText,
+      t('traders.barter.requiredUnits', { count: countRequiredUnits(requiredValue, barterValue) }),
     );
   }
 
   return (
     <OfferItemRow
       offerItem={costItem}
-      subtitle={formatDetails()}
+      details={[formatBarterValue(), isInventoryVisible && t('traders.inventory', { quantity })]}
       trailing={item && <KeepLabelChip item={item} />}
     />
   );

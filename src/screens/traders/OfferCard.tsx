@@ -15,6 +15,7 @@ import { formatOfferComparisons, formatOfferItem, formatOfferLimits } from '@/i1
 
 import { BarterCostPreview } from './BarterCostPreview';
 import { DemandChip } from './DemandChip';
+import { DetailPhrases } from './DetailPhrases';
 
 type OfferCardProps = {
   offer: ResolvedOffer;
@@ -61,8 +62,7 @@ export function OfferCard({
               </Text>
             </View>
           )}
-          {limits !== '' && <Text variant="secondary">{limits}</Text>}
-          {comparisons !== '' && <Text variant="secondary">{comparisons}</Text>}
+          <DetailPhrases phrases={[limits, ...comparisons]} />
           {isStale && <StaleOfferChip />}
         </View>
       </View>

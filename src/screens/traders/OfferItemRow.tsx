@@ -1,25 +1,44 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { OfferItemIcon } from '@/components/traders/OfferItemIcon';
-import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import type { ResolvedOfferItem } from '@/domain/traders/offerIndex';
 import { useLocale } from '@/hooks/useLocale';
 import { useOpenScreen } from '@/hooks/useOpenScreen';
 import { formatOfferItem } from '@/i18n/offerText';
 
-type OfferItemRowProps = { offerItem: ResolvedOfferItem; subtitle: ReactNode; trailing: ReactNode };
+import { DetailPhrases, type DetailPhrasesProps } from './DetailPhrases';
 
-/** A `ListRow` for one side of an offer. It opens the item if the catalog has it. */
-export function OfferItemRow({ offerItem, ...rowProps }: OfferItemRowProps): ReactNode {
+type OfferItemRowProps = {
+  offerItem: ResolvedOfferItem;
+  details: DetailPhrasesProps['phrases'];
+  /** Placed beside the name, or below a name that needs the whole line. */
+  trailing: ReactNode;
+};
+
+/** An item on one side of an offer. It opens the item if the catalog has it. */
+export function OfferItemRow({ offerItem, details, trailing }: OfferItemRowProps): ReactNode {
   const locale = useLocale();
   const openScreen = useOpenScreen();
   const { item } = offerItem;
   return (
-    <ListRow
-      {...rowProps}
-      title={formatOfferItem(offerItem, locale)}
-      leading={<OfferItemIcon offerItem={offerItem} size={44} />}
+    <Touchable
+      disabled={!item}
       onPress={item && (() => openScreen('ItemDetail', { itemId: item.id }))}
-    />
+      className="flex-row items-center gap-3 px-4 py-2"
+    >
+      <OfferItemIcon offerItem={offerItem} size={44} />
+      <View className="flex-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-0.5">
+          <Text variant="row" className="shrink">
+            {formatOfferItem(offerItem, locale)}
+          </Text>
+          {trailing}
+        </View>
+        <DetailPhrases phrases={details} />
+      </View>
+    </Touchable>
   );
 }

@@ -32,11 +32,11 @@ export function OfferSheet({ offer, ...sheetProps }: OfferSheetProps): ReactNode
       subtitle={formatOfferLimits(offer, locale) || undefined}
     >
       {isStale && <StaleOfferChip />}
-      <Section title={t('traders.barter.reward')}>
+      <Section title={t(offer.kind === 'sell' ? 'traders.barter.cost' : 'traders.barter.reward')}>
         <View className="-mx-3">
           <OfferItemRow
             offerItem={offer.tradedItem}
-            subtitle={formatOfferComparisons(comparisons, locale)}
+            details={formatOfferComparisons(comparisons, locale)}
             trailing={<OfferPrice offer={offer} />}
           />
         </View>

@@ -6,8 +6,9 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { TraderIdentity } from '@/types/trader';
 
-const HORIZONTAL_PADDING = 8;
-const MIN_TAB_WIDTH = 50;
+const HORIZONTAL_PADDING = 7;
+/** Fits a word of eight letters at the default text size. */
+const MIN_TAB_WIDTH = 51;
 const MAX_PORTRAIT_SIZE = 52;
 /** The selection ring and the gaps inside and outside it, on both sides. */
 const PORTRAIT_MARGIN = 11;
@@ -29,9 +30,9 @@ export function TraderTabs({ traders, selectedId, onSelect }: TraderTabsProps): 
         horizontal
         showsHorizontalScrollIndicator={false}
         alwaysBounceHorizontal={false}
-        contentContainerStyle={{ flexGrow: 1, paddingHorizontal: HORIZONTAL_PADDING }}
+        contentContainerStyle={{ paddingHorizontal: HORIZONTAL_PADDING }}
       >
-        <View role="tablist" className="grow flex-row">
+        <View role="tablist" className="flex-row">
           {traders.map((trader) => {
             const isSelected = trader.id === selectedId;
             return (
@@ -41,7 +42,8 @@ export function TraderTabs({ traders, selectedId, onSelect }: TraderTabsProps): 
                 aria-label={trader.name}
                 aria-selected={isSelected}
                 onPress={() => onSelect(trader.id)}
-                className="grow items-center gap-1 py-2.5"
+                className="items-center gap-1 py-2.5"
+                style={{ width: tabWidth }}
               >
                 <View
                   className={`rounded-full border-2 p-0.5 ${isSelected ? 'border-primary' : 'border-background'}`}
@@ -51,8 +53,8 @@ export function TraderTabs({ traders, selectedId, onSelect }: TraderTabsProps): 
                 <Text
                   variant="micro"
                   color={isSelected ? 'primary' : 'muted'}
-                  maxFontSizeMultiplier={1.3}
-                  className="px-0.5"
+                  maxFontSizeMultiplier={tabWidth / MIN_TAB_WIDTH}
+                  className="text-center tracking-[-0.2px]"
                 >
                   {trader.name}
                 </Text>

@@ -43,7 +43,7 @@ export function TrialCard({ week, trial }: TrialCardProps): ReactNode {
         onPress={toggleCompletion}
         className="flex-row items-center gap-3 p-2.5 pr-3.5"
       >
-        <TrialPicture trial={trial} mentions={mentions} size={56} />
+        <TrialPicture trial={trial} mentions={mentions} />
         <Text variant="row" className="flex-1">
           {localizeText(trial.text)}
         </Text>

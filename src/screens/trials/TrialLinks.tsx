@@ -28,7 +28,7 @@ export function TrialLinks({ mentions }: TrialLinksProps): ReactNode {
   }
 
   return (
-    <View className="-mt-1 flex-row flex-wrap gap-x-2 px-2.5 pb-1.5">
+    <View className="-mt-2.5 ml-[72px] flex-row flex-wrap gap-x-2 pb-1.5 pr-2.5">
       {mentions.map((mention) => (
         <ChipButton
           key={`${mention.kind}/${mention.id}`}

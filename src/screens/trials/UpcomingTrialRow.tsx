@@ -17,8 +17,8 @@ export function UpcomingTrialRow({ trial }: UpcomingTrialRowProps): ReactNode {
   return (
     <View testID="upcoming-trial">
       <View className="flex-row items-center gap-3 p-2.5">
-        <TrialPicture trial={trial} mentions={mentions} size={44} />
-        <Text variant="label" className="flex-1">
+        <TrialPicture trial={trial} mentions={mentions} />
+        <Text variant="row" className="flex-1">
           {localizeText(trial.text)}
         </Text>
       </View>

@@ -27,7 +27,7 @@ export const traders = {
     requiredValue: 'Hand in {{value, number}} worth of…',
     forValue: 'Barter for items worth {{value, number}}',
     unitValue: '{{value, number}} each',
-    valueShare: 'Counts for {{value, number}} of {{total, number}}',
+    valueShare: 'Counts {{value, number}} toward {{total, number}}',
     requiredUnits_one: '{{count, number}} covers it',
     requiredUnits_other: '{{count, number}} cover it',
     unlistedValue: 'Barter value unlisted',

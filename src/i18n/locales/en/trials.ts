@@ -12,9 +12,8 @@ export const trials = {
     upcoming: 'Coming up',
   },
   stale: {
-    title: 'These trials have ended',
-    message:
-      'The last week that Keepsack knows of ended on {{date}}. The new trials haven’t arrived yet.',
+    title: 'The last trials have ended',
+    message: 'They closed on {{date}}, and the new ones haven’t arrived yet.',
   },
   empty: {
     title: 'No trials right now',
