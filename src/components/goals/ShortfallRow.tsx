@@ -4,9 +4,8 @@ import type { Shortfall } from '@/domain/goals/shortfall';
 import { useIngredientItem } from '@/hooks/useIngredientItem';
 import { useLocale } from '@/hooks/useLocale';
 
-import { InventoryStepper } from '../items/InventoryStepper';
+import { InventoryRow } from '../items/InventoryRow';
 import { ItemIcon } from '../items/ItemIcon';
-import { ItemListRow } from '../items/ItemListRow';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 
@@ -32,5 +31,5 @@ export function ShortfallRow({ shortfall }: ShortfallRowProps): ReactNode {
     );
 
   if (!item) return <ListRow title={name} subtitle={subtitle} leading={<ItemIcon item={item} />} />;
-  return <ItemListRow item={item} subtitle={subtitle} control={<InventoryStepper item={item} />} />;
+  return <InventoryRow item={item} subtitle={subtitle} />;
 }

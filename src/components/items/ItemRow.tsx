@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { decideKeepLabel, isOverrideAgainstDemand } from '@/domain/keep/keepRule';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useKeepSelector } from '@/hooks/useKeepDecisions';
 import { useLocale } from '@/hooks/useLocale';
 import { useOpenScreen } from '@/hooks/useOpenScreen';
@@ -29,6 +30,13 @@ export function ItemRow({ item, isReasonVisible = false, detail }: ItemRowProps)
   const hasConflict = useKeepSelector((context) =>
     isOverrideAgainstDemand(decideKeepLabel(item, context)),
   );
+  const isNarrow = useIsNarrow();
+  const labelAndValue = (
+    <>
+      <KeepLabelChip item={item} />
+      {item.sellValue !== undefined && <CoinAmount amount={item.sellValue} />}
+    </>
+  );
   return (
     <Touchable
       testID="item-row"
@@ -48,11 +56,13 @@ export function ItemRow({ item, isReasonVisible = false, detail }: ItemRowProps)
             {item.rarity && ' · '}
             {detail ?? translateTerm('terms.categories', item.category)}
           </Text>
+          {isNarrow && (
+            <View className="mt-0.5 flex-row items-center justify-between gap-2">
+              {labelAndValue}
+            </View>
+          )}
         </View>
-        <View className="items-end gap-1">
-          <KeepLabelChip item={item} />
-          {item.sellValue !== undefined && <CoinAmount amount={item.sellValue} />}
-        </View>
+        {!isNarrow && <View className="items-end gap-1">{labelAndValue}</View>}
       </View>
       {(isReasonVisible || hasConflict) && (
         <View className="gap-0.5 border-t border-foreground/5 px-1 pt-2">

@@ -11,8 +11,8 @@ import type { ItemIndex } from '../items/itemIndex';
 
 /** The most nodes in a column, overflow nodes included. */
 const COLUMN_CAPACITIES = {
-  regular: { firstHop: 5, secondHop: 7 },
-  compact: { firstHop: 4, secondHop: 5 },
+  regular: { firstHop: 5, secondHop: 6 },
+  compact: { firstHop: 4, secondHop: 4 },
 };
 /** A first-hop node may always have this many children, or its equal share of the column if larger. */
 const BASE_CHILD_CAPACITY = 3;

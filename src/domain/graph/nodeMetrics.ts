@@ -16,7 +16,7 @@ type NodeMetrics = {
 const NODE_METRICS: NodeMetrics[] = [
   { tileSize: 66, width: 88, labelLineCount: 4, offsetX: 0 },
   { tileSize: 46, width: 80, labelLineCount: 3, offsetX: 84 },
-  { tileSize: 38, width: 72, labelLineCount: 2, offsetX: 160 },
+  { tileSize: 36, width: 72, labelLineCount: 3, offsetX: 160 },
 ];
 
 export function getNodeMetrics(column: number): NodeMetrics {

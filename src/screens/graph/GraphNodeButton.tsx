@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -11,11 +12,21 @@ import type { GraphNode, ItemNode } from '@/domain/graph/dependencyGraph';
 import { BADGE_OVERHANG, getNodeMetrics, LABEL_GAP } from '@/domain/graph/nodeMetrics';
 import { useLocale } from '@/hooks/useLocale';
 import type { Locale } from '@/i18n/locale';
+import { estimateWordWidth } from '@/utils/estimateWordWidth';
 
 import { formatNeighborLink } from './formatNeighborLink';
 
 /** Weapon variants are named `<weapon> · <perks>`, and only the perks tell them apart. */
-const VARIANT_SEPARATOR = ' · ';
+const VARIANT_PREFIX = /^.* · /;
+/** A label shrinks within this range so that its longest word is not broken. */
+const MIN_FONT_SIZE = 8;
+const MAX_FONT_SIZE = 11;
+const LABEL_INSET = 4;
+
+function formatLabel(node: GraphNode, { t, localizeText }: Locale): string {
+  if (node.kind === 'overflow') return t('graph.more');
+  return localizeText(node.item.name).replace(VARIANT_PREFIX, '');
+}
 
 function formatAccessibilityLabel(node: GraphNode, locale: Locale): string {
   const { t, localizeText } = locale;
@@ -52,7 +63,13 @@ type GraphNodeButtonProps = { node: GraphNode; isNeeded: boolean; onPress(node: 
 
 export function GraphNodeButton({ node, isNeeded, onPress }: GraphNodeButtonProps): ReactNode {
   const locale = useLocale();
-  const { tileSize, labelLineCount } = getNodeMetrics(node.column);
+  const { tileSize, width, labelLineCount } = getNodeMetrics(node.column);
+  const label = formatLabel(node, locale);
+  const fontSize = clamp(
+    (width - LABEL_INSET) / estimateWordWidth(label),
+    MIN_FONT_SIZE,
+    MAX_FONT_SIZE,
+  );
   return (
     <Touchable
       testID={`graph-${node.kind}-node`}
@@ -80,10 +97,9 @@ export function GraphNodeButton({ node, isNeeded, onPress }: GraphNodeButtonProp
         numberOfLines={labelLineCount}
         allowFontScaling={false}
         className="max-w-full text-center"
+        style={{ fontSize }}
       >
-        {node.kind === 'item'
-          ? locale.localizeText(node.item.name).split(VARIANT_SEPARATOR).at(-1)
-          : locale.t('graph.more')}
+        {label}
       </Text>
     </Touchable>
   );

@@ -11,12 +11,11 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { findClosestGoal, type GoalSummary, summarizeGoals } from '@/domain/goals/goalSummary';
 import { useCatalog } from '@/hooks/useCatalog';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useKeepContext } from '@/hooks/useKeepDecisions';
 import { useLocale } from '@/hooks/useLocale';
 import { useOpenScreen } from '@/hooks/useOpenScreen';
 import { formatGoalName } from '@/i18n/keepText';
-
-const MAX_MISSING_ITEM_COUNT = 2;
 
 function GoalInvitation(): ReactNode {
   const { t } = useLocale();
@@ -41,6 +40,7 @@ function GoalOverview({
 }): ReactNode {
   const { t, formatNumber } = useLocale();
   const { itemsById } = useCatalog();
+  const pictureCount = useIsNarrow() ? 1 : 2;
   const missingItems = summary.shortfalls.filter(({ missingQuantity }) => missingQuantity > 0);
   return (
     <>
@@ -51,7 +51,7 @@ function GoalOverview({
           </Text>
           <Text variant="title">{goalName}</Text>
         </View>
-        {missingItems.slice(0, MAX_MISSING_ITEM_COUNT).map(({ itemId, missingQuantity }) => (
+        {missingItems.slice(0, pictureCount).map(({ itemId, missingQuantity }) => (
           <View key={itemId} aria-hidden>
             <ItemIcon item={itemsById.get(itemId)} size={44} />
             <Badge label={formatNumber(missingQuantity)} />

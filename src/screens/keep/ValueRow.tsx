@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { ItemIcon } from '@/components/items/ItemIcon';
 import { KeepHints } from '@/components/keep/KeepHints';
+import { KeepReason } from '@/components/keep/KeepReason';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -28,7 +29,9 @@ export function ValueRow({ item, coveredShortfalls }: ValueRowProps): ReactNode 
       className="gap-2 rounded-row bg-surface p-2.5"
     >
       <View className="flex-row items-center gap-1">
-        <KeepItemSummary item={item} isLabelVisible={isSurplusOnly} />
+        <KeepItemSummary item={item} isLabelVisible={isSurplusOnly}>
+          <KeepReason item={item} />
+        </KeepItemSummary>
         <Icon name="chevron-right" color="muted" size={20} />
       </View>
       {coveredShortfalls?.map(({ material, coveredQuantity, remainingDemand }) => (

@@ -1,0 +1,51 @@
+import sortBy from 'lodash/sortBy';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Text } from '@/components/ui/Text';
+import { useKeepDecision, useKeepSelector } from '@/hooks/useKeepDecisions';
+import { useLocale } from '@/hooks/useLocale';
+import { formatGoalName } from '@/i18n/keepText';
+import type { Item } from '@/types/item';
+
+type KeepRowProgressProps = { item: Item; isStacked: boolean };
+
+/** The first goal that needs `item`, and how much of the demand the inventory covers. */
+export function KeepRowProgress({ item, isStacked }: KeepRowProgressProps): ReactNode {
+  const locale = useLocale();
+  const { requiredQuantity, remainingDemand } = useKeepDecision(item);
+  const goalNames = useKeepSelector(({ scopedDemand }) =>
+    sortBy(scopedDemand.get(item.id)?.requirements, ({ isTracked }) => !isTracked).map(
+      (requirement) => formatGoalName(requirement, locale),
+    ),
+  );
+  if (requiredQuantity === 0) return null;
+
+  const coveredQuantity = requiredQuantity - remainingDemand;
+  return (
+    <View className={isStacked ? 'gap-0.5' : 'flex-row items-center gap-2.5'}>
+      <View className={`shrink flex-row gap-1 ${isStacked ? '' : 'max-w-[55%]'}`}>
+        <Text variant="caption" numberOfLines={1} className="shrink">
+          {goalNames[0]}
+        </Text>
+        {goalNames.length > 1 && (
+          <Text variant="caption" color="muted">
+            +{goalNames.length - 1}
+          </Text>
+        )}
+      </View>
+      <View className="grow flex-row items-center gap-2.5">
+        <ProgressBar
+          key={item.id}
+          value={coveredQuantity}
+          total={requiredQuantity}
+          className="flex-1"
+        />
+        <Text variant="caption" color="muted" isNumeric>
+          {locale.formatNumber(coveredQuantity)}/{locale.formatNumber(requiredQuantity)}
+        </Text>
+      </View>
+    </View>
+  );
+}
