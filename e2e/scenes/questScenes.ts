@@ -21,7 +21,7 @@ const FIXTURES = {
 };
 
 const REMOVED_QUEST = {
-  progress: createProgress({ quests: createDoneQuests('lights_out') }),
+  progress: createProgress({ goals: [{ kind: 'quest', refId: 'lights_out' }] }),
   referenceNames: { 'quest:lights_out': { englishName: 'Lights Out at Dawn', homonymIds: [] } },
 };
 
@@ -42,11 +42,6 @@ async function activateQuest(page: Page, t: TFunction) {
   await page.getByRole('checkbox', { checked: true }).waitFor();
   await page.reload();
   await page.getByTestId('quest-hero').waitFor();
-}
-
-async function collapseTraders(page: Page) {
-  const expandedHeaders = page.getByRole('button', { expanded: true });
-  while ((await expandedHeaders.count()) > 0) await expandedHeaders.first().dispatchEvent('click');
 }
 
 export const listQuestScenes: ListScenes = (dataSource) => {
@@ -85,7 +80,6 @@ export const listQuestScenes: ListScenes = (dataSource) => {
       name: 'quests-removed',
       path: '/quests',
       playerValues: REMOVED_QUEST,
-      prepare: collapseTraders,
     },
     { name: 'quest', path: `/quests/${activeId}`, prepare: activateQuest },
     { name: 'quest-choice', path: `/quests/${choiceId}`, prepare: activateQuest },

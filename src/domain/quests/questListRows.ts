@@ -1,4 +1,5 @@
 import groupBy from 'lodash/groupBy';
+import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 
 import type { Quest } from '@/types/quest';
@@ -75,6 +76,16 @@ export function buildQuestRows(
   });
 }
 
-export function buildRemovedQuestRows(questIds: readonly string[]): QuestListRow[] {
-  return questIds.map((questId) => ({ key: `quest:${questId}`, kind: 'removedQuest', questId }));
+function buildRemovedQuestRow(questId: string): QuestListRow {
+  return { key: `quest:${questId}`, kind: 'removedQuest', questId };
+}
+
+/** Puts the unfinished removed quests before `rows`, where the player notices them, and the done ones after. */
+export function addRemovedQuestRows(
+  rows: readonly QuestListRow[],
+  removedQuestIds: readonly string[],
+  { progressById }: QuestContext,
+): QuestListRow[] {
+  const [doneIds, unfinishedIds] = partition(removedQuestIds, (id) => progressById[id]?.status === 'done');
+  return [...unfinishedIds.map(buildRemovedQuestRow), ...rows, ...doneIds.map(buildRemovedQuestRow)];
 }

@@ -7,8 +7,8 @@ import { ListGroupRow } from '@/components/ui/ListGroupRow';
 import { NoResultsState } from '@/components/ui/NoResultsState';
 import { listRemovedRecordIds } from '@/domain/goals/removedRecords';
 import {
+  addRemovedQuestRows,
   buildQuestRows,
-  buildRemovedQuestRows,
   type QuestListRow,
 } from '@/domain/quests/questListRows';
 import { useCatalog } from '@/hooks/useCatalog';
@@ -36,10 +36,8 @@ export function QuestList({ quests, filterKey, onClearFilters }: QuestListProps)
   // Collapsing applies to one `filterKey`, so that it never hides the results of a new search.
   const [collapsed, setCollapsed] = useState<{ filterKey: string; traderIds: string[] }>();
   const collapsedTraderIds = collapsed?.filterKey === filterKey ? collapsed.traderIds : [];
-  const rows = [
-    ...buildQuestRows(quests, collapsedTraderIds, context),
-    ...(filterKey === '' ? buildRemovedQuestRows(removedQuestIds) : []),
-  ];
+  const questRows = buildQuestRows(quests, collapsedTraderIds, context);
+  const rows = filterKey === '' ? addRemovedQuestRows(questRows, removedQuestIds, context) : questRows;
 
   function toggleTrader(traderId: string): void {
     setCollapsed({ filterKey, traderIds: toggleValue(collapsedTraderIds, traderId) });
