@@ -13,7 +13,11 @@ import { pressRole, renderApp, typeText } from '../support/renderApp';
 import { createRecordedGameData } from '../support/stubbedGameData';
 
 function renderHideout(progress?: Partial<PlayerProgress>) {
-  return renderApp({ path: '/hideout', progress, services: { gameData: createRecordedGameData() } });
+  return renderApp({
+    path: '/hideout',
+    progress,
+    services: { gameData: createRecordedGameData() },
+  });
 }
 
 async function findRustedGearInKeepList() {
@@ -72,7 +76,9 @@ describe('every station at its maximum', () => {
   });
 
   it('leaves no hideout requirement, from which the demand on every screen derives', () => {
-    expect(listRequirements(catalog, progress).filter(({ goal }) => goal.kind === 'hideout')).toEqual([]);
+    expect(
+      listRequirements(catalog, progress).filter(({ goal }) => goal.kind === 'hideout'),
+    ).toEqual([]);
   });
 
   it.each(['Stations', 'Missing'])('shows "All built" on the %s tab', async (tabName) => {
@@ -98,7 +104,10 @@ describe('Phantom Targets, which has ended without being disabled', () => {
   });
 
   it('has no demand', async () => {
-    const requirements = listRequirements(await loadCatalog(createRecordedGameData()), createProgress());
+    const requirements = listRequirements(
+      await loadCatalog(createRecordedGameData()),
+      createProgress(),
+    );
 
     expect(requirements.filter(({ name }) => name.en.startsWith('Phantom Targets'))).toEqual([]);
   });

@@ -8,7 +8,11 @@ import type { PlayerProgress } from '@/types/progress';
 import { createProgress } from '../support/builders';
 import { createDoneQuests } from '../support/quests';
 import { pressElement, pressRole, renderApp, typeText } from '../support/renderApp';
-import { createRecordedGameData, createStubbedGameData, readRecordedResponse } from '../support/stubbedGameData';
+import {
+  createRecordedGameData,
+  createStubbedGameData,
+  readRecordedResponse,
+} from '../support/stubbedGameData';
 
 const QUEST_ID = 'clamoring_for_attention';
 const QUESTS_URL = 'https://arctracker.io/api/quests';
@@ -34,7 +38,8 @@ async function renderAfterPatch(path: string, progress: Partial<PlayerProgress>,
 it('completes exactly the 39 prerequisites of Into the Fray in 5 taps from Home', async () => {
   const wireQuests = readWireQuests();
   const expectedIds = new Set<string>(wireQuests.ss10x5.previousQuestIds);
-  for (const id of expectedIds) wireQuests[id].previousQuestIds.forEach((other) => expectedIds.add(other));
+  for (const id of expectedIds)
+    wireQuests[id].previousQuestIds.forEach((other) => expectedIds.add(other));
   await renderRecordedApp('/');
 
   await pressRole('tab', 'Quests');
@@ -45,12 +50,17 @@ it('completes exactly the 39 prerequisites of Into the Fray in 5 taps from Home'
   await pressRole('button', 'Mark 39 quests done');
 
   const { quests } = useProgressStore.getState();
-  expect(new Set(Object.keys(quests).filter((id) => quests[id].status === 'done'))).toEqual(expectedIds);
+  expect(new Set(Object.keys(quests).filter((id) => quests[id].status === 'done'))).toEqual(
+    expectedIds,
+  );
 });
 
 describe('completing Clamoring for Attention with 5 Wires', () => {
   beforeEach(async () => {
-    await renderRecordedApp(`/quests/${QUEST_ID}`, { inventory: { wires: 5 }, quests: createDoneQuests('ss10b') });
+    await renderRecordedApp(`/quests/${QUEST_ID}`, {
+      inventory: { wires: 5 },
+      quests: createDoneQuests('ss10b'),
+    });
     await pressRole('button', 'Complete');
   });
 
@@ -68,7 +78,11 @@ describe('completing Clamoring for Attention with 5 Wires', () => {
 it('keeps a quest done when it returns under a new id with the same name', async () => {
   const { [QUEST_ID]: quest, ...otherQuests } = readWireQuests();
 
-  await renderAfterPatch('/quests/renamed', { quests: createDoneQuests(QUEST_ID) }, { ...otherQuests, renamed: { ...quest, id: 'renamed' } });
+  await renderAfterPatch(
+    '/quests/renamed',
+    { quests: createDoneQuests(QUEST_ID) },
+    { ...otherQuests, renamed: { ...quest, id: 'renamed' } },
+  );
 
   expect(screen.getByTestId('quest-hero')).toHaveTextContent(/Clamoring for Attention.*Done/);
 });
@@ -83,7 +97,9 @@ describe('a tracked quest that disappears', () => {
   it('is listed as removed from the game, under its last known name', async () => {
     await renderWithoutQuest('/quests');
 
-    expect(screen.getByTestId(`removed-quest-${QUEST_ID}`)).toHaveTextContent(/Clamoring for Attention.*Removed from game/);
+    expect(screen.getByTestId(`removed-quest-${QUEST_ID}`)).toHaveTextContent(
+      /Clamoring for Attention.*Removed from game/,
+    );
   });
 
   it('has no demand', async () => {

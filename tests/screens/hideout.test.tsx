@@ -2,7 +2,8 @@ import { screen, within } from '@testing-library/react-native';
 
 import { useProgressStore } from '@/stores/progressStore';
 
-import { createProgress } from '../support/builders';
+import { fakeGameData } from '../../dev/fakeGameData';
+import { createItem, createProgress, createRecipe } from '../support/builders';
 import { queryKeepRow, searchKeepTab } from '../support/keepList';
 import { pressElement, pressRole, renderApp } from '../support/renderApp';
 
@@ -24,15 +25,21 @@ describe('stations', () => {
   });
 
   it('lists the items that a level unlocks', async () => {
-    await renderApp({ path: '/hideout?stationId=armory' });
+    const recipe = { ...createRecipe({}), stationIds: ['armory'], stationLevel: 2 };
+    const records = [createItem('Long Rifle', { recipe })];
+    const gameData = { ...fakeGameData, fetchItems: async () => ({ records }) };
+    await renderApp({ path: '/hideout?stationId=armory', services: { gameData } });
 
-    await pressRole('button', /^Armory 1 · Unlocks/);
+    await pressRole('button', 'Armory 2 · Unlocks 1 item');
 
-    expect(screen.getByText('Mongrel I')).toBeOnTheScreen();
+    expect(screen.getByText('Long Rifle')).toBeOnTheScreen();
   });
 
   it('does not offer to build a level while a material is missing', async () => {
-    await renderApp({ path: '/hideout', progress: { inventory: { ...ARMORY_MATERIALS, lumber: 9 } } });
+    await renderApp({
+      path: '/hideout',
+      progress: { inventory: { ...ARMORY_MATERIALS, lumber: 9 } },
+    });
 
     expect(screen.queryByText('Mark as built')).toBeNull();
   });
@@ -42,7 +49,9 @@ describe('stations', () => {
 
     await pressRole('button', 'Mark as built: Armory 1');
 
-    expect(useProgressStore.getState()).toEqual(createProgress({ inventory: { bench_vise: 1 }, builtLevels: { armory: 1 } }));
+    expect(useProgressStore.getState()).toEqual(
+      createProgress({ inventory: { bench_vise: 1 }, builtLevels: { armory: 1 } }),
+    );
   });
 
   it('restores the level and the inventory when building is undone', async () => {
@@ -60,11 +69,14 @@ describe('stations', () => {
     expect(screen.getByTestId('removed-hideout-greenhouse')).toHaveTextContent(/Removed from game/);
   });
 
-  it.each(['stationId=constructor', 'projectId=__proto__'])('shows "Not found" for %s', async (query) => {
-    await renderApp({ path: `/hideout?${query}` });
+  it.each(['stationId=constructor', 'projectId=__proto__'])(
+    'shows "Not found" for %s',
+    async (query) => {
+      await renderApp({ path: `/hideout?${query}` });
 
-    expect(screen.getByText('Not found')).toBeOnTheScreen();
-  });
+      expect(screen.getByText('Not found')).toBeOnTheScreen();
+    },
+  );
 });
 
 describe('projects', () => {
@@ -111,13 +123,20 @@ describe('projects', () => {
   it('takes a skipped project out of the demand', async () => {
     await renderApp({ path });
 
-    await pressElement(within(screen.getByTestId('project-card-the_night_ferry')).getByLabelText('Skip this project'));
+    await pressElement(
+      within(screen.getByTestId('project-card-the_night_ferry')).getByLabelText(
+        'Skip this project',
+      ),
+    );
 
     expect(await findPropellerInKeepList()).toBeNull();
   });
 
   it('hands in a covered phase from the inventory', async () => {
-    await renderApp({ path, progress: { inventory: { scrap_metal: 61, steel_ingot: 8, hex_nuts: 12 } } });
+    await renderApp({
+      path,
+      progress: { inventory: { scrap_metal: 61, steel_ingot: 8, hex_nuts: 12 } },
+    });
 
     await pressRole('button', 'Hand in from my stash');
 
@@ -125,7 +144,10 @@ describe('projects', () => {
   });
 
   it('marks a project that left the game as removed', async () => {
-    await renderApp({ path, progress: { projects: { old_dam: { donePhases: [1], isSkipped: false } } } });
+    await renderApp({
+      path,
+      progress: { projects: { old_dam: { donePhases: [1], isSkipped: false } } },
+    });
 
     expect(screen.getByTestId('removed-project-old_dam')).toHaveTextContent(/Removed from game/);
   });

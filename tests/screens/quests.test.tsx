@@ -1,13 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-
 import { fakeGameData } from '../../dev/fakeGameData';
 import { createQuest } from '../support/builders';
 import { createDoneQuests, createObjective } from '../support/quests';
 import { pressElement, pressRole, renderApp, typeText } from '../support/renderApp';
 
 function listVisibleQuestIds() {
-  return screen.queryAllByTestId(/^quest-row-/).map((row) => row.props.testID.replace('quest-row-', ''));
+  return screen
+    .queryAllByTestId(/^quest-row-/)
+    .map((row) => row.props.testID.replace('quest-row-', ''));
 }
 
 async function searchQuests(query: string) {
@@ -19,7 +20,9 @@ describe('quest list', () => {
   it('names the quest that blocks a locked one', async () => {
     await renderApp({ path: '/quests' });
 
-    expect(screen.getByTestId('quest-row-signal_and_noise')).toHaveTextContent(/After First Light.*Locked/);
+    expect(screen.getByTestId('quest-row-signal_and_noise')).toHaveTextContent(
+      /After First Light.*Locked/,
+    );
   });
 
   it('filters by status', async () => {
@@ -99,7 +102,9 @@ describe('quest detail', () => {
 
     await pressRole('button', 'I’m on this quest');
 
-    expect(screen.getByTestId('affected-quests')).toHaveTextContent(/First Light.*Signal and Noise/);
+    expect(screen.getByTestId('affected-quests')).toHaveTextContent(
+      /First Light.*Signal and Noise/,
+    );
   });
 
   it('locks the quest again when completing its prerequisites is undone', async () => {
@@ -129,7 +134,10 @@ describe('quest detail', () => {
 
 describe('reopening', () => {
   beforeEach(async () => {
-    await renderApp({ path: '/quests/first_light', progress: { quests: createDoneQuests('first_light', 'do_no_harm') } });
+    await renderApp({
+      path: '/quests/first_light',
+      progress: { quests: createDoneQuests('first_light', 'do_no_harm') },
+    });
     await pressRole('button', 'Reopen');
   });
 

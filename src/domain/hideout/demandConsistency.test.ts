@@ -1,10 +1,18 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import sumBy from 'lodash/sumBy';
 
 import type { Item } from '@/types/item';
 import type { DemandScope, PlayerProgress } from '@/types/progress';
 
-import { createCatalog, createIngredients, createItem, createProgress, createProject, createQuest, createStation } from '../../../tests/support/builders';
+import {
+  createCatalog,
+  createIngredients,
+  createItem,
+  createProgress,
+  createProject,
+  createQuest,
+  createStation,
+} from '../../../tests/support/builders';
 import { createObjective } from '../../../tests/support/quests';
 import { summarizeGoals } from '../goals/goalSummary';
 import { listRequirements } from '../goals/requirements';
@@ -14,7 +22,14 @@ import { listItemUses } from '../items/itemRelations';
 import { buildKeepContext, type KeepContext } from '../keep/keepContext';
 import { decideKeepLabel, groupItemsByLabel } from '../keep/keepRule';
 import { setInventoryQuantity } from '../progress';
-import { completePrerequisiteQuests, completeQuest, reopenQuest, resetQuest, setObjectiveCount, startQuest } from '../quests/questActions';
+import {
+  completePrerequisiteQuests,
+  completeQuest,
+  reopenQuest,
+  resetQuest,
+  setObjectiveCount,
+  startQuest,
+} from '../quests/questActions';
 import { buildQuestGraph } from '../quests/questGraph';
 import { revertProgressChange } from '../revertProgressChange';
 import { computeHideoutPlan } from './hideoutPlan';
@@ -25,7 +40,10 @@ const ITEMS = ['metal', 'gear', 'wire'].map((id) => createItem(id, { sellValue: 
 const OBJECTIVE = createObjective('step', { target: 3 });
 const QUESTS = [
   createQuest('a', { requiredItems: createIngredients({ wire: 3 }), objectives: [OBJECTIVE] }),
-  createQuest('b', { requiredItems: createIngredients({ wire: 1, gear: 2 }), prerequisiteIds: ['a'] }),
+  createQuest('b', {
+    requiredItems: createIngredients({ wire: 1, gear: 2 }),
+    prerequisiteIds: ['a'],
+  }),
   createQuest('c', { requiredItems: createIngredients({ metal: 5 }), prerequisiteIds: ['b'] }),
 ];
 const STATIONS = [
@@ -33,7 +51,12 @@ const STATIONS = [
   createStation('lab', [{ wire: 2 }, {}, { metal: 7, wire: 1 }]),
 ];
 const PROJECT = createProject('ferry', [{ metal: 6 }, { gear: 1, wire: 4 }]);
-const CATALOG = createCatalog({ items: ITEMS, quests: QUESTS, stations: STATIONS, projects: [PROJECT] });
+const CATALOG = createCatalog({
+  items: ITEMS,
+  quests: QUESTS,
+  stations: STATIONS,
+  projects: [PROJECT],
+});
 const GRAPH = buildQuestGraph(QUESTS);
 
 /** Generates calls of the domain action `update`, with one arbitrary for each parameter after the progress. */
@@ -41,13 +64,17 @@ function generateAction<Values extends unknown[]>(
   update: (progress: PlayerProgress, ...values: Values) => PlayerProgress,
   ...arbitraries: { [Index in keyof Values]: fc.Arbitrary<Values[Index]> }
 ) {
-  return fc.tuple<Values>(...arbitraries).map((values) => (progress: PlayerProgress) => update(progress, ...values));
+  return fc
+    .tuple<Values>(...arbitraries)
+    .map((values) => (progress: PlayerProgress) => update(progress, ...values));
 }
 
 /** Like a track button, which exists only for an unfinished requirement. */
 function toggleRequirement(progress: PlayerProgress, index: number) {
   const requirement = listRequirements(CATALOG, progress)[index];
-  return requirement ? setGoalTracked(progress, requirement.goal, !requirement.isTracked) : progress;
+  return requirement
+    ? setGoalTracked(progress, requirement.goal, !requirement.isTracked)
+    : progress;
 }
 
 const questIds = fc.constantFrom('a', 'b', 'c');
@@ -71,20 +98,25 @@ const actions = fc.oneof(
 );
 
 /** Each step applies an action, and may then undo that action or the one before it. */
-const steps = fc.array(fc.record({ applyAction: actions, undoIndex: fc.option(fc.nat(1), { freq: 2 }) }), { maxLength: 40, size: 'max' });
+const steps = fc.array(
+  fc.record({ applyAction: actions, undoIndex: fc.option(fc.nat(1), { freq: 2 }) }),
+  { maxLength: 40, size: 'max' },
+);
 
-const contexts = fc.tuple(steps, fc.constantFrom<DemandScope>('all', 'tracked')).map(([sequence, demandScope]) => {
-  const changes: [before: PlayerProgress, after: PlayerProgress][] = [];
-  let progress = createProgress({ demandScope });
-  for (const { applyAction, undoIndex } of sequence) {
-    const before = progress;
-    progress = applyAction(before);
-    changes.unshift([before, progress]);
-    const [undoneChange] = undoIndex === null ? [] : changes.splice(undoIndex, 1);
-    if (undoneChange) progress = revertProgressChange(progress, ...undoneChange);
-  }
-  return buildKeepContext(CATALOG, progress);
-});
+const contexts = fc
+  .tuple(steps, fc.constantFrom<DemandScope>('all', 'tracked'))
+  .map(([sequence, demandScope]) => {
+    const changes: [before: PlayerProgress, after: PlayerProgress][] = [];
+    let progress = createProgress({ demandScope });
+    for (const { applyAction, undoIndex } of sequence) {
+      const before = progress;
+      progress = applyAction(before);
+      changes.unshift([before, progress]);
+      const [undoneChange] = undoIndex === null ? [] : changes.splice(undoIndex, 1);
+      if (undoneChange) progress = revertProgressChange(progress, ...undoneChange);
+    }
+    return buildKeepContext(CATALOG, progress);
+  });
 
 function assertForAnyActions(assertItem: (context: KeepContext, item: Item) => void) {
   fc.assert(
@@ -94,7 +126,10 @@ function assertForAnyActions(assertItem: (context: KeepContext, item: Item) => v
 }
 
 function sumRequiredQuantity(shortfalls: Shortfall[], item: Item) {
-  return sumBy(shortfalls.filter(({ itemId }) => itemId === item.id), 'requiredQuantity');
+  return sumBy(
+    shortfalls.filter(({ itemId }) => itemId === item.id),
+    'requiredQuantity',
+  );
 }
 
 function restrictToTrackedScope({ progress }: KeepContext) {
@@ -118,17 +153,27 @@ describe('after any sequence of actions', () => {
     assertForAnyActions((context, item) => {
       const shortfalls = summarizeGoals(context).flatMap((summary) => summary.shortfalls);
 
-      expect(sumRequiredQuantity(shortfalls, item)).toBe(decideKeepLabel(item, restrictToTrackedScope(context)).requiredQuantity);
+      expect(sumRequiredQuantity(shortfalls, item)).toBe(
+        decideKeepLabel(item, restrictToTrackedScope(context)).requiredQuantity,
+      );
     });
   });
 
   it('the hideout shortfall equals the keep list for hideout goals alone', () => {
     assertForAnyActions((context, item) => {
       const goals = context.progress.goals.filter(({ kind }) => kind === 'hideout');
-      const hideoutContext = buildKeepContext(CATALOG, { ...context.progress, goals, demandScope: 'tracked' });
-      const shortfall = computeHideoutPlan(context).shortfalls.find(({ itemId }) => itemId === item.id);
+      const hideoutContext = buildKeepContext(CATALOG, {
+        ...context.progress,
+        goals,
+        demandScope: 'tracked',
+      });
+      const shortfall = computeHideoutPlan(context).shortfalls.find(
+        ({ itemId }) => itemId === item.id,
+      );
 
-      expect(shortfall?.missingQuantity ?? 0).toBe(decideKeepLabel(item, hideoutContext).remainingDemand);
+      expect(shortfall?.missingQuantity ?? 0).toBe(
+        decideKeepLabel(item, hideoutContext).remainingDemand,
+      );
     });
   });
 

@@ -1,14 +1,23 @@
 import type { PlayerProgress, TrackedGoal } from '@/types/progress';
 
-import { createCatalog, createIngredients, createProgress, createQuest, createStation } from '../../../tests/support/builders';
-import { buildKeepContext } from '../keep/keepContext';
 import { computeHideoutPlan } from './hideoutPlan';
+import {
+  createCatalog,
+  createIngredients,
+  createProgress,
+  createQuest,
+  createStation,
+} from '../../../tests/support/builders';
+import { buildKeepContext } from '../keep/keepContext';
 
 const CATALOG = createCatalog({
   stations: [
     createStation('bench', [{ metal: 4 }, { gear: 2, metal: 1 }]),
     createStation('lab', [{ metal: 10 }]),
-    { ...createStation('stash', []), levels: [100, 200, 400].map((coinCost, index) => ({ level: index + 1, cost: [], coinCost })) },
+    {
+      ...createStation('stash', []),
+      levels: [100, 200, 400].map((coinCost, index) => ({ level: index + 1, cost: [], coinCost })),
+    },
   ],
   quests: [createQuest('quest', { requiredItems: createIngredients({ metal: 50 }) })],
 });
@@ -32,7 +41,10 @@ it('subtracts the inventory once from the combined cost of the tracked levels', 
 });
 
 it('keeps a covered material at its index', () => {
-  expect(computePlan({ goals: GOALS, inventory: { metal: 15 } }).shortfalls).toMatchObject([{ itemId: 'metal' }, { itemId: 'gear' }]);
+  expect(computePlan({ goals: GOALS, inventory: { metal: 15 } }).shortfalls).toMatchObject([
+    { itemId: 'metal' },
+    { itemId: 'gear' },
+  ]);
 });
 
 it('sums the coins of the levels between the built level and the target', () => {

@@ -1,5 +1,5 @@
-import { createItem, createRecipe } from '../../../tests/support/builders';
 import { groupUnlocksByLevel } from './levelUnlocks';
+import { createItem, createRecipe } from '../../../tests/support/builders';
 
 const RECIPE = { ...createRecipe({}), stationIds: ['bench'] };
 const RESEARCH = { stationId: 'bench', stationLevel: 3, points: 1, cost: [] };
@@ -15,5 +15,7 @@ it.each([
 });
 
 it('ignores the items of other stations', () => {
-  expect(groupUnlocksByLevel([createItem('item', { recipe: RECIPE, research: RESEARCH })], 'lab').size).toBe(0);
+  expect(
+    groupUnlocksByLevel([createItem('item', { recipe: RECIPE, research: RESEARCH })], 'lab').size,
+  ).toBe(0);
 });

@@ -1,5 +1,10 @@
+import {
+  completePhase,
+  listTrackedPhases,
+  setPhaseDone,
+  setProjectSkipped,
+} from './projectActions';
 import { createProgress, createProject } from '../../../tests/support/builders';
-import { completePhase, listTrackedPhases, setPhaseDone, setProjectSkipped } from './projectActions';
 
 const [FIRST_PHASE] = createProject('ferry', [{ metal: 4 }]).phases;
 const TRACKED = createProgress({
@@ -20,7 +25,9 @@ it('leaves the inventory unchanged when a phase is marked done', () => {
 });
 
 it('stores no record once the last done phase is cleared', () => {
-  expect(setPhaseDone(setPhaseDone(TRACKED, 'ferry', 1, true), 'ferry', 1, false).projects).toEqual({});
+  expect(setPhaseDone(setPhaseDone(TRACKED, 'ferry', 1, true), 'ferry', 1, false).projects).toEqual(
+    {},
+  );
 });
 
 it('consumes the cost of a completed phase only once', () => {
@@ -30,7 +37,9 @@ it('consumes the cost of a completed phase only once', () => {
 });
 
 it('removes every goal of a skipped project', () => {
-  expect(setProjectSkipped(TRACKED, 'ferry', true).goals).toEqual([{ kind: 'project', refId: 'well', phase: 1 }]);
+  expect(setProjectSkipped(TRACKED, 'ferry', true).goals).toEqual([
+    { kind: 'project', refId: 'well', phase: 1 },
+  ]);
 });
 
 it('keeps the done phases of a skipped project', () => {

@@ -26,7 +26,10 @@ describe('setBuiltLevel', () => {
 
 describe('buildNextLevel', () => {
   it('exchanges the materials for one level', () => {
-    expect(buildNextLevel(TRACKED, STATION)).toMatchObject({ builtLevels: { bench: 1 }, inventory: { metal: 1 } });
+    expect(buildNextLevel(TRACKED, STATION)).toMatchObject({
+      builtLevels: { bench: 1 },
+      inventory: { metal: 1 },
+    });
   });
 
   it('changes nothing while a material is missing', () => {
@@ -38,9 +41,16 @@ describe('buildNextLevel', () => {
   it.each([
     [2, 2],
     [3, 3],
-  ])('with target %i and a third level without materials, reaches level %i', (targetLevel, expected) => {
-    const progress = setTargetLevel(createProgress({ builtLevels: { bench: 2 } }), 'bench', targetLevel);
+  ])(
+    'with target %i and a third level without materials, reaches level %i',
+    (targetLevel, expected) => {
+      const progress = setTargetLevel(
+        createProgress({ builtLevels: { bench: 2 } }),
+        'bench',
+        targetLevel,
+      );
 
-    expect(buildNextLevel(progress, STATION).builtLevels.bench).toBe(expected);
-  });
+      expect(buildNextLevel(progress, STATION).builtLevels.bench).toBe(expected);
+    },
+  );
 });

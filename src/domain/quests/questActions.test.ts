@@ -1,10 +1,17 @@
 import mapValues from 'lodash/mapValues';
 
-import { createIngredients, createProgress, createQuest } from '../../../tests/support/builders';
-import { createDoneQuests, createObjective, createQuestChain } from '../../../tests/support/quests';
-import { completePrerequisiteQuests, completeQuest, reopenQuest, resetQuest, setObjectiveCount, startQuest } from './questActions';
+import {
+  completePrerequisiteQuests,
+  completeQuest,
+  reopenQuest,
+  resetQuest,
+  setObjectiveCount,
+  startQuest,
+} from './questActions';
 import { buildQuestGraph } from './questGraph';
 import { countQuestsByStatus } from './questStatus';
+import { createIngredients, createProgress, createQuest } from '../../../tests/support/builders';
+import { createDoneQuests, createObjective, createQuestChain } from '../../../tests/support/quests';
 
 const DAMAGE = createObjective('damage', { target: 10_000 });
 const QUEST = createQuest('a', {
@@ -30,7 +37,9 @@ describe('setObjectiveCount', () => {
     [10_001, { damage: 10_000 }],
     [-1, {}],
   ])('stores the count %i as %j', (count, expected) => {
-    expect(setObjectiveCount(STARTED, 'a', DAMAGE, count).quests.a.objectiveCounts).toEqual(expected);
+    expect(setObjectiveCount(STARTED, 'a', DAMAGE, count).quests.a.objectiveCounts).toEqual(
+      expected,
+    );
   });
 
   it('starts an available quest', () => {
@@ -47,11 +56,16 @@ describe('completeQuest', () => {
     [5, { wire: 2 }],
     [1, {}],
   ])('reduces an inventory of %i to %j', (quantity, expected) => {
-    expect(completeQuest(createProgress({ inventory: { wire: quantity } }), QUEST).inventory).toEqual(expected);
+    expect(
+      completeQuest(createProgress({ inventory: { wire: quantity } }), QUEST).inventory,
+    ).toEqual(expected);
   });
 
   it('fills only the mandatory objectives', () => {
-    expect(completeQuest(STARTED, QUEST).quests.a).toEqual({ status: 'done', objectiveCounts: { damage: 10_000 } });
+    expect(completeQuest(STARTED, QUEST).quests.a).toEqual({
+      status: 'done',
+      objectiveCounts: { damage: 10_000 },
+    });
   });
 
   it('removes the goal', () => {
@@ -81,13 +95,23 @@ describe('completePrerequisiteQuests', () => {
 
 describe('reopenQuest', () => {
   it('locks every descendant', () => {
-    const { quests } = reopenQuest(createProgress({ quests: createDoneQuests('a', 'b', 'c') }), 'a', GRAPH);
+    const { quests } = reopenQuest(
+      createProgress({ quests: createDoneQuests('a', 'b', 'c') }),
+      'a',
+      GRAPH,
+    );
 
-    expect(countQuestsByStatus(GRAPH.orderedQuests, { graph: GRAPH, progressById: quests })).toEqual({ active: 1, available: 0, locked: 3, done: 0 });
+    expect(
+      countQuestsByStatus(GRAPH.orderedQuests, { graph: GRAPH, progressById: quests }),
+    ).toEqual({ active: 1, available: 0, locked: 3, done: 0 });
   });
 
   it('leaves ancestors and other branches done', () => {
-    const { quests } = reopenQuest(createProgress({ quests: createDoneQuests('a', 'b', 'sibling') }), 'b', GRAPH);
+    const { quests } = reopenQuest(
+      createProgress({ quests: createDoneQuests('a', 'b', 'sibling') }),
+      'b',
+      GRAPH,
+    );
 
     expect(mapValues(quests, 'status')).toEqual({ a: 'done', b: 'active', sibling: 'done' });
   });

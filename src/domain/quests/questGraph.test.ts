@@ -1,13 +1,15 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import times from 'lodash/times';
 
 import type { Quest } from '@/types/quest';
 
+import { buildQuestGraph, listAncestorQuests, listDescendantQuests } from './questGraph';
 import { createQuest } from '../../../tests/support/builders';
 import { createQuestChain } from '../../../tests/support/quests';
-import { buildQuestGraph, listAncestorQuests, listDescendantQuests } from './questGraph';
 
-const DIAMOND = buildQuestGraph(createQuestChain({ d: ['b', 'c'], c: ['a'], b: ['a'], a: [], other: [] }));
+const DIAMOND = buildQuestGraph(
+  createQuestChain({ d: ['b', 'c'], c: ['a'], b: ['a'], a: [], other: [] }),
+);
 
 function listIds(quests: readonly Quest[] = []) {
   return quests.map(({ id }) => id);
@@ -36,7 +38,9 @@ it.each([
 });
 
 it('handles a chain of 2,000 quests that is listed from its end', () => {
-  const quests = times(2000, (index) => createQuest(`q${index}`, { prerequisiteIds: [`q${index + 1}`] }));
+  const quests = times(2000, (index) =>
+    createQuest(`q${index}`, { prerequisiteIds: [`q${index + 1}`] }),
+  );
 
   expect(listAncestorQuests(buildQuestGraph(quests), 'q0')).toHaveLength(1999);
 });
@@ -46,11 +50,15 @@ it('orders each quest after its prerequisites, also when the data has cycles', (
 
   fc.assert(
     fc.property(prerequisiteLists, (lists) => {
-      const quests = lists.map((prerequisiteIds, index) => createQuest(`q${index}`, { prerequisiteIds }));
+      const quests = lists.map((prerequisiteIds, index) =>
+        createQuest(`q${index}`, { prerequisiteIds }),
+      );
       const { orderedQuests, prerequisitesById } = buildQuestGraph(quests);
 
       orderedQuests.forEach(({ id }, index) => {
-        expect(orderedQuests.slice(0, index)).toEqual(expect.arrayContaining(prerequisitesById.get(id) ?? []));
+        expect(orderedQuests.slice(0, index)).toEqual(
+          expect.arrayContaining(prerequisitesById.get(id) ?? []),
+        );
       });
     }),
   );

@@ -1,7 +1,7 @@
-import { createQuest } from '../../../tests/support/builders';
-import { createDoneQuests, createQuestChain } from '../../../tests/support/quests';
 import { buildQuestGraph } from './questGraph';
 import { buildQuestRows, filterQuestsByMap } from './questListRows';
+import { createQuest } from '../../../tests/support/builders';
+import { createDoneQuests, createQuestChain } from '../../../tests/support/quests';
 
 const QUESTS = [
   createQuest('single', { trader: { id: 'other', name: 'Other' }, mapIds: ['docks'] }),
@@ -14,7 +14,15 @@ function listRowKeys(collapsedTraderIds: string[]) {
 }
 
 it('orders the quests of each trader by status, then by chain depth', () => {
-  expect(listRowKeys([])).toEqual(['trader:trader', 'quest:second', 'quest:third', 'quest:fourth', 'quest:first', 'trader:other', 'quest:single']);
+  expect(listRowKeys([])).toEqual([
+    'trader:trader',
+    'quest:second',
+    'quest:third',
+    'quest:fourth',
+    'quest:first',
+    'trader:other',
+    'quest:single',
+  ]);
 });
 
 it('keeps only the header of a collapsed trader', () => {
@@ -22,7 +30,10 @@ it('keeps only the header of a collapsed trader', () => {
 });
 
 it('counts hidden quests in the progress of their trader', () => {
-  expect(buildQuestRows([QUESTS[1]], [], CONTEXT)).toMatchObject([{ doneCount: 1, questCount: 4 }, { key: 'quest:fourth' }]);
+  expect(buildQuestRows([QUESTS[1]], [], CONTEXT)).toMatchObject([
+    { doneCount: 1, questCount: 4 },
+    { key: 'quest:fourth' },
+  ]);
 });
 
 it.each([

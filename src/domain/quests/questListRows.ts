@@ -86,6 +86,13 @@ export function addRemovedQuestRows(
   removedQuestIds: readonly string[],
   { progressById }: QuestContext,
 ): QuestListRow[] {
-  const [doneIds, unfinishedIds] = partition(removedQuestIds, (id) => progressById[id]?.status === 'done');
-  return [...unfinishedIds.map(buildRemovedQuestRow), ...rows, ...doneIds.map(buildRemovedQuestRow)];
+  const [doneIds, unfinishedIds] = partition(
+    removedQuestIds,
+    (id) => progressById[id]?.status === 'done',
+  );
+  return [
+    ...unfinishedIds.map(buildRemovedQuestRow),
+    ...rows,
+    ...doneIds.map(buildRemovedQuestRow),
+  ];
 }

@@ -1,8 +1,15 @@
-import { createDoneQuests, createQuestChain } from '../../../tests/support/quests';
 import { buildQuestGraph } from './questGraph';
-import { countQuestsByStatus, getQuestStatus, listBlockingQuests, listUnlockedDescendants } from './questStatus';
+import {
+  countQuestsByStatus,
+  getQuestStatus,
+  listBlockingQuests,
+  listUnlockedDescendants,
+} from './questStatus';
+import { createDoneQuests, createQuestChain } from '../../../tests/support/quests';
 
-const graph = buildQuestGraph(createQuestChain({ a: [], b: [], c: ['a', 'b'], d: ['c'], e: ['d'] }));
+const graph = buildQuestGraph(
+  createQuestChain({ a: [], b: [], c: ['a', 'b'], d: ['c'], e: ['d'] }),
+);
 const ACTIVE = { status: 'active', objectiveCounts: {} } as const;
 
 it.each([
@@ -17,17 +24,24 @@ it.each([
 });
 
 it('lists only unfinished prerequisites as blocking', () => {
-  expect(listBlockingQuests('c', { graph, progressById: createDoneQuests('a') })).toMatchObject([{ id: 'b' }]);
+  expect(listBlockingQuests('c', { graph, progressById: createDoneQuests('a') })).toMatchObject([
+    { id: 'b' },
+  ]);
 });
 
 it('excludes quests that are already locked from the unlocked descendants', () => {
   const progressById = createDoneQuests('a', 'b', 'c');
 
-  expect(listUnlockedDescendants('a', { graph, progressById })).toMatchObject([{ id: 'c' }, { id: 'd' }]);
+  expect(listUnlockedDescendants('a', { graph, progressById })).toMatchObject([
+    { id: 'c' },
+    { id: 'd' },
+  ]);
 });
 
 it('leaves one quest of a cycle available', () => {
   const quests = createQuestChain({ a: ['c'], b: ['a'], c: ['b'] });
 
-  expect(countQuestsByStatus(quests, { graph: buildQuestGraph(quests), progressById: {} })).toMatchObject({ available: 1, locked: 2 });
+  expect(
+    countQuestsByStatus(quests, { graph: buildQuestGraph(quests), progressById: {} }),
+  ).toMatchObject({ available: 1, locked: 2 });
 });

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { GOAL_STYLES } from '@/components/goals/goalStyles';
 import { Chip } from '@/components/ui/Chip';
+import { ExpandableText } from '@/components/ui/ExpandableText';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { SwitchRow } from '@/components/ui/SwitchRow';
@@ -81,7 +82,7 @@ export function ProjectCard({ project, isLinked }: ProjectCardProps): ReactNode 
             </View>
           </View>
           {!isSkipped && project.description && (
-            <Text variant="secondary">{localizeText(project.description)}</Text>
+            <ExpandableText text={localizeText(project.description)} />
           )}
           {!isSkipped && <SegmentedProgressBar segments={phaseStates} />}
         </View>

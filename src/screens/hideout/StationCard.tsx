@@ -12,7 +12,7 @@ import { useKeepSelector } from '@/hooks/useKeepDecisions';
 import { useLocale } from '@/hooks/useLocale';
 import type { HideoutStation } from '@/types/hideout';
 
-import { BuildLevelButton } from './BuildLevelButton';
+import { BuildLevelBanner } from './BuildLevelBanner';
 import { LevelSteppers } from './LevelSteppers';
 import { SegmentedProgressBar } from './SegmentedProgressBar';
 import { StationLevelList } from './StationLevelList';
@@ -47,37 +47,35 @@ export function StationCard({ station, isExpanded, onToggle }: StationCardProps)
         className="flex-row items-center gap-3 px-4 pb-2 pt-3"
       >
         {picture}
-        <View className="flex-1 gap-2">
-          <View className="min-h-6 flex-row items-center gap-1.5">
-            <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-0.5">
-              <Text variant="row" className="shrink">
-                {name}
-              </Text>
-              {targetLevel > builtLevel && (
-                <Chip icon="crosshairs-gps" color="primary" label={t('goals.tracked')} />
-              )}
-              {builtLevel === maxLevel && (
-                <Chip icon="check" color="foreground" label={t('hideout.maxLevel')} />
-              )}
-            </View>
+        <View className="flex-1 gap-0.5">
+          <View className="flex-row items-center gap-1.5">
+            <Text variant="row" className="flex-1">
+              {name}
+            </Text>
             <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="muted" size={20} />
           </View>
-          <SegmentedProgressBar
-            segments={station.levels.map(({ level }) => ({
-              isDone: level <= builtLevel,
-              isTracked: level <= targetLevel,
-            }))}
-          />
+          {/* Reserves the height of a chip, so that the steppers do not move when one appears. */}
+          <View className="min-h-[30px] flex-row items-center gap-2.5">
+            <View className="flex-1">
+              <SegmentedProgressBar
+                segments={station.levels.map(({ level }) => ({
+                  isDone: level <= builtLevel,
+                  isTracked: level <= targetLevel,
+                }))}
+              />
+            </View>
+            {targetLevel > builtLevel && (
+              <Chip icon="crosshairs-gps" color="primary" label={t('goals.tracked')} />
+            )}
+            {builtLevel === maxLevel && (
+              <Chip icon="check" color="foreground" label={t('hideout.maxLevel')} />
+            )}
+          </View>
         </View>
       </Touchable>
       <LevelSteppers station={station} plan={plan} />
-      {buildableLevel && (
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2 bg-primary/10 px-4 py-2.5">
-          <Text variant="label" color="primary">
-            {t('hideout.build.ready', { level: buildableLevel.level })}
-          </Text>
-          <BuildLevelButton station={station} level={buildableLevel} />
-        </View>
+      {!isExpanded && buildableLevel && (
+        <BuildLevelBanner station={station} level={buildableLevel} />
       )}
       {isExpanded && <StationLevelList station={station} plan={plan} />}
     </Card>

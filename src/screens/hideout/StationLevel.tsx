@@ -12,6 +12,7 @@ import type { StationPlan } from '@/domain/hideout/stationPlan';
 import { useLocale } from '@/hooks/useLocale';
 import type { HideoutLevel, HideoutStation } from '@/types/hideout';
 
+import { BuildLevelBanner } from './BuildLevelBanner';
 import { CostList } from './CostList';
 import { formatLevelName } from './formatLevelName';
 import { UnlocksRow } from './UnlocksRow';
@@ -84,6 +85,11 @@ export function StationLevel({
           color="planner"
           text={t('hideout.stashSlots', { count: stashSlotCount })}
         />
+      )}
+      {plan.buildableLevel?.level === level && (
+        <View className="mx-2 my-1.5 overflow-hidden rounded-row">
+          <BuildLevelBanner station={station} level={plan.buildableLevel} />
+        </View>
       )}
       <UnlocksRow title={levelName} unlocks={unlocks} />
     </View>

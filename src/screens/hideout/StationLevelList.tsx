@@ -1,3 +1,4 @@
+import sortBy from 'lodash/sortBy';
 import { type ReactNode, useMemo } from 'react';
 
 import { FIRST_STATION_LEVEL, groupUnlocksByLevel } from '@/domain/hideout/levelUnlocks';
@@ -24,7 +25,10 @@ export function StationLevelList({ station, plan }: StationLevelListProps): Reac
       />
     );
   }
-  return station.levels.map((level) => (
+
+  // Built levels are last, so that the next cost is in view.
+  const sortedLevels = sortBy(station.levels, ({ level }) => level <= plan.builtLevel);
+  return sortedLevels.map((level) => (
     <StationLevel
       key={level.level}
       station={station}

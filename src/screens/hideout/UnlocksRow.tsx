@@ -11,7 +11,7 @@ import type { LevelUnlock } from '@/domain/hideout/levelUnlocks';
 import { useLocale } from '@/hooks/useLocale';
 import { joinDetails } from '@/utils/joinDetails';
 
-const PREVIEW_ITEM_COUNT = 4;
+const PREVIEW_ITEM_COUNT = 3;
 
 type UnlocksRowProps = { title: string; unlocks: readonly LevelUnlock[] | undefined };
 

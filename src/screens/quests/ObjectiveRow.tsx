@@ -17,6 +17,9 @@ import type { QuestObjective } from '@/types/quest';
 import { playSelectionHaptic } from '@/utils/haptics';
 import { joinDetails } from '@/utils/joinDetails';
 
+/** Text up to this length fits beside a stepper on a narrow phone. */
+const MAX_SHORT_TEXT_LENGTH = 32;
+
 type ObjectiveRowProps = { questId: string; objective: QuestObjective; isEditable: boolean };
 
 export function ObjectiveRow({ questId, objective, isEditable }: ObjectiveRowProps): ReactNode {
@@ -54,7 +57,7 @@ export function ObjectiveRow({ questId, objective, isEditable }: ObjectiveRowPro
         aria-checked={isFinished}
         disabled={!isEditable}
         onPress={toggleFinished}
-        className="min-h-11 min-w-[164px] flex-1 flex-row items-center gap-3 py-1.5"
+        className={`min-h-11 flex-1 flex-row items-center gap-3 py-1.5 ${text.length > MAX_SHORT_TEXT_LENGTH ? 'min-w-[164px]' : 'min-w-[140px]'}`}
       >
         <View className={isEditable ? '' : 'opacity-50'}>
           <Icon

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { TrackGoalButton } from '@/components/goals/TrackGoalButton';
 import { MapLinks } from '@/components/MapLinks';
@@ -6,7 +7,7 @@ import { NotFoundState } from '@/components/NotFoundState';
 import { Screen } from '@/components/Screen';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { DetailSkeleton } from '@/components/ui/DetailSkeleton';
-import { Text } from '@/components/ui/Text';
+import { ExpandableText } from '@/components/ui/ExpandableText';
 import { findGoal } from '@/domain/goals/trackedGoals';
 import { getQuestStatus } from '@/domain/quests/questStatus';
 import { useCatalog } from '@/hooks/useCatalog';
@@ -67,9 +68,9 @@ export function QuestDetailScreen({ route }: StackScreenProps<'QuestDetail'>): R
       <ScreenScrollView>
         <QuestHero quest={quest} status={status} />
         {quest.description && (
-          <Text variant="secondary" className="px-1">
-            {localizeText(quest.description)}
-          </Text>
+          <View className="px-1">
+            <ExpandableText text={localizeText(quest.description)} />
+          </View>
         )}
         {status === 'locked' && <BlockingQuestsCard quest={quest} />}
         <ObjectivesSection quest={quest} status={status} />

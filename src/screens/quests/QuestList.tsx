@@ -37,7 +37,8 @@ export function QuestList({ quests, filterKey, onClearFilters }: QuestListProps)
   const [collapsed, setCollapsed] = useState<{ filterKey: string; traderIds: string[] }>();
   const collapsedTraderIds = collapsed?.filterKey === filterKey ? collapsed.traderIds : [];
   const questRows = buildQuestRows(quests, collapsedTraderIds, context);
-  const rows = filterKey === '' ? addRemovedQuestRows(questRows, removedQuestIds, context) : questRows;
+  const rows =
+    filterKey === '' ? addRemovedQuestRows(questRows, removedQuestIds, context) : questRows;
 
   function toggleTrader(traderId: string): void {
     setCollapsed({ filterKey, traderIds: toggleValue(collapsedTraderIds, traderId) });

@@ -2,7 +2,9 @@ import { createStubbedGameData } from '../../../../tests/support/stubbedGameData
 
 async function fetchProject(fields: object, phaseFields = {}) {
   const phases = [{ phase: 1, name: { en: 'Hull' }, requirementItemIds: [], ...phaseFields }];
-  const body = JSON.stringify({ projects: { ferry: { id: 'ferry', name: { en: 'Ferry' }, phases, ...fields } } });
+  const body = JSON.stringify({
+    projects: { ferry: { id: 'ferry', name: { en: 'Ferry' }, phases, ...fields } },
+  });
   const { records } = await createStubbedGameData(() => ({ body })).fetchProjects();
   return records[0];
 }
@@ -15,11 +17,22 @@ it.each([
 });
 
 it.each([
-  ['a category value', { valueRequired: 500, localizations: { en: 'Tools' } }, { text: { en: 'Tools' }, requiredValue: 500 }],
-  ['an action without its count', { kind: 'task', valueRequired: 1, localizations: { en: 'Scan' } }, { text: { en: 'Scan' } }],
+  [
+    'a category value',
+    { valueRequired: 500, localizations: { en: 'Tools' } },
+    { text: { en: 'Tools' }, requiredValue: 500 },
+  ],
+  [
+    'an action without its count',
+    { kind: 'task', valueRequired: 1, localizations: { en: 'Scan' } },
+    { text: { en: 'Scan' } },
+  ],
   ['the phase description for a task without text', { kind: 'task' }, { text: { en: 'Patch it' } }],
 ])('maps %s', async (_, category, expected) => {
-  const { phases } = await fetchProject({}, { description: { en: 'Patch it' }, requirementCategories: [category] });
+  const { phases } = await fetchProject(
+    {},
+    { description: { en: 'Patch it' }, requirementCategories: [category] },
+  );
 
   expect(phases[0].tasks).toEqual([expected]);
 });

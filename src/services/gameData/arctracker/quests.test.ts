@@ -27,14 +27,22 @@ it.each([
   ['a misspelled map id', { map: ['riven_tide'] }, { mapIds: ['riven_tides'] }],
   ['a former trader name', { trader: 'Ermal' }, { trader: { id: 'cassio', name: 'Cassio' } }],
   ['0 XP as unlisted', { xp: 0 }, { xp: undefined }],
-  ['the required items', { requiredItemIds: createIngredients({ wires: 3 }) }, { requiredItems: createIngredients({ wires: 3 }) }],
+  [
+    'the required items',
+    { requiredItemIds: createIngredients({ wires: 3 }) },
+    { requiredItems: createIngredients({ wires: 3 }) },
+  ],
   ['null lists as empty', { map: null, rewardItemIds: null }, { mapIds: [], rewards: [] }],
 ])('maps %s', async (_, fields, expected) => {
   expect(await fetchQuest(fields)).toMatchObject(expected);
 });
 
 it('maps a step to an objective', async () => {
-  const objectiveTree = createStep('a', { amount: 10_000, optional: true, items: [{ itemId: 'wires' }] });
+  const objectiveTree = createStep('a', {
+    amount: 10_000,
+    optional: true,
+    items: [{ itemId: 'wires' }],
+  });
 
   expect((await fetchQuest({ objectiveTree })).objectives).toEqual([
     { id: 'a', text: { en: 'Search' }, target: 10_000, isOptional: true, itemIds: ['wires'] },
@@ -43,7 +51,12 @@ it('maps a step to an objective', async () => {
 
 it('assigns the steps of a sequence inside a choice to one option', async () => {
   const sequence = { type: 'sequence', id: 'pair', children: [createStep('a'), createStep('b')] };
-  const objectiveTree = { type: 'count', id: 'root', need: 2, children: [sequence, createStep('c')] };
+  const objectiveTree = {
+    type: 'count',
+    id: 'root',
+    need: 2,
+    children: [sequence, createStep('c')],
+  };
 
   const { objectives } = await fetchQuest({ objectiveTree });
 
@@ -53,11 +66,16 @@ it('assigns the steps of a sequence inside a choice to one option', async () => 
 });
 
 it('drops a step whose index has no text', async () => {
-  expect((await fetchQuest({ objectiveTree: createStep('a', { index: 5 }) })).objectives).toEqual([]);
+  expect((await fetchQuest({ objectiveTree: createStep('a', { index: 5 }) })).objectives).toEqual(
+    [],
+  );
 });
 
 it('reports a quest without a prerequisite list as invalid', async () => {
-  const dataset = await fetchWireQuests({ q1: WIRE_QUEST, q2: { ...WIRE_QUEST, id: 'q2', previousQuestIds: null } });
+  const dataset = await fetchWireQuests({
+    q1: WIRE_QUEST,
+    q2: { ...WIRE_QUEST, id: 'q2', previousQuestIds: null },
+  });
 
   expect(dataset).toMatchObject({ records: [{ id: 'q1' }], invalidRecordIds: ['q2'] });
 });

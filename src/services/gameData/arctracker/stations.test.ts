@@ -3,13 +3,18 @@ import { createStubbedGameData } from '../../../../tests/support/stubbedGameData
 
 async function fetchLevels(...levelFields: object[]) {
   const levels = levelFields.map((fields) => ({ level: 1, requirementItemIds: [], ...fields }));
-  const body = JSON.stringify({ hideoutModules: { stash: { id: 'stash', name: { en: 'Stash' }, levels } } });
+  const body = JSON.stringify({
+    hideoutModules: { stash: { id: 'stash', name: { en: 'Stash' }, levels } },
+  });
   const { records } = await createStubbedGameData(() => ({ body })).fetchStations();
   return records[0].levels;
 }
 
 it.each([
-  [{ requirementItemIds: createIngredients({ wires: 3 }) }, { cost: createIngredients({ wires: 3 }) }],
+  [
+    { requirementItemIds: createIngredients({ wires: 3 }) },
+    { cost: createIngredients({ wires: 3 }) },
+  ],
   [{ otherRequirements: ['700 Coins'] }, { coinCost: 700 }],
   [{ otherRequirements: ['1,200,000 coins'] }, { coinCost: 1_200_000 }],
   [{ otherRequirements: ['A key'] }, { coinCost: undefined }],
@@ -21,7 +26,10 @@ it.each([
 });
 
 it('sorts the levels in ascending order', async () => {
-  expect(await fetchLevels({ level: 10 }, { level: 2 })).toMatchObject([{ level: 2 }, { level: 10 }]);
+  expect(await fetchLevels({ level: 10 }, { level: 2 })).toMatchObject([
+    { level: 2 },
+    { level: 10 },
+  ]);
 });
 
 it('accepts a station without levels', async () => {
