@@ -1,3 +1,114 @@
-import type { ListScenes } from '../support/scene';
+import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
 
-export const listMapScenes: ListScenes = () => [];
+import { MAP_FACTS } from '@/content/mapFacts';
+
+import sampleMaps from '../../dev/sample/data/maps.json';
+import { createProgress } from '../../tests/support/builders';
+import type { ListScenes, Scene } from '../support/scene';
+
+const FLIGHT_SETTLE_MS = 1000;
+
+const FIXTURES = {
+  sample: {
+    mapIds: sampleMaps.map(({ id }) => id),
+    path: '/maps/cinder_flats',
+    twoFloorPath: '/maps/sunken_metro',
+    extractQuery: 'slag works lift',
+    broadQuery: 'kiln',
+    areaName: 'Slag Works',
+    questId: 'first_light',
+    enemyId: 'gnat',
+    absentEnemyId: 'warden',
+    routePointIds: 'p70,p110,p160,p3',
+  },
+  recorded: {
+    mapIds: MAP_FACTS.map(({ id }) => id),
+    path: '/maps/dam_battlegrounds',
+    twoFloorPath: '/maps/stella_montis',
+    extractQuery: 'water treatment elev',
+    broadQuery: 'wa',
+    areaName: 'Control Tower',
+    questId: 'ss10r',
+    enemyId: 'sentinel',
+    absentEnemyId: 'bully',
+    routePointIds: 'e023ce26f,9ccc92b97,b7799134b,af4ed2025,c03556e55',
+  },
+};
+
+const SCENARIO_SCENES: Scene[] = [
+  { name: 'map-loading', path: '/maps/harrow_docks?source=delay', isLoading: true },
+  { name: 'map-failed', path: '/maps/glasswood?source=http500' },
+  {
+    name: 'map-offline',
+    path: '/maps/cinder_flats',
+    prepare: (page) => page.goto('/maps/cinder_flats?network=offline'),
+  },
+];
+
+async function zoomIn(page: Page, t: TFunction, stepCount: number) {
+  for (let step = 0; step < stepCount; step++) {
+    await page.getByRole('button', { name: t('maps.zoomIn'), exact: true }).click();
+    await page.waitForTimeout(FLIGHT_SETTLE_MS);
+  }
+}
+
+export const listMapScenes: ListScenes = (dataSource) => {
+  const { path, questId, ...fixture } = FIXTURES[dataSource];
+  const quests = { [questId]: { status: 'active' as const, objectiveCounts: {} } };
+  return [
+    { name: 'maps', path: '/maps', playerValues: { progress: createProgress({ quests }) } },
+    ...fixture.mapIds.map((mapId) => ({ name: `map-overview-${mapId}`, path: `/maps/${mapId}` })),
+    { name: 'map-zoomed', path, prepare: (page, t) => zoomIn(page, t, 1) },
+    {
+      name: 'map-point',
+      path,
+      async prepare(page) {
+        await page.getByRole('searchbox').fill(fixture.extractQuery);
+        await page.getByTestId('map-search-result').first().click();
+      },
+    },
+    {
+      name: 'map-cluster',
+      path: `${path}?areaName=${fixture.areaName}`,
+      async prepare(page, t) {
+        await page.getByRole('button', { name: t('common.close'), exact: true }).click();
+        await zoomIn(page, t, 2);
+        await page.getByTestId('map-marker-cluster').first().dispatchEvent('click');
+      },
+    },
+    {
+      name: 'map-search',
+      path,
+      prepare: (page) => page.getByRole('searchbox').fill(fixture.broadQuery),
+    },
+    { name: 'map-no-results', path, prepare: (page) => page.getByRole('searchbox').fill('zzzz') },
+    {
+      name: 'map-filter',
+      path,
+      prepare: (page, t) => page.getByRole('button', { name: t('maps.filter.title') }).click(),
+    },
+    {
+      name: 'map-conditions',
+      path,
+      prepare: (page, t) =>
+        page.getByRole('button', { name: t('maps.filter.ordinaryRaid') }).click(),
+    },
+    {
+      name: 'map-notes',
+      path,
+      prepare: (page, t) => page.getByRole('button', { name: t('maps.notes') }).click(),
+    },
+    {
+      name: 'map-lower-floor',
+      path: fixture.twoFloorPath,
+      prepare: (page, t) => page.getByRole('radio', { name: t('maps.floors.bottom') }).click(),
+    },
+    { name: 'map-area', path: `${path}?areaName=${fixture.areaName}` },
+    { name: 'map-quest', path: `${path}?questId=${questId}` },
+    { name: 'map-enemy', path: `${path}?enemyId=${fixture.enemyId}` },
+    { name: 'map-enemy-absent', path: `${path}?enemyId=${fixture.absentEnemyId}` },
+    { name: 'map-route', path: `${path}?routePointIds=${fixture.routePointIds}` },
+    ...(dataSource === 'sample' ? SCENARIO_SCENES : []),
+  ];
+};

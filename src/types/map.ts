@@ -54,3 +54,16 @@ export type MapPoint = Point & {
   /** The map conditions under which the point exists. Absent when it exists in an ordinary raid. */
   conditions?: string[];
 };
+
+export type MapFilter = { hiddenTypes: MapPointType[]; hiddenKinds: string[] };
+
+/** Points that are shown instead of the filtered ones, whatever their layer, condition or floor. */
+export type PointGroup = { title: string; points: readonly MapPoint[]; isRoute?: boolean };
+
+export type MapSelection =
+  | { kind: 'point'; point: MapPoint }
+  | { kind: 'area'; area: MapArea }
+  | { kind: 'cluster'; points: readonly MapPoint[] };
+
+/** What a map view is directed at. Its sheet describes `selection`, or else `group`. */
+export type MapFocus = { group?: PointGroup; selection?: MapSelection };

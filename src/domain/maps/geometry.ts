@@ -24,3 +24,13 @@ export function getEnclosingBounds(points: readonly Point[]): Bounds {
 export function getFittingScale([minX, minY, maxX, maxY]: Bounds, size: Size): number {
   return Math.min(size.width / (maxX - minX), size.height / (maxY - minY));
 }
+
+export function getCenteredBounds({ x, y }: Point, { width, height }: Size): Bounds {
+  return [x - width / 2, y - height / 2, x + width / 2, y + height / 2];
+}
+
+export function hasIntersection(first: Bounds, second: Bounds): boolean {
+  return (
+    first[0] < second[2] && second[0] < first[2] && first[1] < second[3] && second[1] < first[3]
+  );
+}

@@ -4,7 +4,7 @@ import type { Bounds } from '@/types/geometry';
 import type { GameMap, MapFloor } from '@/types/map';
 
 /** Image pixels per screen point below which the next finer zoom level is used. */
-const MIN_TILE_DENSITY = 1.2;
+const MIN_TILE_DENSITY = 1.5;
 
 export type MapTile = { url: string; bounds: Bounds };
 
@@ -15,7 +15,7 @@ export function selectTileZoom(floor: MapFloor, scale: number): number {
 }
 
 /** Returns the tiles of level `zoom` that intersect `bounds`. Edge tiles have their cropped size. */
-export function listTiles(map: GameMap, floor: MapFloor, zoom: number, bounds: Bounds): MapTile[] {
+function listTiles(map: GameMap, floor: MapFloor, zoom: number, bounds: Bounds): MapTile[] {
   const template = floor.tileUrlTemplates[zoom];
   if (template === undefined) return [];
 
@@ -49,4 +49,12 @@ export function listTilePyramid(
   return floor.tileUrlTemplates
     .slice(0, zoom + 1)
     .flatMap((_, level) => listTiles(map, floor, level, bounds));
+}
+
+/** Returns the URLs that cover the playable area of every floor, without the finest levels. */
+export function listPrefetchUrls(map: GameMap, omittedLevelCount: number): string[] {
+  return map.floors.flatMap((floor) => {
+    const zoom = Math.max(floor.tileUrlTemplates.length - 1 - omittedLevelCount, 0);
+    return listTilePyramid(map, floor, zoom, map.bounds).map(({ url }) => url);
+  });
 }

@@ -7,7 +7,7 @@ import type { GameMap, MapArea } from '@/types/map';
 const AREAS_BY_MAP_ID: Record<string, MapArea[]> = mapAreas;
 const MIN_HIGH_QUALITY_ZOOM = 2;
 /** The estimated size of one character of the source's area labels, in map pixels. */
-const LABEL_CHARACTER_SIZE = { width: 16, height: 40 };
+const LABEL_CHARACTER_SIZE = { width: 22, height: 60 };
 
 function centerArea(area: MapArea): MapArea {
   return {

@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+
+import { SyncBanner } from '@/components/SyncBanner';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { COLORS } from '@/constants/theme';
+import { useLocale } from '@/hooks/useLocale';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useSyncMeta } from '@/hooks/useSyncMeta';
+import { getMapPointsDataset } from '@/services/sync/mapPointsDataset';
+import { useNetworkStore } from '@/stores/networkStore';
+
+type PointsStatusProps = { mapId: string };
+
+/** Reports loading, failed and stale points above the map, which stays usable. */
+export function PointsStatus({ mapId }: PointsStatusProps): ReactNode {
+  const { t } = useLocale();
+  const { datasetSync } = useRuntime();
+  const datasets = [getMapPointsDataset(mapId)];
+  const { status, failure = 'unreachable' } = useSyncMeta(datasets);
+  const isOnline = useNetworkStore((network) => network.isOnline);
+
+  if (status === 'loading') {
+    return (
+      <View
+        accessible
+        role="progressbar"
+        aria-label={t('common.loading')}
+        className="my-1 flex-row items-center gap-2 self-center rounded-full bg-raised px-4 py-2"
+      >
+        <ActivityIndicator aria-hidden color={COLORS.primary} />
+        <Text variant="label">{t('maps.loadingPoints')}</Text>
+      </View>
+    );
+  }
+  if (status === 'error') {
+    return (
+      <Card role="alert" className="mx-4 my-1 flex-row items-center gap-3 px-4 py-3">
+        <View className="flex-1">
+          <Text variant="label">{t('maps.pointsFailed')}</Text>
+          <Text variant="secondary">
+            {isOnline ? t(`sync.failures.${failure}`) : t('maps.pointsOffline')}
+          </Text>
+        </View>
+        <Button
+          size="small"
+          label={t('common.retry')}
+          onPress={() => datasetSync.retryDatasets(datasets)}
+          className="max-w-[45%]"
+        />
+      </Card>
+    );
+  }
+  return (
+    <View className="mx-4 overflow-hidden rounded-control bg-background">
+      <SyncBanner datasets={datasets} />
+    </View>
+  );
+}

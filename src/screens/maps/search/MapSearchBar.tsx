@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { BackButton } from '@/components/BackButton';
+import { SearchField } from '@/components/ui/SearchField';
+import { applyOpacity } from '@/constants/theme';
+import { useLocale } from '@/hooks/useLocale';
+import type { GameMap } from '@/types/map';
+
+/** Keeps the status bar legible above bright terrain. */
+const SCRIM_COLOR = applyOpacity('background', 0.7);
+
+type MapSearchBarProps = {
+  map: GameMap;
+  query: string;
+  hasBackground: boolean;
+  onChangeQuery(query: string): void;
+  onSubmit(): void;
+};
+
+export function MapSearchBar({
+  map,
+  query,
+  hasBackground,
+  onChangeQuery,
+  onSubmit,
+}: MapSearchBarProps): ReactNode {
+  const { t, localizeText } = useLocale();
+  const insets = useSafeAreaInsets();
+  return (
+    <View className={hasBackground ? 'bg-background' : ''} style={{ paddingTop: insets.top }}>
+      <View
+        className="absolute inset-x-0 -top-px h-px"
+        style={{ boxShadow: `0 0 48px ${insets.top}px ${SCRIM_COLOR}` }}
+      />
+      <View className="flex-row items-center gap-2 px-4 pb-1 pt-2">
+        <BackButton className="bg-raised" />
+        <View className="flex-1">
+          <SearchField
+            value={query}
+            placeholder={t('maps.searchPlaceholder', { name: localizeText(map.name) })}
+            onChangeText={onChangeQuery}
+            onSubmitEditing={onSubmit}
+          />
+        </View>
+      </View>
+    </View>
+  );
+}

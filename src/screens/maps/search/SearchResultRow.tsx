@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { useLocale } from '@/hooks/useLocale';
+import type { GameMap } from '@/types/map';
+import { joinDetails } from '@/utils/joinDetails';
+
+import { AREA_STYLE, getPointStyle } from '../pointStyles';
+import { usePointDescription } from '../usePointDescription';
+import type { SearchEntry } from './useMapSearch';
+
+type SearchResultRowProps = { map: GameMap; entry: SearchEntry; onPress(entry: SearchEntry): void };
+
+export function SearchResultRow({ map, entry, onPress }: SearchResultRowProps): ReactNode {
+  const { t } = useLocale();
+  const describePoint = usePointDescription(map);
+  const [point] = entry.points;
+  const count = entry.points.length;
+
+  function getSubtitle(): string {
+    if (!point) return t('maps.area');
+    if (count === 1) return describePoint(point, entry.title);
+    return joinDetails(t(`maps.types.${point.type}`), t('maps.spotCount', { count }));
+  }
+
+  return (
+    <View testID="map-search-result" className="rounded-row bg-surface">
+      <ListRow
+        title={entry.title}
+        subtitle={getSubtitle()}
+        leading={<IconTile {...(point ? getPointStyle(point) : AREA_STYLE)} />}
+        onPress={() => onPress(entry)}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+
+import { findArea } from '@/domain/maps/areas';
+import { useLocale } from '@/hooks/useLocale';
+import { useMapPointText } from '@/hooks/useMapPointText';
+import type { GameMap, MapPoint, PointGroup } from '@/types/map';
+
+import { getPointStyle, ROUTE_STYLE } from '../pointStyles';
+import { DetailsHeader } from './DetailsHeader';
+import { PointChips } from './PointChips';
+import { PointLink } from './PointLink';
+
+/** A larger group is browsed on the map only. */
+const MAX_CHIP_COUNT = 20;
+
+type GroupDetailsProps = {
+  map: GameMap;
+  group: PointGroup;
+  onSelectPoint(point: MapPoint): void;
+  onClose(): void;
+};
+
+export function GroupDetails({
+  map,
+  group: { title, points, isRoute },
+  onSelectPoint,
+  onClose,
+}: GroupDetailsProps): ReactNode {
+  const { t } = useLocale();
+  const { getPointTitle } = useMapPointText();
+  const [firstPoint] = points;
+  const count = points.length;
+
+  function getChipLabel(point: MapPoint, index: number): string {
+    const area = point.type === 'extract' ? undefined : findArea(map, point);
+    const name = area?.name ?? getPointTitle(point);
+    return isRoute ? t('maps.routeStop', { stopNumber: index + 1, name }) : name;
+  }
+
+  if (!firstPoint) {
+    return (
+      <DetailsHeader
+        icon="map-marker-off"
+        color="warning"
+        title={title}
+        subtitle={t('maps.focus.none')}
+        onClose={onClose}
+      />
+    );
+  }
+  return (
+    <>
+      <DetailsHeader
+        {...(isRoute ? ROUTE_STYLE : getPointStyle(firstPoint))}
+        title={title}
+        subtitle={isRoute ? t('maps.stopCount', { count }) : t('maps.spotCount', { count })}
+        onClose={onClose}
+      />
+      {count <= MAX_CHIP_COUNT && (
+        <PointChips points={points} getLabel={getChipLabel} onSelectPoint={onSelectPoint} />
+      )}
+      {!isRoute && <PointLink point={firstPoint} />}
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import { useMemo } from 'react';
+
+import { resolveRouteStops } from '@/domain/maps/pointGroups';
+import { useDataset } from '@/hooks/useDataset';
+import { useLocale } from '@/hooks/useLocale';
+import type { Locale } from '@/i18n/locale';
+import { DATASETS } from '@/services/sync/datasets';
+import type { Enemy } from '@/types/enemy';
+import type { GameMap, MapFocus, MapPoint } from '@/types/map';
+import type { RootStackParams } from '@/types/navigation';
+import type { Quest } from '@/types/quest';
+
+type MapViewParams = RootStackParams['MapView'];
+
+type LinkTargets = {
+  map: GameMap;
+  points: readonly MapPoint[] | undefined;
+  quest: Quest | undefined;
+  enemy: Enemy | undefined;
+};
+
+function resolveFocus(
+  { areaName, pointId, routePointIds, questId, enemyId }: MapViewParams,
+  { map, points, quest, enemy }: LinkTargets,
+  { t, localizeText }: Locale,
+): MapFocus {
+  const area = map.areas.find(({ name }) => name === areaName);
+  if (area) return { selection: { kind: 'area', area } };
+  if (!points) return {};
+
+  const point = points.find(({ id }) => id === pointId);
+  const selection = point && ({ kind: 'point', point } as const);
+  if (routePointIds) {
+    const stops = resolveRouteStops(points, routePointIds);
+    return { selection, group: { title: t('maps.focus.route'), points: stops, isRoute: true } };
+  }
+  if (quest) {
+    const spots = points.filter(({ questSlug }) => questSlug && questSlug === quest.slug);
+    return { selection, group: { title: localizeText(quest.name), points: spots } };
+  }
+  if (enemy) {
+    const spots = points.filter((candidate) => candidate.enemyId === enemy.id);
+    return { selection, group: { title: localizeText(enemy.name), points: spots } };
+  }
+  const isTargetMissing = !point && Boolean(areaName ?? pointId ?? questId ?? enemyId);
+  return isTargetMissing
+    ? { group: { title: t('common.notFound.title'), points: [] } }
+    : { selection };
+}
+
+/** Returns what the route parameters ask to show. A focus on points is empty until they load. */
+export function useLinkedFocus(
+  map: GameMap,
+  points: readonly MapPoint[] | undefined,
+  params: MapViewParams,
+): MapFocus {
+  const locale = useLocale();
+  const quest = useDataset(DATASETS.quests).find(({ id }) => id === params.questId);
+  const enemy = useDataset(DATASETS.enemies).find(({ id }) => id === params.enemyId);
+  return useMemo(
+    () => resolveFocus(params, { map, points, quest, enemy }, locale),
+    [params, map, points, quest, enemy, locale],
+  );
+}
