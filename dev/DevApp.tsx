@@ -4,8 +4,8 @@ import { Linking } from 'react-native';
 
 import { App } from '@/App';
 
+import { applyLaunchUrl } from './applyLaunchUrl';
 import { createFakeServices } from './fakeServices';
-import { parseScenario, setScenario } from './scenario';
 import { ScenarioRow } from './ScenarioRow';
 
 const services = createFakeServices(AsyncStorage);
@@ -15,10 +15,9 @@ export function DevApp(): ReactNode {
   const [isScenarioApplied, setIsScenarioApplied] = useState(false);
 
   useEffect(() => {
-    void Linking.getInitialURL().then((url) => {
-      setScenario(parseScenario(url ?? ''));
-      setIsScenarioApplied(true);
-    });
+    void Linking.getInitialURL()
+      .then((url) => applyLaunchUrl(url ?? '', services.storage))
+      .then(() => setIsScenarioApplied(true));
   }, []);
 
   return isScenarioApplied && <App services={services} settingsFooter={<ScenarioRow />} />;

@@ -17,9 +17,13 @@ export type Scenario = {
   [Name in keyof typeof SCENARIO_OPTIONS]: (typeof SCENARIO_OPTIONS)[Name][number];
 };
 
+export function parseQuery(url: string): URLSearchParams {
+  return new URLSearchParams(url.split('?')[1]);
+}
+
 /** Reads a scenario from the query of `url`, such as `?source=http500&leaderboard=missing`. */
 export function parseScenario(url: string): Scenario {
-  const query = new URLSearchParams(url.split('?')[1]);
+  const query = parseQuery(url);
   const entries = Object.entries(SCENARIO_OPTIONS).map(([name, values]) => [
     name,
     values.find((value) => value === query.get(name)) ?? values[0],
