@@ -1,6 +1,13 @@
 import { applyOwnershipResult, useEntitlementStore } from './entitlementStore';
 
-const INDEFINITE_STATUSES = ['pending', 'notFound', 'cancelled', 'failed', 'unreachable', 'unavailable'] as const;
+const INDEFINITE_STATUSES = [
+  'pending',
+  'notFound',
+  'cancelled',
+  'failed',
+  'unreachable',
+  'unavailable',
+] as const;
 const OWNED_STATE = { adFree: true, purchaseToken: 'current' };
 
 beforeEach(() => useEntitlementStore.setState({ adFree: false }, true));

@@ -56,14 +56,20 @@ describe('game data', () => {
   it('shows the cause of a failure only on the source that failed', async () => {
     const fetchEnemies = () => Promise.reject(new SourceError('rateLimited', 'HTTP 429'));
 
-    await renderApp({ path: '/settings', services: { gameData: { ...fakeGameData, fetchEnemies } } });
+    await renderApp({
+      path: '/settings',
+      services: { gameData: { ...fakeGameData, fetchEnemies } },
+    });
 
     expect(getSourceStatus('metaforge')).toHaveTextContent(/Data missing.*too many requests/);
     expect(getSourceStatus('arctracker')).toHaveTextContent(/Up to date/);
   });
 
   it('claims no sync time on a first launch offline', async () => {
-    await renderApp({ path: '/settings', scenario: { network: 'offline', leaderboard: 'missing' } });
+    await renderApp({
+      path: '/settings',
+      scenario: { network: 'offline', leaderboard: 'missing' },
+    });
 
     expect(getSourceStatus('metaforge')).toHaveTextContent(/No complete sync yet/);
   });
@@ -138,11 +144,14 @@ describe('Clear my data', () => {
 });
 
 describe('notices and credits', () => {
-  it.each([/unofficial fan app/, /stay on this phone/, 'Version 1.2.3'])('shows %s', async (text) => {
-    await renderApp({ path: '/settings' });
+  it.each([/unofficial fan app/, /stay on this phone/, 'Version 1.2.3'])(
+    'shows %s',
+    async (text) => {
+      await renderApp({ path: '/settings' });
 
-    expect(screen.getByText(text)).toBeOnTheScreen();
-  });
+      expect(screen.getByText(text)).toBeOnTheScreen();
+    },
+  );
 
   it('names the owner of the game content', async () => {
     await renderApp({ path: '/settings' });

@@ -15,14 +15,18 @@ export function HouseBanner(): ReactNode {
   return (
     <Touchable
       onPress={() => openScreen('Settings')}
-      className="flex-row items-center gap-3 pb-3 pl-3.5 pr-2.5 pt-1.5"
+      className="flex-row items-center gap-3 px-3.5 pb-3 pt-1.5"
     >
       <IconTile icon="star-four-points" color="primary" size={36} />
       <View className="flex-1">
-        <Text variant="label">{t('purchase.ad.title')}</Text>
+        <View className="flex-row items-center gap-0.5">
+          <Text variant="label" className="shrink">
+            {t('purchase.ad.title')}
+          </Text>
+          <Icon name="chevron-right" color="primary" size={18} />
+        </View>
         <Text variant="secondary">{t('purchase.subtitle')}</Text>
       </View>
-      <Icon name="chevron-right" color="muted" />
     </Touchable>
   );
 }

@@ -7,9 +7,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { PurchaseNotice } from './PurchaseNotice';
 import { useRemoveAdsPurchase } from './useRemoveAdsPurchase';
 
-/** Side by side while both labels fit on one line, and stacked otherwise. */
-const BUTTON_CLASSES = 'min-w-[42%] max-w-full grow';
-
+/** The buttons are side by side while both labels fit on one line, and stacked otherwise. */
 export function PurchaseControls(): ReactNode {
   const { t } = useLocale();
   const { price, isStoreUnavailable, activeRequest, reportedResult, sendRequest } =
@@ -23,14 +21,14 @@ export function PurchaseControls(): ReactNode {
           isLoading={activeRequest === 'restorePurchases'}
           isDisabled={activeRequest === 'purchaseRemoveAds'}
           onPress={() => sendRequest('restorePurchases')}
-          className={BUTTON_CLASSES}
+          className="max-w-full grow-[2]"
         />
         <Button
           label={price === undefined ? t('purchase.buy') : t('purchase.buyFor', { price })}
           isLoading={activeRequest === 'purchaseRemoveAds'}
           isDisabled={activeRequest === 'restorePurchases' || isStoreUnavailable}
           onPress={() => sendRequest('purchaseRemoveAds')}
-          className={BUTTON_CLASSES}
+          className="max-w-full grow-[3]"
         />
       </View>
       {reportedResult && <PurchaseNotice result={reportedResult} />}

@@ -35,7 +35,6 @@ export function SourceStatus({ sourceId }: SourceStatusProps): ReactNode {
   const syncMeta = useSyncMeta(LAUNCH_DATASETS.filter((dataset) => dataset.sourceId === sourceId));
   const { status, lastSyncedAt, failure } = syncMeta;
   const chipStatus = getChipStatus(syncMeta);
-  // An absent leaderboard "syncs" without a request, so a time is true only of a complete source.
   const hasAllDatasets = status === 'ok' || status === 'stale';
   return (
     <View accessible testID={`source-status-${sourceId}`} className="gap-0.5">

@@ -16,5 +16,5 @@ export const purchase = {
     revoked: 'The store refunded or withdrew this purchase.',
   },
   storeReason: 'The store says: {{reason}}',
-  ad: { label: 'Advertisement', title: 'Enjoy Keepsack without ads' },
+  ad: { label: 'Advertisement', title: 'Keepsack without ads' },
 } as const;

@@ -35,7 +35,7 @@ export const settings = {
     raidTheory: 'The open data behind arctracker.io, and trader and station pictures',
     metaforge: 'Enemies, map markers, weekly trials and rotating offers',
     moreCredits: 'Thanks also to',
-    wiki: 'Game facts from its contributors, under CC BY-SA 4.0',
+    wiki: 'Game facts from its contributors, shared under CC BY-SA 4.0',
     ownership:
       'ARC Raiders and all game content belong to Embark Studios. Keepsack is not affiliated with or endorsed by the studio or these projects.',
     linkFailed: 'Couldn’t open {{address}}',
