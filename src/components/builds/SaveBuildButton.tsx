@@ -38,7 +38,7 @@ export function SaveBuildButton<Content>({
       <Button
         label={isSaved ? t('builds.saved') : saveLabel}
         accessibilityLabel={isSaved ? t('builds.saved') : t('builds.save')}
-        icon={isSaved ? 'check' : undefined}
+        icon={isSaved && size !== 'small' ? 'check' : undefined}
         variant={hasUnsavedChanges ? 'primary' : 'secondary'}
         isDisabled={!hasUnsavedChanges}
         size={size}

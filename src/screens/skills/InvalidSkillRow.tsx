@@ -17,15 +17,14 @@ export function InvalidSkillRow({ nodeId, node, refundedPoints }: InvalidSkill):
       <IconTile icon={node?.icon ?? 'help'} color="muted" size={44} />
       <View className="flex-1 gap-1">
         <Text variant="row">{node ? localizeText(node.name) : lastKnownName}</Text>
-        <View className="flex-row flex-wrap items-center gap-x-2">
+        
           {node ? (
-            <Chip icon="lock" color="warning" label={t('skills.patch.noLongerFits')} />
+            <Chip icon="lock" color="warning" label={t('skills.patch.noLongerFits')} className="self-start" />
           ) : (
             <RemovedChip />
           )}
-          <Text variant="secondary">{t('skills.refunded', { count: refundedPoints })}</Text>
-        </View>
-      </View>
+</View>
+<Text variant="secondary">{t('skills.points', { count: refundedPoints })}</Text>
     </View>
   );
 }

@@ -11,6 +11,7 @@ import { skillBuildStore } from '@/stores/skillBuildStore';
 import type { SkillBuild, SkillTree } from '@/types/skill';
 
 import { BonusPointsDialog } from './BonusPointsDialog';
+import { useIsNarrowScreen } from './useIsNarrowScreen';
 
 type PointsToolbarProps = {
   tree: SkillTree;
@@ -20,16 +21,17 @@ type PointsToolbarProps = {
 
 export function PointsToolbar({ tree, build, onChangeBonusPoints }: PointsToolbarProps): ReactNode {
   const { t, formatNumber } = useLocale();
+  const isNarrowScreen = useIsNarrowScreen();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const spentPoints = countSpentPoints(build.ranks);
   const pointCap = getPointCap(tree, build);
   return (
     <View className="flex-row items-center gap-2">
       <View className="flex-1 gap-1 pb-1 pr-1">
-        <Text testID="skill-points" variant="title" isNumeric maxFontSizeMultiplier={1.15}>
+        <Text testID="skill-points" variant="title" isNumeric numberOfLines={1} maxFontSizeMultiplier={1.15}>
           {formatNumber(spentPoints)}{' '}
           <Text variant="secondary" maxFontSizeMultiplier={1.15}>
-            {t('skills.pointCap', { count: pointCap })}
+            {isNarrowScreen ? `/ ${formatNumber(pointCap)}` : t('skills.pointCap', { count: pointCap })}
           </Text>
         </Text>
         <ProgressBar value={spentPoints} total={pointCap} />

@@ -1,5 +1,6 @@
+import clamp from 'lodash/clamp';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { countBranchPoints } from '@/domain/skills/skillRules';
@@ -14,16 +15,20 @@ import { GestureHints } from './GestureHints';
 import { InvalidSkillsBanner } from './InvalidSkillsBanner';
 import { PointsToolbar } from './PointsToolbar';
 import { SkillDetails } from './SkillDetails';
+import { useIsNarrowScreen } from './useIsNarrowScreen';
 import { useSkillPlanner } from './useSkillPlanner';
 
 /** A taller panel overlaps the canvas instead of resizing it, so that no node moves between taps. */
-const PANEL_MIN_HEIGHT = 106;
+const PANEL_HEIGHTS = { regular: 106, narrow: 124 };
 
 type SkillPlannerProps = { tree: SkillTree };
 
 export function SkillPlanner({ tree }: SkillPlannerProps): ReactNode {
   const { localizeText, formatNumber } = useLocale();
   const bottomInset = useBottomInset();
+  const { fontScale } = useWindowDimensions();
+  const isNarrowScreen = useIsNarrowScreen();
+  const panelHeight = PANEL_HEIGHTS[isNarrowScreen ? 'narrow' : 'regular'] * clamp(fontScale, 1, 1.5);
   const planner = useSkillPlanner(tree);
   const { build, invalidSkills, selectedNode, deallocation } = planner;
   const [branchId, setBranchId] = useState(tree.branches[0]?.id ?? '');
@@ -57,7 +62,7 @@ export function SkillPlanner({ tree }: SkillPlannerProps): ReactNode {
   }
 
   return (
-    <View className="flex-1" style={{ paddingBottom: bottomInset + PANEL_MIN_HEIGHT }}>
+    <View className="flex-1" style={{ paddingBottom: bottomInset + panelHeight }}>
       <InvalidSkillsBanner invalidSkills={invalidSkills} onClear={planner.clearInvalidSkills} />
       <View className="gap-1.5 px-4 pt-1.5">
         <PointsToolbar tree={tree} build={build} onChangeBonusPoints={planner.changeBonusPoints} />
@@ -74,7 +79,7 @@ export function SkillPlanner({ tree }: SkillPlannerProps): ReactNode {
       <View
         testID="skill-panel"
         className="absolute inset-x-4 justify-center rounded-row border border-foreground/10 bg-surface px-3.5 py-2"
-        style={{ bottom: bottomInset, minHeight: PANEL_MIN_HEIGHT }}
+        style={{ bottom: bottomInset, minHeight: panelHeight }}
       >
         {renderPanelContent()}
       </View>
