@@ -25,7 +25,8 @@ const FIXTURES = {
       keen_eye: 1,
       rummager: 5,
     },
-    secondRowId: 'quick_wrap', topRowId: 'wrecker',
+    secondRowId: 'quick_wrap',
+    topRowId: 'wrecker',
   },
   recorded: {
     ranks: {
@@ -47,7 +48,8 @@ const FIXTURES = {
       surv_3r: 1,
       surv_2l: 5,
     },
-    secondRowId: 'surv_5r', topRowId: 'cond_bull_rush',
+    secondRowId: 'surv_5r',
+    topRowId: 'cond_bull_rush',
   },
 };
 
@@ -70,7 +72,11 @@ function clickButton(page: Page, name: string) {
 export const listSkillScenes: ListScenes = (dataSource) => {
   const { ranks, otherRanks, secondRowId, topRowId } = FIXTURES[dataSource];
   const path = '/skills';
-  const brokenBuild = createSavedBuild('Launch day', { ...otherRanks, lucky_charm: 3, [secondRowId]: 2 });
+  const brokenBuild = createSavedBuild('Launch day', {
+    ...otherRanks,
+    lucky_charm: 3,
+    [secondRowId]: 2,
+  });
   const playerValues = createPlayerValues(
     createSavedBuild('Solo looter', { ...ranks, ...otherRanks }),
     createSavedBuild('Night raids with the whole squad', otherRanks, 5),
@@ -81,7 +87,12 @@ export const listSkillScenes: ListScenes = (dataSource) => {
 
   return [
     { name: 'skills-empty', path },
-    { name: 'skills-choice', path, playerValues, prepare: (page) => page.getByTestId(`skill-node-${topRowId}`).dispatchEvent('click') },
+    {
+      name: 'skills-choice',
+      path,
+      playerValues,
+      prepare: (page) => page.getByTestId(`skill-node-${topRowId}`).dispatchEvent('click'),
+    },
     { name: 'skills', path, playerValues, prepare: (page) => clickNode(page) },
     { name: 'skills-refused', path, prepare: (page) => clickNode(page) },
     { name: 'skills-freed', path, playerValues, prepare: (page) => clickNode(page, LONG_PRESS_MS) },

@@ -17,14 +17,19 @@ export function InvalidSkillRow({ nodeId, node, refundedPoints }: InvalidSkill):
       <IconTile icon={node?.icon ?? 'help'} color="muted" size={44} />
       <View className="flex-1 gap-1">
         <Text variant="row">{node ? localizeText(node.name) : lastKnownName}</Text>
-        
-          {node ? (
-            <Chip icon="lock" color="warning" label={t('skills.patch.noLongerFits')} className="self-start" />
-          ) : (
-            <RemovedChip />
-          )}
-</View>
-<Text variant="secondary">{t('skills.points', { count: refundedPoints })}</Text>
+
+        {node ? (
+          <Chip
+            icon="lock"
+            color="warning"
+            label={t('skills.patch.noLongerFits')}
+            className="self-start"
+          />
+        ) : (
+          <RemovedChip />
+        )}
+      </View>
+      <Text variant="secondary">{t('skills.points', { count: refundedPoints })}</Text>
     </View>
   );
 }

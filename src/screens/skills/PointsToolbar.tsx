@@ -28,10 +28,18 @@ export function PointsToolbar({ tree, build, onChangeBonusPoints }: PointsToolba
   return (
     <View className="flex-row items-center gap-2">
       <View className="flex-1 gap-1 pb-1 pr-1">
-        <Text testID="skill-points" variant="title" isNumeric numberOfLines={1} maxFontSizeMultiplier={1.15}>
+        <Text
+          testID="skill-points"
+          variant="title"
+          isNumeric
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.15}
+        >
           {formatNumber(spentPoints)}{' '}
           <Text variant="secondary" maxFontSizeMultiplier={1.15}>
-            {isNarrowScreen ? `/ ${formatNumber(pointCap)}` : t('skills.pointCap', { count: pointCap })}
+            {isNarrowScreen
+              ? `/ ${formatNumber(pointCap)}`
+              : t('skills.pointCap', { count: pointCap })}
           </Text>
         </Text>
         <ProgressBar value={spentPoints} total={pointCap} />

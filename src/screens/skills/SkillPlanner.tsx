@@ -28,7 +28,8 @@ export function SkillPlanner({ tree }: SkillPlannerProps): ReactNode {
   const bottomInset = useBottomInset();
   const { fontScale } = useWindowDimensions();
   const isNarrowScreen = useIsNarrowScreen();
-  const panelHeight = PANEL_HEIGHTS[isNarrowScreen ? 'narrow' : 'regular'] * clamp(fontScale, 1, 1.5);
+  const panelHeight =
+    PANEL_HEIGHTS[isNarrowScreen ? 'narrow' : 'regular'] * clamp(fontScale, 1, 1.5);
   const planner = useSkillPlanner(tree);
   const { build, invalidSkills, selectedNode, deallocation } = planner;
   const [branchId, setBranchId] = useState(tree.branches[0]?.id ?? '');
