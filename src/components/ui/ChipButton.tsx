@@ -16,6 +16,7 @@ type ChipButtonProps = {
   icon?: IconName;
   iconColor?: ColorName;
   hasMenu?: boolean;
+  isCompact?: boolean;
 };
 
 /** A pill for a filter, a toggle or a link. Its touch target is taller than the pill. */
@@ -27,6 +28,7 @@ export function ChipButton({
   icon,
   iconColor,
   hasMenu,
+  isCompact = false,
 }: ChipButtonProps): ReactNode {
   const isCheckable = role === 'checkbox' || role === 'radio';
   return (
@@ -38,10 +40,10 @@ export function ChipButton({
       className="min-h-11 min-w-11 max-w-full justify-center"
     >
       <View
-        className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-full border px-3 py-1 ${isSelected ? 'border-foreground/30 bg-control' : 'border-raised bg-raised'}`}
+        className={`min-h-9 flex-row items-center justify-center rounded-full border py-1 ${isCompact ? 'gap-1 px-2.5' : 'gap-1.5 px-3'} ${isSelected ? 'border-foreground/30 bg-control' : 'border-raised bg-raised'}`}
       >
         {icon && <Icon name={icon} color={iconColor} size={16} />}
-        <Text variant="label" className="shrink">
+        <Text variant={isCompact ? 'caption' : 'label'} className="shrink">
           {label}
         </Text>
         {hasMenu && <Icon name="chevron-down" size={16} />}

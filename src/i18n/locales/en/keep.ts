@@ -30,7 +30,7 @@ export const keep = {
   shortfall: {
     missing: '{{quantity, number}} short',
     total: 'of {{quantity, number}}',
-    covered: 'All {{quantity, number}} in your stash',
+    covered: '{{quantity, number}} of {{quantity, number}} ready',
   },
   adviceTitle: 'Worth scrapping for your goals',
   adviceYield: '{{covered, number}} of the {{needed, number}} {{item}} you need',
