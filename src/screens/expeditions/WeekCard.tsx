@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { CoinAmount } from '@/components/CoinAmount';
 import { Card } from '@/components/ui/Card';
@@ -12,14 +12,19 @@ import { useLocale } from '@/hooks/useLocale';
 import { OUTCOME_STYLES } from './outcomeStyles';
 import { WeekChart } from './WeekChart';
 
+/** On a narrower screen the outcome chips do not fit beside the total. */
+const MIN_TWO_COLUMN_WIDTH = 370;
+
 type WeekCardProps = { summary: WeekSummary; nowMs: number };
 
 export function WeekCard({ summary, nowMs }: WeekCardProps): ReactNode {
   const { t } = useLocale();
+  const { width, fontScale } = useWindowDimensions();
+  const hasTwoColumns = width / fontScale >= MIN_TWO_COLUMN_WIDTH;
   const { days, earnedValue, lostValue, extractedCount, diedCount, extractionPercent } = summary;
   return (
     <Card testID="week-card" className="gap-3 p-4">
-      <View className="flex-row flex-wrap items-center justify-between gap-2">
+      <View className={hasTwoColumns ? 'flex-row items-center gap-2' : 'gap-2'}>
         <View>
           <Text variant="section" role="heading">
             {t('expeditions.week.title')}
@@ -27,7 +32,7 @@ export function WeekCard({ summary, nowMs }: WeekCardProps): ReactNode {
           <CoinAmount amount={earnedValue} variant="hero" />
         </View>
         {extractionPercent !== undefined && (
-          <View className="items-end gap-1">
+          <View className={hasTwoColumns ? 'flex-1 items-end gap-1' : 'flex-row flex-wrap gap-2'}>
             <Chip
               label={t('expeditions.week.extracted', { count: extractedCount })}
               {...OUTCOME_STYLES.extracted}
