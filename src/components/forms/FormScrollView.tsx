@@ -1,3 +1,4 @@
+import sumBy from 'lodash/sumBy';
 import {
   createContext,
   type ReactNode,
@@ -6,9 +7,11 @@ import {
   useRef,
   useState,
 } from 'react';
-import { type LayoutChangeEvent, type LayoutRectangle, ScrollView, View } from 'react-native';
+import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
+
+const FIELD_GAP = 20;
 
 /** The visible height of the enclosing `FormScrollView`, which shrinks when the keyboard opens. */
 export const FormViewportHeightContext = createContext(Infinity);
@@ -27,15 +30,19 @@ type FormScrollViewProps = {
 /** The scrolling content of a `Screen` that holds a form. */
 export function FormScrollView({ fields, ref }: FormScrollViewProps): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
-  const fieldLayoutsRef = useRef(new Map<string, LayoutRectangle>());
+  const fieldHeightsRef = useRef(new Map<string, number>());
   const activeFieldRef = useRef<string>(undefined);
   const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const fieldNames = Object.keys(fields).filter((fieldName) => fields[fieldName]);
 
   function scrollToActiveField(visibleHeight: number): void {
-    const layout = activeFieldRef.current && fieldLayoutsRef.current.get(activeFieldRef.current);
-    if (!layout) return;
-    const fieldBottom = layout.y + layout.height + SPACING.rowGap;
-    scrollViewRef.current?.scrollTo({ y: Math.max(0, fieldBottom - visibleHeight) });
+    if (activeFieldRef.current === undefined) return;
+    const fieldBottom = sumBy(
+      fieldNames.slice(0, fieldNames.indexOf(activeFieldRef.current) + 1),
+      (fieldName) => FIELD_GAP + (fieldHeightsRef.current.get(fieldName) ?? 0),
+    );
+    const y = Math.max(0, fieldBottom + SPACING.rowGap - visibleHeight);
+    scrollViewRef.current?.scrollTo({ y });
   }
 
   function handleViewportLayout({ nativeEvent }: LayoutChangeEvent): void {
@@ -44,7 +51,7 @@ export function FormScrollView({ fields, ref }: FormScrollViewProps): ReactNode 
   }
 
   function handleFieldLayout(fieldName: string, { nativeEvent }: LayoutChangeEvent): void {
-    fieldLayoutsRef.current.set(fieldName, nativeEvent.layout);
+    fieldHeightsRef.current.set(fieldName, nativeEvent.layout.height);
     scrollToActiveField(viewportHeight);
   }
 
@@ -63,16 +70,18 @@ export function FormScrollView({ fields, ref }: FormScrollViewProps): ReactNode 
         activeFieldRef.current = undefined;
       }}
       keyboardShouldPersistTaps="handled"
-      contentContainerClassName="gap-5 px-4 pb-2 pt-4"
+      contentContainerClassName="px-4 pb-2"
     >
       <FormViewportHeightContext value={viewportHeight}>
-        {Object.entries(fields)
-          .filter(([, field]) => field)
-          .map(([fieldName, field]) => (
-            <View key={fieldName} onLayout={(event) => handleFieldLayout(fieldName, event)}>
-              {field}
-            </View>
-          ))}
+        {fieldNames.map((fieldName) => (
+          <View
+            key={fieldName}
+            style={{ marginTop: FIELD_GAP }}
+            onLayout={(event) => handleFieldLayout(fieldName, event)}
+          >
+            {fields[fieldName]}
+          </View>
+        ))}
       </FormViewportHeightContext>
     </ScrollView>
   );
