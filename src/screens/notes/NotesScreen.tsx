@@ -25,20 +25,13 @@ export function NotesScreen(): ReactNode {
   const appliedQuery = useDeferredValue(query.trim());
   const allNotes = useLatestRevisions();
   const notes = useNoteSearch(allNotes, appliedQuery);
-
-  function createNote(): void {
-    // An active query could hide the new note from the list.
-    setQuery('');
-    openScreen('NoteEditor');
-  }
-
   const createAction: ButtonProps = {
     label: t('notes.newNote'),
     icon: 'plus',
-    onPress: createNote,
+    onPress: () => openScreen('NoteEditor'),
   };
 
-  if (allNotes.length === 0) {
+  if (allNotes.length === 0 && query === '') {
     return (
       <Screen title={t('notes.title')}>
         <FullScreenState
@@ -52,7 +45,10 @@ export function NotesScreen(): ReactNode {
   }
 
   return (
-    <Screen title={t('notes.title')} footer={<Button className="flex-1" {...createAction} />}>
+    <Screen
+      title={t('notes.title')}
+      footer={appliedQuery === '' && <Button className="flex-1" {...createAction} />}
+    >
       <View className="gap-3 px-4 pb-2 pt-3">
         <SearchField
           value={query}
