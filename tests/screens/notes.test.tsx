@@ -157,15 +157,18 @@ describe('links', () => {
     expect(screen.getByRole('heading', { name: 'Bench Vise' })).toBeOnTheScreen();
   });
 
-  it('shows a note on the item from which it was added', async () => {
-    await renderNotes([createNote()], { path: '/items/bench_vise' });
-    await pressElement(screen.getByText('Add a note'));
-    await typeText('Title', 'Workshop');
+  it.each(['/items/bench_vise', '/bestiary/lancer'])(
+    'shows a note added from %s on that screen',
+    async (path) => {
+      await renderNotes([createNote()], { path });
+      await pressElement(screen.getByText('Add a note'));
+      await typeText('Title', 'Workshop');
 
-    await pressRole('button', 'Save');
+      await pressRole('button', 'Save');
 
-    expect(screen.getByTestId('note-row')).toHaveTextContent(/Workshop/);
-  });
+      expect(screen.getByTestId('note-row')).toHaveTextContent(/Workshop/);
+    },
+  );
 
   it('previews three linked notes and offers the rest', async () => {
     const notes = times(5, (index) => createNote({ id: String(index), ...VISE_LINK }));
