@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
-import { COLORS } from '@/constants/theme';
 import type { NoteLink } from '@/types/note';
 
 import { useLinkTargets } from './useLinkTargets';
+import { EnemyPicture } from '../enemies/EnemyPicture';
 import { ItemIcon } from '../items/ItemIcon';
+import { MapThumbnail } from '../MapThumbnail';
 import { IconTile } from '../ui/IconTile';
-import { Picture } from '../ui/Picture';
-
-const PICTURE_STYLE = { width: 40, height: 40, borderRadius: 12, backgroundColor: COLORS.control };
 
 type NoteLinkIconProps = { link: NoteLink | undefined };
 
@@ -18,17 +17,21 @@ export function NoteLinkIcon({ link }: NoteLinkIconProps): ReactNode {
   switch (link?.linkType) {
     case undefined:
       return <IconTile icon="notebook-outline" color="primary" />;
-    case 'map':
-      return <IconTile icon="map-outline" color="info" />;
+    case 'map': {
+      const map = targets.map.get(link.linkId);
+      if (!map) return <IconTile icon="map-outline" color="info" />;
+      return <MapThumbnail map={map} className="h-10 w-10 rounded-xl" />;
+    }
     case 'item':
       return <ItemIcon item={targets.item.get(link.linkId)} />;
-    case 'enemy':
+    case 'enemy': {
+      const enemy = targets.enemy.get(link.linkId);
+      if (!enemy) return <IconTile icon="robot-angry" color="error" />;
       return (
-        <Picture
-          url={targets.enemy.get(link.linkId)?.imageUrl}
-          style={PICTURE_STYLE}
-          fallback={<IconTile icon="robot-angry-outline" color="error" />}
-        />
+        <View className="h-10 w-10 overflow-hidden rounded-xl">
+          <EnemyPicture enemy={enemy} glyphSize={22} />
+        </View>
       );
+    }
   }
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { MapThumbnail } from '@/components/MapThumbnail';
 import { FormField } from '@/components/ui/FormField';
 import { useDataset } from '@/hooks/useDataset';
 import { useLocale } from '@/hooks/useLocale';
@@ -22,13 +23,16 @@ export function MapField({ mapId, error, onChange }: MapFieldProps): ReactNode {
         aria-label={t('expeditions.form.map')}
         className="flex-row flex-wrap gap-2"
       >
-        {maps.map(({ id, name }) => (
+        {maps.map((map) => (
           <RadioTile
-            key={id}
-            label={localizeText(name)}
+            key={map.id}
+            label={localizeText(map.name)}
             color="primary"
-            isSelected={id === mapId}
-            onPress={() => onChange(id)}
+            background={
+              <MapThumbnail map={map} className="absolute inset-0 rounded-[14px] opacity-30" />
+            }
+            isSelected={map.id === mapId}
+            onPress={() => onChange(map.id)}
           />
         ))}
       </View>
