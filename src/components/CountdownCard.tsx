@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useLocale } from '@/hooks/useLocale';
 
 import { Countdown, type CountdownProps } from './Countdown';
@@ -9,8 +10,6 @@ import type { IconName } from './ui/Icon';
 import { IconTile } from './ui/IconTile';
 import { Text } from './ui/Text';
 
-/** In a narrower window the title needs the icon's space. */
-const MIN_WIDTH_FOR_ICON = 350;
 const END_TIME_FORMAT = { weekday: 'short', hour: 'numeric', minute: '2-digit' } as const;
 
 type CountdownCardProps = CountdownProps & { title: string; icon: IconName };
@@ -18,8 +17,7 @@ type CountdownCardProps = CountdownProps & { title: string; icon: IconName };
 /** A titled `Countdown`, with its end in the device's time zone. */
 export function CountdownCard({ title, icon, endsAt, color }: CountdownCardProps): ReactNode {
   const { formatDate } = useLocale();
-  const { width, fontScale } = useWindowDimensions();
-  const hasIcon = width / fontScale >= MIN_WIDTH_FOR_ICON;
+  const hasIcon = !useIsNarrowWindow();
   return (
     <Card
       tint={color}

@@ -146,7 +146,7 @@ describe('value barter', () => {
     const row = within(screen.getByTestId('barter-cost-items')).getByRole('button', {
       name: /Gold Bar/,
     });
-    expect(row).toHaveTextContent(/16,000 each · 2 cover it.*Keep/);
+    expect(row).toHaveTextContent(/Keep.*16,000 each · 2 cover it/);
   });
 
   it('totals the spare items in the inventory', async () => {

@@ -10,6 +10,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { listOfferComparisons } from '@/domain/traders/offerComparisons';
 import type { ResolvedOffer } from '@/domain/traders/offerIndex';
 import { useCatalog } from '@/hooks/useCatalog';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useLocale } from '@/hooks/useLocale';
 import { formatOfferComparisons, formatOfferItem, formatOfferLimits } from '@/i18n/offerText';
 
@@ -33,6 +34,8 @@ export function OfferCard({
   onOpen,
 }: OfferCardProps): ReactNode {
   const locale = useLocale();
+  // In a narrow window the name takes the whole line, so that a long word is not split.
+  const isNarrow = useIsNarrowWindow();
   const { kind, trader, tradedItem } = offer;
   const limits = formatOfferLimits(offer, locale);
   const comparisons = formatOfferComparisons(listOfferComparisons(offer, useCatalog()), locale);
@@ -43,7 +46,7 @@ export function OfferCard({
       className={`gap-2.5 rounded-row border bg-surface p-[9px] pr-3 ${isHighlighted ? 'border-primary' : 'border-surface'}`}
     >
       <View className="flex-row items-center gap-3">
-        <OfferItemIcon offerItem={tradedItem} size={52} />
+        <OfferItemIcon offerItem={tradedItem} size={isNarrow ? 44 : 52} />
         <View className="flex-1 gap-0.5">
           <View className="flex-row items-center gap-2">
             <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
@@ -52,7 +55,7 @@ export function OfferCard({
               </Text>
               {tradedItem.item && <DemandChip item={tradedItem.item} />}
             </View>
-            <OfferPrice offer={offer} />
+            {!isNarrow && <OfferPrice offer={offer} />}
           </View>
           {isTraderVisible && (
             <View className="flex-row items-center gap-1.5">
@@ -62,7 +65,12 @@ export function OfferCard({
               </Text>
             </View>
           )}
-          <DetailPhrases phrases={[limits, ...comparisons]} />
+          <View className="flex-row items-end gap-2">
+            <View className="flex-1">
+              <DetailPhrases phrases={[limits, ...comparisons]} />
+            </View>
+            {isNarrow && <OfferPrice offer={offer} />}
+          </View>
           {isStale && <StaleOfferChip />}
         </View>
       </View>

@@ -8,6 +8,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { COLORS } from '@/constants/theme';
 import type { ExpirySync } from '@/hooks/useExpirySync';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useLocale } from '@/hooks/useLocale';
 
 type RotationCardProps = { endsAt: string; rotationSync: ExpirySync };
@@ -15,6 +16,7 @@ type RotationCardProps = { endsAt: string; rotationSync: ExpirySync };
 /** The countdown to the next rotation or, once it has passed, the notice that the offers are stale. */
 export function RotationCard({ endsAt, rotationSync }: RotationCardProps): ReactNode {
   const { t } = useLocale();
+  const hasIcon = !useIsNarrowWindow();
   const { isExpired, isSyncing, syncDataset } = rotationSync;
 
   if (!isExpired) {
@@ -29,8 +31,8 @@ export function RotationCard({ endsAt, rotationSync }: RotationCardProps): React
   }
 
   return (
-    <Card tint="warning" className="flex-row items-center gap-3 p-2.5">
-      <IconTile icon="clock-alert-outline" color="warning" size={42} />
+    <Card tint="warning" className={`flex-row items-center gap-3 p-2.5 ${hasIcon ? '' : 'pl-4'}`}>
+      {hasIcon && <IconTile icon="clock-alert-outline" color="warning" size={42} />}
       <View className="flex-1">
         <Text variant="label">{t('traders.rotation.staleTitle')}</Text>
         <Text variant="secondary">
