@@ -1,10 +1,11 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import type { GunLoadout } from '@/types/weapon';
 
 import { createProgress } from '../../tests/support/builders';
 import type { ListScenes, Scene } from '../support/scene';
+import { scrollToHeading } from '../support/scrollToHeading';
 
 const FIXTURES = {
   sample: {
@@ -73,6 +74,8 @@ function openPicker(page: Page, t: TFunction) {
 
 async function searchWeapons(page: Page, t: TFunction, query: string) {
   await openPicker(page, t);
+  // Focusing a field in a sheet that is still opening makes the browser scroll the sheet's container.
+  await expect(page.getByRole('searchbox')).toBeInViewport({ ratio: 1 });
   await page.getByRole('searchbox').fill(query);
 }
 
@@ -102,11 +105,7 @@ export const listGunScenes: ListScenes = (dataSource) => {
   return [
     createScene('guns', rifle),
     createScene('guns-four-slots', fourSlots),
-    createScene('guns-materials', rifle, (page, t) =>
-      page
-        .getByRole('heading', { name: t('guns.parts.title'), exact: true })
-        .evaluate((heading) => heading.scrollIntoView()),
-    ),
+    createScene('guns-materials', rifle, (page, t) => scrollToHeading(page, t('guns.parts.title'))),
     createScene('guns-tracked', rifle, (page, t) =>
       page.getByRole('button', { name: t('guns.parts.track') }).tap(),
     ),
@@ -119,6 +118,7 @@ export const listGunScenes: ListScenes = (dataSource) => {
     ),
     createScene('guns-removed-attachments', removedAttachments),
     createScene('guns-removed-weapon', removedWeapon),
+    { ...createScene('guns-discard-question', rifle), path: `/guns?weaponId=${launcherId}` },
     { name: 'guns-empty', path: '/guns' },
     { name: 'guns-launcher', path: `/guns?weaponId=${launcherId}` },
     { name: 'guns-no-slots', path: `/guns?weaponId=${slotlessId}` },

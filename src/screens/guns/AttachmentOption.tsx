@@ -58,12 +58,12 @@ export function AttachmentOption({
         <EmptySlotIcon icon="cancel" size={ICON_SIZE} />
       )}
       <View className="flex-1 gap-0.5">
-        <View className="flex-row items-center gap-1.5">
+        <View className="flex-row flex-wrap items-center gap-x-1.5">
           <Text variant="row" className="shrink">
             {name}
           </Text>
           {isSelected && <Icon name="check-circle" color="primary" size={18} />}
-          <Text variant="secondary" className="ml-auto shrink-0">
+          <Text variant="secondary" className="ml-auto">
             {weightText}
           </Text>
         </View>

@@ -1,9 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
 import { SaveBuildButton } from '@/components/builds/SaveBuildButton';
-import { SavedBuildsButton } from '@/components/builds/SavedBuildsButton';
 import { useBuildLibrary } from '@/components/builds/useBuildLibrary';
-import { ItemIcon } from '@/components/items/ItemIcon';
 import { NotFoundState } from '@/components/NotFoundState';
 import { Screen } from '@/components/Screen';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
@@ -16,11 +14,11 @@ import { gunBuildStore } from '@/stores/gunBuildStore';
 import type { StackScreenProps } from '@/types/navigation';
 
 import { GunBuilderSkeleton } from './GunBuilderSkeleton';
-import { LoadoutSummary } from './LoadoutSummary';
 import { MaterialsSection } from './MaterialsSection';
 import { NewBuildRequest } from './NewBuildRequest';
 import { PartsSection } from './PartsSection';
 import { RemovedWeaponCard } from './RemovedWeaponCard';
+import { SavedGunBuildsButton } from './SavedGunBuildsButton';
 import { SlotGrid } from './SlotGrid';
 import { StatsCard } from './StatsCard';
 import { TrackPartsButton } from './TrackPartsButton';
@@ -55,19 +53,7 @@ export function GunBuilderScreen({ route, navigation }: StackScreenProps<'GunBui
     <Screen
       title={activeBuild?.name ?? t('guns.title')}
       {...frameProps}
-      headerRight={
-        // Before the data loads, every saved build would be marked as removed.
-        gunCatalog.weapons.length > 0 &&
-        gunCatalog.attachmentsById.size > 0 && (
-          <SavedBuildsButton
-            buildStore={gunBuildStore}
-            renderIcon={(loadout) => (
-              <ItemIcon item={resolveLoadout(loadout, gunCatalog).weapon?.item} size={44} />
-            )}
-            renderSummary={(loadout) => <LoadoutSummary loadout={loadout} />}
-          />
-        )
-      }
+      headerRight={<SavedGunBuildsButton />}
       footer={
         weapon && (
           <>
@@ -110,6 +96,7 @@ export function GunBuilderScreen({ route, navigation }: StackScreenProps<'GunBui
       <WeaponPicker loadout={draft} isOpen={isPickerOpen} onClose={() => setIsPickerOpen(false)} />
       {requestedWeaponId ? (
         <NewBuildRequest
+          key={requestedWeaponId}
           weaponId={requestedWeaponId}
           onFinish={() => navigation.setParams({ weaponId: undefined })}
         />

@@ -1,8 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
+import { NoticeCard } from '@/components/ui/NoticeCard';
 import type { CatalogWeapon } from '@/domain/guns/gunCatalog';
 import type { ResolvedSlot } from '@/domain/guns/loadout';
 import { useLocale } from '@/hooks/useLocale';
@@ -29,6 +28,10 @@ export function SlotGrid({ weapon, slots }: SlotGridProps): ReactNode {
   // The slot outlives `isOpen`, so that the sheet keeps its content while it closes.
   const [picker, setPicker] = useState<{ slotId: string; isOpen: boolean }>();
   const columnCount = getColumnCount(slots, width / fontScale);
+
+  if (weapon && slots.length === 0) {
+    return <NoticeCard icon="information-outline" message={t('guns.noSlots')} />;
+  }
   return (
     <View className="flex-row flex-wrap gap-2">
       {slots.map((slot) => (
@@ -39,14 +42,6 @@ export function SlotGrid({ weapon, slots }: SlotGridProps): ReactNode {
           onPress={() => setPicker({ slotId: slot.id, isOpen: true })}
         />
       ))}
-      {weapon && slots.length === 0 && (
-        <View className="flex-1 flex-row items-center gap-2 rounded-row bg-surface p-4">
-          <Icon name="information-outline" color="muted" size={18} />
-          <Text variant="secondary" className="flex-1">
-            {t('guns.noSlots')}
-          </Text>
-        </View>
-      )}
       {picker && (
         <AttachmentPicker
           weapon={weapon}

@@ -28,7 +28,7 @@ const LAYOUTS_BY_COLUMN_COUNT = {
     iconSize: 44,
   },
   3: {
-    classes: 'basis-1/4 gap-1 px-1 py-2.5',
+    classes: 'basis-1/4 gap-1 px-1.5 py-2.5',
     textClasses: 'text-center',
     nameVariant: 'caption',
     iconSize: 48,

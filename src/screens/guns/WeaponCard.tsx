@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { getCategoryIcon } from '@/components/items/categoryIcons';
+import { ItemIcon } from '@/components/items/ItemIcon';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { ChipButton } from '@/components/ui/ChipButton';
 import { Glow } from '@/components/ui/Glow';
 import { Icon } from '@/components/ui/Icon';
 import { Picture } from '@/components/ui/Picture';
@@ -15,13 +15,14 @@ import { parseWeaponName } from '@/domain/guns/weaponFamilies';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useLocale } from '@/hooks/useLocale';
 import { useOpenScreen } from '@/hooks/useOpenScreen';
+import { joinDetails } from '@/utils/joinDetails';
 
-const PICTURE_SIZE = 176;
+const PICTURE_SIZE = 172;
 
 type WeaponCardProps = { weapon: CatalogWeapon; onChangeWeapon(): void };
 
 export function WeaponCard({
-  weapon: { item, ammoItemId },
+  weapon: { item, tier, ammoItemId },
   onChangeWeapon,
 }: WeaponCardProps): ReactNode {
   const { t, localizeText, translateTerm } = useLocale();
@@ -29,29 +30,31 @@ export function WeaponCard({
   const { itemsById } = useCatalog();
   const ammo = ammoItemId ? itemsById.get(ammoItemId) : undefined;
   const { title, perkNames } = parseWeaponName(localizeText(item.name));
+  // Amplified names have long words, so on a narrow phone the button wraps below them.
+  const isAmplified = tier === undefined;
   const color = item.rarity ?? 'common';
   return (
     <Card>
       <Glow color={color} centerY={58} />
-      <View className="flex-row items-start gap-3 px-4 pt-3.5">
+      <View className="flex-row flex-wrap items-start justify-end gap-x-3 gap-y-1 px-4 pt-3.5">
         <Touchable
           role="link"
           aria-label={localizeText(item.name)}
           onPress={() => openScreen('ItemDetail', { itemId: item.id })}
-          className="min-h-11 flex-1"
+          className={`min-h-11 grow ${isAmplified ? 'basis-52' : 'basis-32'}`}
         >
-          <Text variant={perkNames ? 'heading' : 'title'}>{title}</Text>
+          <Text variant={isAmplified ? 'heading' : 'title'}>{title}</Text>
           {perkNames !== undefined && (
             <Text variant="label" color={color}>
               {perkNames}
             </Text>
           )}
-          <View className="flex-row items-center">
-            <Text variant="secondary" className="shrink">
-              {translateTerm('terms.categories', item.category)}
-            </Text>
-            <Icon name="chevron-right" color="muted" size={16} />
-          </View>
+          <Text variant="secondary">
+            {joinDetails(
+              translateTerm('terms.categories', item.category),
+              ammo && localizeText(ammo.name),
+            )}
+          </Text>
         </Touchable>
         <Button
           label={t('guns.change')}
@@ -62,7 +65,7 @@ export function WeaponCard({
         />
       </View>
       <View
-        className="pointer-events-none -mt-3 items-center justify-center"
+        className="pointer-events-none -mt-1 items-center justify-center"
         style={{ height: PICTURE_SIZE }}
       >
         <Picture
@@ -75,15 +78,14 @@ export function WeaponCard({
         />
       </View>
       {ammo && (
-        <View className="absolute bottom-2 left-3">
-          <ChipButton
-            role="link"
-            icon="ammunition"
-            iconColor="muted"
-            label={localizeText(ammo.name)}
-            onPress={() => openScreen('ItemDetail', { itemId: ammo.id })}
-          />
-        </View>
+        <Touchable
+          role="link"
+          aria-label={localizeText(ammo.name)}
+          onPress={() => openScreen('ItemDetail', { itemId: ammo.id })}
+          className="absolute bottom-3 left-3 p-1"
+        >
+          <ItemIcon item={ammo} />
+        </Touchable>
       )}
     </Card>
   );

@@ -44,9 +44,9 @@ export function WeaponFamilyCard({
 
   return (
     <View className="mx-4 mt-2 gap-2.5 rounded-row bg-foreground/5 p-2.5">
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row flex-wrap items-center justify-end gap-x-3">
         <ItemIcon item={item} size={48} />
-        <View className="flex-1">
+        <View className="grow basis-28">
           <Text variant="row">{familyName}</Text>
           <Text variant="secondary">{translateTerm('terms.categories', item.category)}</Text>
         </View>
@@ -55,9 +55,9 @@ export function WeaponFamilyCard({
             aria-label={t('guns.picker.amplifiedOf', { name: familyName })}
             aria-expanded={isExpanded}
             onPress={() => setIsExpanded(!isExpanded)}
-            className="min-h-11 max-w-[42%] flex-row items-center gap-0.5"
+            className="min-h-11 flex-row items-center gap-0.5"
           >
-            <Text variant="caption" color="legendary" className="shrink">
+            <Text variant="caption" color="legendary">
               {t('guns.picker.amplified')}
             </Text>
             <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="legendary" size={18} />
