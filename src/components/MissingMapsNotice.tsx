@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 
 import { useDataset } from '@/hooks/useDataset';
 import { useLocale } from '@/hooks/useLocale';
-import { useSourcePoints } from '@/hooks/useSourcePoints';
 import { useRuntime } from '@/hooks/useRuntime';
+import { useSourcePoints } from '@/hooks/useSourcePoints';
 import { useSyncMeta } from '@/hooks/useSyncMeta';
 import { DATASETS } from '@/services/sync/datasets';
 import { getMapPointsDataset } from '@/services/sync/mapPointsDataset';

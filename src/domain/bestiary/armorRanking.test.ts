@@ -1,8 +1,8 @@
 import type { Weapon } from '@/types/weapon';
 import { indexById } from '@/utils/collections';
 
-import { createItem } from '../../../tests/support/builders';
 import { rankWeaponsAgainstArmor } from './armorRanking';
+import { createItem } from '../../../tests/support/builders';
 
 const itemsById = indexById([createItem('rifle'), createItem('cannon')]);
 const rifle: Weapon = {

@@ -4,11 +4,11 @@ export function isBoss(enemy: Enemy): enemy is Boss {
   return enemy.strategy !== undefined;
 }
 
-function getToughnessIndex({ toughness }: Enemy): number {
-  return toughness ? TOUGHNESS_LEVELS.indexOf(toughness) : -1;
+export function getToughnessIndex({ toughness }: Enemy): number | undefined {
+  return toughness && TOUGHNESS_LEVELS.indexOf(toughness);
 }
 
 /** Orders enemies by descending toughness, with unknown toughness last. */
 export function compareToughness(left: Enemy, right: Enemy): number {
-  return getToughnessIndex(right) - getToughnessIndex(left);
+  return (getToughnessIndex(right) ?? -1) - (getToughnessIndex(left) ?? -1);
 }

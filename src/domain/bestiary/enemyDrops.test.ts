@@ -1,7 +1,7 @@
+import { buildLootTable, indexEnemyDrops } from './enemyDrops';
 import { createItem } from '../../../tests/support/builders';
 import { createEnemy } from '../../../tests/support/farming';
 import { buildItemIndex } from '../items/itemIndex';
-import { buildLootTable, indexEnemyDrops } from './enemyDrops';
 
 const itemIndex = buildItemIndex([
   createItem('alloy', { sellValue: 200 }),
@@ -33,6 +33,18 @@ describe('buildLootTable', () => {
 });
 
 describe('indexEnemyDrops', () => {
+  it('lists the weakest enemy first without chances', () => {
+    const enemies = [
+      createEnemy('unrated', ['alloy']),
+      createEnemy('queen', ['alloy'], { toughness: 'boss' }),
+      createEnemy('tick', ['alloy'], { toughness: 'fragile' }),
+    ];
+
+    const drops = indexEnemyDrops(enemies, itemIndex).get('alloy');
+
+    expect(drops?.map(({ enemy }) => enemy.id)).toEqual(['tick', 'queen', 'unrated']);
+  });
+
   it('lists the enemy with the highest chance first', () => {
     const enemies = [0.2, 0.8].map((chance, index) =>
       createEnemy(`enemy${index}`, [], { loot: [{ itemId: 'alloy', englishName: '', chance }] }),

@@ -5,6 +5,7 @@ import type { Enemy } from '@/types/enemy';
 import type { Item } from '@/types/item';
 import { appendToList } from '@/utils/collections';
 
+import { getToughnessIndex } from './enemies';
 import { type ItemIndex, resolveItemReference } from '../items/itemIndex';
 
 /** `item` is `undefined` for a drop that is not in the catalog. */
@@ -25,7 +26,7 @@ export function buildLootTable(enemy: Enemy, itemIndex: ItemIndex): LootTableRow
   );
 }
 
-/** Returns the enemies that drop each item, by item id and by descending chance. */
+/** Returns the enemies that drop each item, by item id: highest chance first, then weakest first. */
 export function indexEnemyDrops(
   enemies: readonly Enemy[],
   itemIndex: ItemIndex,
@@ -36,8 +37,11 @@ export function indexEnemyDrops(
       if (item) appendToList(dropsByItemId, item.id, { enemy, chance });
     }
   }
-  for (const drops of dropsByItemId.values()) {
-    drops.sort((left, right) => (right.chance ?? 0) - (left.chance ?? 0));
+  for (const [itemId, drops] of dropsByItemId) {
+    dropsByItemId.set(
+      itemId,
+      sortBy(drops, [({ chance = 0 }) => -chance, ({ enemy }) => getToughnessIndex(enemy)]),
+    );
   }
   return dropsByItemId;
 }

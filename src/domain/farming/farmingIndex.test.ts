@@ -1,6 +1,7 @@
 import type { Item } from '@/types/item';
 import type { Trader } from '@/types/trader';
 
+import { findPrimarySource } from './farmingIndex';
 import {
   createIngredients,
   createItem,
@@ -8,7 +9,6 @@ import {
   createRecipe,
 } from '../../../tests/support/builders';
 import { createEnemy, createFarmingIndex } from '../../../tests/support/farming';
-import { findPrimarySource } from './farmingIndex';
 
 type Datasets = Parameters<typeof createFarmingIndex>[0];
 

@@ -1,6 +1,7 @@
 import type { Item } from '@/types/item';
 import type { MapPoint } from '@/types/map';
 
+import { rankMapsForItem } from './mapRanking';
 import { createIngredients, createItem, createQuest } from '../../../tests/support/builders';
 import {
   createArea,
@@ -9,7 +10,6 @@ import {
   createMap,
   createPoint,
 } from '../../../tests/support/farming';
-import { rankMapsForItem } from './mapRanking';
 
 const gear = createItem('gear', { lootZones: ['Industrial'] });
 const driver = createItem('driver', { lootZones: ['ARC'] });

@@ -1,5 +1,6 @@
 import type { PlayerProgress } from '@/types/progress';
 
+import { listActiveQuests, listNeededItems, rankRaidOptions } from './nextRaid';
 import {
   createItem,
   createProgress,
@@ -14,7 +15,6 @@ import {
   createPoint,
 } from '../../../tests/support/farming';
 import { buildKeepContext } from '../keep/keepContext';
-import { listActiveQuests, listNeededItems, rankRaidOptions } from './nextRaid';
 
 const ACTIVE = { status: 'active', objectiveCounts: {} } as const;
 

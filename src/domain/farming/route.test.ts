@@ -2,9 +2,9 @@ import * as fc from 'fast-check';
 
 import type { MapArea, MapPoint } from '@/types/map';
 
-import { createArea, createMap, createPoint } from '../../../tests/support/farming';
 import { planRoute } from './route';
 import { indexSourcePoints } from './sourcePoints';
+import { createArea, createMap, createPoint } from '../../../tests/support/farming';
 
 const elevator = createPoint('elevator', { type: 'extract', kind: 'extraction' });
 

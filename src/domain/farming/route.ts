@@ -6,8 +6,8 @@ import without from 'lodash/without';
 import type { MapPoint } from '@/types/map';
 
 import type { MapSources } from './mapRanking';
-import type { SourcePoints } from './sourcePoints';
 import { isSameFloor, listCandidateStops, type RouteStop } from './routeStops';
+import type { SourcePoints } from './sourcePoints';
 import { getDistance } from '../maps/geometry';
 
 /** Every order of the stops is measured, so the cost grows with the factorial of this value. */

@@ -54,8 +54,6 @@ export function EnemyDetailScreen({ route }: StackScreenProps<'EnemyDetail'>): R
         <EnemyOverviewCard enemy={enemy} />
         <WeakPointsSection weakPoints={enemy.weakPoints} />
         <ModifiersSection modifiers={enemy.modifiers} />
-        {enemy.armor && <ArmorRankingSection />}
-        <LootSection enemy={enemy} />
         {enemy.strategy && (
           <Section title={t('bestiary.strategy.title')}>
             <Card>
@@ -63,6 +61,8 @@ export function EnemyDetailScreen({ route }: StackScreenProps<'EnemyDetail'>): R
             </Card>
           </Section>
         )}
+        {enemy.armor && <ArmorRankingSection />}
+        <LootSection enemy={enemy} />
         <EnemyMapsSection enemyId={enemyId} />
         <LinkedNotes linkType="enemy" linkId={enemyId} />
       </ScreenScrollView>

@@ -1,20 +1,19 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { ItemTile } from '@/components/items/ItemTile';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useLocale } from '@/hooks/useLocale';
-import { useOpenScreen } from '@/hooks/useOpenScreen';
 import type { BossStrategy } from '@/types/enemy';
+
+import { GearTile } from './GearTile';
 
 type StrategyStepsProps = { strategy: BossStrategy };
 
 /** The phases, tips and gear of a boss. It belongs inside a `Card`. */
 export function StrategySteps({ strategy }: StrategyStepsProps): ReactNode {
   const { t, formatNumber, translateTerm } = useLocale();
-  const openScreen = useOpenScreen();
   const { itemsById } = useCatalog();
   const gearItems = strategy.gearItemIds.flatMap((itemId) => itemsById.get(itemId) ?? []);
   return (
@@ -51,11 +50,7 @@ export function StrategySteps({ strategy }: StrategyStepsProps): ReactNode {
           </Text>
           <View className="-mx-2.5 flex-row flex-wrap gap-y-3">
             {gearItems.map((item) => (
-              <ItemTile
-                key={item.id}
-                item={item}
-                onPress={() => openScreen('ItemDetail', { itemId: item.id })}
-              />
+              <GearTile key={item.id} item={item} />
             ))}
           </View>
         </>

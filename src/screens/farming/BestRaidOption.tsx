@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { ItemTile } from '@/components/items/ItemTile';
+import { ItemIcon } from '@/components/items/ItemIcon';
 import { MapPreview } from '@/components/maps/MapPreview';
+import { Badge } from '@/components/ui/Badge';
 import { ChipButton } from '@/components/ui/ChipButton';
 import { Icon } from '@/components/ui/Icon';
 import { SurfaceFade } from '@/components/ui/SurfaceFade';
@@ -11,11 +12,12 @@ import { Touchable } from '@/components/ui/Touchable';
 import type { RaidOption } from '@/domain/farming/nextRaid';
 import { useLocale } from '@/hooks/useLocale';
 import { useOpenScreen } from '@/hooks/useOpenScreen';
+import { joinDetails } from '@/utils/joinDetails';
 
 import { formatRaidReasons } from './farmingText';
 import { getCenterStrip } from './getCenterStrip';
 
-const PREVIEW_ITEM_COUNT = 4;
+const PREVIEW_ITEM_COUNT = 5;
 const PREVIEW_QUEST_COUNT = 2;
 
 type BestRaidOptionProps = { option: RaidOption; onPress(): void };
@@ -29,7 +31,7 @@ export function BestRaidOption({ option, onPress }: BestRaidOptionProps): ReactN
       <Touchable testID="best-raid-option" onPress={() => onPress()}>
         <View>
           <MapPreview map={map} bounds={getCenterStrip(map)} className="h-32" />
-          <SurfaceFade height={72} />
+          <SurfaceFade height={84} />
         </View>
         <View className="-mt-7 flex-row items-center gap-2 pl-4 pr-3">
           <View className="flex-1 gap-0.5">
@@ -56,14 +58,19 @@ export function BestRaidOption({ option, onPress }: BestRaidOptionProps): ReactN
         </View>
       )}
       {neededItems.length > 0 && (
-        <View className="flex-row px-1.5 pt-2">
+        <View className="flex-row gap-2.5 pl-4 pt-1.5">
           {neededItems.slice(0, PREVIEW_ITEM_COUNT).map(({ item, missingQuantity }) => (
-            <ItemTile
+            <Touchable
               key={item.id}
-              item={item}
-              quantity={missingQuantity}
+              aria-label={joinDetails(
+                locale.localizeText(item.name),
+                locale.t('farming.neededQuantity', { quantity: missingQuantity }),
+              )}
               onPress={() => openScreen('FarmingGuide', { itemId: item.id })}
-            />
+            >
+              <ItemIcon item={item} size={44} />
+              <Badge label={locale.formatNumber(missingQuantity)} />
+            </Touchable>
           ))}
         </View>
       )}

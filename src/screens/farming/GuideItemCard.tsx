@@ -6,6 +6,7 @@ import { ItemListRow } from '@/components/items/ItemListRow';
 import { KeepReason } from '@/components/keep/KeepReason';
 import { Chip } from '@/components/ui/Chip';
 import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { useKeepDecision } from '@/hooks/useKeepDecisions';
 import { useLocale } from '@/hooks/useLocale';
@@ -23,8 +24,10 @@ export function GuideItemCard({ item, lootZones }: GuideItemCardProps): ReactNod
         subtitle={
           isRequired ? <KeepReason item={item} /> : translateTerm('terms.categories', item.category)
         }
-        control={isRequired && <InventoryStepper item={item} />}
       />
+      {isRequired && (
+        <ListRow title={t('itemDetail.inventory')} control={<InventoryStepper item={item} />} />
+      )}
       {lootZones.length > 0 && (
         <View className="flex-row flex-wrap items-center gap-2 px-4 py-2.5">
           <Text variant="secondary">{t('farming.lootZones')}</Text>

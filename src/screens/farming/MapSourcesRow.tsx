@@ -2,8 +2,10 @@ import uniq from 'lodash/uniq';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { ChipButton } from '@/components/ui/ChipButton';
+import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import type { MapSources } from '@/domain/farming/mapRanking';
 import { useLocale } from '@/hooks/useLocale';
 import { useOpenScreen } from '@/hooks/useOpenScreen';
@@ -29,16 +31,20 @@ export function MapSourcesRow({ sources, rank }: MapSourcesRowProps): ReactNode 
         leading={<MapThumbnail map={map} rank={rank} />}
         onPress={() => openScreen('MapView', { mapId: map.id, questId, enemyId })}
       />
-      <View className="flex-row flex-wrap gap-x-1.5 px-4 pb-1.5">
+      <View className="flex-row flex-wrap px-3 pb-1.5">
         {areaNames.map((areaName) => (
-          <ChipButton
+          <Touchable
             key={areaName}
             role="link"
-            icon="map-marker"
-            iconColor="warning"
-            label={areaName}
+            aria-label={areaName}
             onPress={() => openScreen('MapView', { mapId: map.id, areaName })}
-          />
+            className="min-h-11 w-1/2 flex-row items-center gap-1 px-0.5 py-1"
+          >
+            <Icon name="map-marker" color="warning" size={16} />
+            <Text variant="secondary" color="foreground" className="flex-1">
+              {areaName}
+            </Text>
+          </Touchable>
         ))}
       </View>
     </View>

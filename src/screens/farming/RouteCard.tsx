@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { MapPreview } from '@/components/maps/MapPreview';
-import { Icon } from '@/components/ui/Icon';
+import { Button } from '@/components/ui/Button';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { NoticeCard } from '@/components/ui/NoticeCard';
 import { Touchable } from '@/components/ui/Touchable';
 import type { MapSources } from '@/domain/farming/mapRanking';
-import type { SourcePoints } from '@/domain/farming/sourcePoints';
 import { planRoute } from '@/domain/farming/route';
+import type { SourcePoints } from '@/domain/farming/sourcePoints';
 import { useLocale } from '@/hooks/useLocale';
 import { useOpenScreen } from '@/hooks/useOpenScreen';
 
@@ -27,16 +27,11 @@ export function RouteCard({ sources, sourcePoints }: RouteCardProps): ReactNode 
 
   const points = stops.map(({ point }) => point);
   const routeParams = { mapId: map.id, routePointIds: points.map(({ id }) => id).join(',') };
+  const openRoute = (): void => openScreen('MapView', routeParams);
   return (
     <ListGroup>
-      <Touchable
-        aria-label={t('farming.route.open')}
-        onPress={() => openScreen('MapView', routeParams)}
-      >
+      <Touchable aria-label={t('common.showOnMap')} onPress={openRoute}>
         <MapPreview map={map} stops={points} className="h-56" />
-        <View className="absolute right-2.5 top-2.5 rounded-full bg-background/70 p-1.5">
-          <Icon name="arrow-expand" size={16} />
-        </View>
       </Touchable>
       {stops.map((stop, stopIndex) => (
         <RouteStopRow
@@ -47,6 +42,9 @@ export function RouteCard({ sources, sourcePoints }: RouteCardProps): ReactNode 
           onPress={() => openScreen('MapView', { ...routeParams, pointId: stop.point.id })}
         />
       ))}
+      <View className="p-3">
+        <Button label={t('farming.route.open')} icon="map-marker-path" onPress={openRoute} />
+      </View>
     </ListGroup>
   );
 }

@@ -27,9 +27,9 @@ export const farming = {
     noMaps: 'No map is known for what you still need.',
   },
   missingMaps: {
-    message_one: '{{count, number}} map hasn’t been checked for spawns and plants.',
-    message_other: '{{count, number}} maps haven’t been checked for spawns and plants.',
-    cellular: 'Map markers download by themselves on Wi-Fi.',
+    message_one: 'Spawns on {{count, number}} map aren’t known yet.',
+    message_other: 'Spawns on {{count, number}} maps aren’t known yet.',
+    cellular: 'On Wi-Fi they download automatically.',
     offline: 'Connect to download the map markers.',
     loading: 'Downloading the map markers…',
     download: 'Download now',
