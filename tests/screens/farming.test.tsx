@@ -6,7 +6,15 @@ import type { PlayerProgress } from '@/types/progress';
 import { fakeGameData } from '../../dev/fakeGameData';
 import { setScenario } from '../../dev/scenario';
 import { createItem } from '../support/builders';
-import { pressElement, pressRole, renderApp, settleApp, typeText } from '../support/renderApp';
+import { finishFlight, getMapSheet } from '../support/mapScreen';
+import {
+  layOutCanvas,
+  pressElement,
+  pressRole,
+  renderApp,
+  settleApp,
+  typeText,
+} from '../support/renderApp';
 
 const LEDGER_PROGRESS: Partial<PlayerProgress> = {
   demandScope: 'tracked',
@@ -82,6 +90,16 @@ describe('a guide', () => {
     await renderApp({ path: '/farming/harbor_ledger' });
 
     expect(screen.getByText('1 quest spot')).toBeOnTheScreen();
+  });
+
+  it('opens a stop of its route on the map', async () => {
+    await renderApp({ path: '/farming/harbor_ledger' });
+
+    await pressRole('button', /1 quest spot/);
+    await layOutCanvas();
+    await finishFlight();
+
+    expect(getMapSheet().getByRole('heading', { name: 'Cooking the Books' })).toBeOnTheScreen();
   });
 
   it('shows the route after a failed download is retried', async () => {

@@ -4,6 +4,7 @@ import type { Enemy } from '@/types/enemy';
 import type { GameMap, MapArea, MapPoint } from '@/types/map';
 
 import { createCatalog } from './builders';
+import { createGameMap, createMapArea } from './mapBuilders';
 
 export function createEnemy(
   id: string,
@@ -15,24 +16,11 @@ export function createEnemy(
 }
 
 export function createArea(name: string, lootZone: string, x = 0): MapArea {
-  return { name, lootZones: [lootZone], x, y: 0 };
+  return createMapArea(name, { lootZones: [lootZone], x });
 }
 
 export function createMap(id: string, areas: MapArea[] = []): GameMap {
-  return {
-    id,
-    name: { en: id },
-    bounds: [0, 0, 8000, 8000],
-    areas,
-    size: { width: 8000, height: 8000 },
-    tileSizePx: 512,
-    floors: [],
-    conditions: [],
-  };
-}
-
-export function createPoint(id: string, fields: Partial<MapPoint> = {}): MapPoint {
-  return { id, type: 'loot', kind: 'container', x: 0, y: 0, ...fields };
+  return createGameMap({ id, areas });
 }
 
 type FarmingData = Parameters<typeof createCatalog>[0] & {

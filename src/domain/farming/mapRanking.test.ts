@@ -8,16 +8,16 @@ import {
   createEnemy,
   createFarmingIndex,
   createMap,
-  createPoint,
 } from '../../../tests/support/farming';
+import { createMapPoint } from '../../../tests/support/mapBuilders';
 
 const gear = createItem('gear', { lootZones: ['Industrial'] });
 const driver = createItem('driver', { lootZones: ['ARC'] });
 const lemon = createItem('lemon', { lootZones: ['Nature'] });
 const journal = createItem('journal', { isQuestItem: true });
 
-const spawn = createPoint('spawn', { enemyId: 'wasp' });
-const stormSpawn = createPoint('storm', { enemyId: 'wasp', conditions: ['Storm'] });
+const spawn = createMapPoint('spawn', { enemyId: 'wasp' });
+const stormSpawn = createMapPoint('storm', { enemyId: 'wasp', conditions: ['Storm'] });
 
 function rankMaps(item: Item, pointsByMapId: Record<string, MapPoint[]>) {
   const index = createFarmingIndex({
@@ -62,14 +62,14 @@ it.each<[string, Item, Record<string, MapPoint[]>, string[]]>([
   [
     'ranks gathering spots above areas',
     lemon,
-    { city: [createPoint('tree', { itemId: 'lemon' })] },
+    { city: [createMapPoint('tree', { itemId: 'lemon' })] },
     ['city', 'dam'],
   ],
   ['gives the maps of its quest for a quest item', journal, {}, ['city']],
   [
     'adds a map that has a spot of the quest',
     journal,
-    { dam: [createPoint('spot', { questSlug: 'search' })] },
+    { dam: [createMapPoint('spot', { questSlug: 'search' })] },
     ['dam', 'city'],
   ],
 ])('%s', (_title, item, pointsByMapId, expectedMapIds) => {

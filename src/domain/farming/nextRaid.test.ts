@@ -12,8 +12,8 @@ import {
   createEnemy,
   createFarmingIndex,
   createMap,
-  createPoint,
 } from '../../../tests/support/farming';
+import { createMapPoint } from '../../../tests/support/mapBuilders';
 import { buildKeepContext } from '../keep/keepContext';
 
 const ACTIVE = { status: 'active', objectiveCounts: {} } as const;
@@ -35,7 +35,9 @@ const index = createFarmingIndex({
     createMap('port', [createArea('Yard', 'Industrial'), createArea('Clinic', 'Medical')]),
     createMap('city'),
   ],
-  pointsByMapId: { city: [createPoint('spawn', { enemyId: 'queen', conditions: ['Harvester'] })] },
+  pointsByMapId: {
+    city: [createMapPoint('spawn', { enemyId: 'queen', conditions: ['Harvester'] })],
+  },
 });
 
 function createContext(progress: Partial<PlayerProgress>) {

@@ -4,12 +4,13 @@ import type { MapArea, MapPoint } from '@/types/map';
 
 import { planRoute } from './route';
 import { indexSourcePoints } from './sourcePoints';
-import { createArea, createMap, createPoint } from '../../../tests/support/farming';
+import { createArea, createMap } from '../../../tests/support/farming';
+import { createMapPoint } from '../../../tests/support/mapBuilders';
 
-const elevator = createPoint('elevator', { type: 'extract', kind: 'extraction' });
+const elevator = createMapPoint('elevator', { type: 'extract', kind: 'extraction' });
 
 function createPlant(id: string, x: number, fields: Partial<MapPoint> = {}) {
-  return createPoint(id, { itemId: 'lemon', x, ...fields });
+  return createMapPoint(id, { itemId: 'lemon', x, ...fields });
 }
 
 function listStopIds(points: MapPoint[], areas: MapArea[] = []) {
@@ -56,9 +57,9 @@ it.each([
 
 it('stops at the unlocked container nearest to the centre of an area', () => {
   const points = [
-    createPoint('locked', { x: 1000, isBehindLockedDoor: true }),
-    createPoint('edge', { x: 1100 }),
-    createPoint('central', { x: 1020 }),
+    createMapPoint('locked', { x: 1000, isBehindLockedDoor: true }),
+    createMapPoint('edge', { x: 1100 }),
+    createMapPoint('central', { x: 1020 }),
     elevator,
   ];
 

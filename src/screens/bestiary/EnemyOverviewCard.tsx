@@ -1,19 +1,15 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
+import { ExpandableText } from '@/components/ui/ExpandableText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import type { ColorName } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
 import type { Enemy } from '@/types/enemy';
 
 import { EnemyHero } from './EnemyHero';
-
-/** A description longer than this is collapsed to `COLLAPSED_LINE_COUNT` lines. */
-const MAX_UNCOLLAPSED_LENGTH = 200;
-const COLLAPSED_LINE_COUNT = 3;
 
 type FactProps = { icon: IconName; color: ColorName; value: string; label: string };
 
@@ -33,12 +29,9 @@ type EnemyOverviewCardProps = { enemy: Enemy };
 
 export function EnemyOverviewCard({ enemy }: EnemyOverviewCardProps): ReactNode {
   const { t, localizeText } = useLocale();
-  const [isExpanded, setIsExpanded] = useState(false);
-  const { armor, estimatedHealth } = enemy;
-  const description = enemy.description ? localizeText(enemy.description) : '';
-  const isCollapsible = description.length > MAX_UNCOLLAPSED_LENGTH;
+  const { armor, estimatedHealth, description } = enemy;
   return (
-    <Card className={isCollapsible ? 'pb-1' : 'pb-4'}>
+    <Card className="pb-4">
       <EnemyHero enemy={enemy} />
       {(armor || estimatedHealth !== undefined) && (
         <View className="flex-row flex-wrap gap-x-7 gap-y-2 px-4 pt-3">
@@ -60,26 +53,10 @@ export function EnemyOverviewCard({ enemy }: EnemyOverviewCardProps): ReactNode 
           )}
         </View>
       )}
-      {description !== '' && (
+      {description && (
         <View className="mx-4 mt-3 border-t border-foreground/5 pt-3">
-          <Text
-            variant="secondary"
-            numberOfLines={isCollapsible && !isExpanded ? COLLAPSED_LINE_COUNT : undefined}
-          >
-            {description}
-          </Text>
+          <ExpandableText text={localizeText(description)} />
         </View>
-      )}
-      {isCollapsible && (
-        <Touchable
-          aria-expanded={isExpanded}
-          onPress={() => setIsExpanded(!isExpanded)}
-          className="min-h-11 justify-center px-4"
-        >
-          <Text variant="label" color="primary">
-            {isExpanded ? t('common.showLess') : t('bestiary.readMore')}
-          </Text>
-        </Touchable>
       )}
     </Card>
   );

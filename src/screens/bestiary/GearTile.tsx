@@ -6,21 +6,29 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useLocale } from '@/hooks/useLocale';
 import { useOpenScreen } from '@/hooks/useOpenScreen';
 import type { Item } from '@/types/item';
+import { estimateWordWidth } from '@/utils/estimateWordWidth';
+
+const ICON_SIZE = 60;
+const NAME_FONT_SIZE = 11;
+const HORIZONTAL_PADDING = 4;
 
 type GearTileProps = { item: Item };
 
-/** The width follows the name, so that a long word moves the tile to the next row instead of breaking. */
+/** At least as wide as its longest word, so that the row of tiles wraps instead of the word. */
 export function GearTile({ item }: GearTileProps): ReactNode {
   const { localizeText } = useLocale();
   const openScreen = useOpenScreen();
+  const name = localizeText(item.name);
+  const contentWidth = Math.max(ICON_SIZE, estimateWordWidth(name) * NAME_FONT_SIZE);
   return (
     <Touchable
       onPress={() => openScreen('ItemDetail', { itemId: item.id })}
-      className="max-w-[116px] grow items-center gap-1.5 px-0.5"
+      className="flex-1 items-center gap-1.5"
+      style={{ minWidth: contentWidth + HORIZONTAL_PADDING }}
     >
-      <ItemIcon item={item} size={60} />
+      <ItemIcon item={item} size={ICON_SIZE} />
       <Text variant="micro" maxFontSizeMultiplier={1.15} className="text-center">
-        {localizeText(item.name)}
+        {name}
       </Text>
     </Touchable>
   );

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { InventoryStepper } from '@/components/items/InventoryStepper';
+import { InventoryRow } from '@/components/items/InventoryRow';
 import { ItemListRow } from '@/components/items/ItemListRow';
 import { KeepReason } from '@/components/keep/KeepReason';
 import { Chip } from '@/components/ui/Chip';
 import { ListGroup } from '@/components/ui/ListGroup';
-import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { useKeepDecision } from '@/hooks/useKeepDecisions';
 import { useLocale } from '@/hooks/useLocale';
@@ -19,14 +18,10 @@ export function GuideItemCard({ item, lootZones }: GuideItemCardProps): ReactNod
   const isRequired = useKeepDecision(item).requiredQuantity > 0;
   return (
     <ListGroup>
-      <ItemListRow
-        item={item}
-        subtitle={
-          isRequired ? <KeepReason item={item} /> : translateTerm('terms.categories', item.category)
-        }
-      />
-      {isRequired && (
-        <ListRow title={t('itemDetail.inventory')} control={<InventoryStepper item={item} />} />
+      {isRequired ? (
+        <InventoryRow item={item} subtitle={<KeepReason item={item} />} />
+      ) : (
+        <ItemListRow item={item} subtitle={translateTerm('terms.categories', item.category)} />
       )}
       {lootZones.length > 0 && (
         <View className="flex-row flex-wrap items-center gap-2 px-4 py-2.5">

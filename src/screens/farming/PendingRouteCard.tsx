@@ -23,8 +23,8 @@ export function PendingRouteCard({ mapId }: PendingRouteCardProps): ReactNode {
     return (
       <View className="-mx-4 -mt-3">
         <Skeleton>
-          <View className="h-[420px] overflow-hidden rounded-card bg-surface">
-            <View className="h-56 bg-control" />
+          <View className="overflow-hidden rounded-card bg-surface pb-80">
+            <View className="aspect-square bg-control" />
           </View>
         </Skeleton>
       </View>

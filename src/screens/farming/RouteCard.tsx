@@ -31,7 +31,7 @@ export function RouteCard({ sources, sourcePoints }: RouteCardProps): ReactNode 
   return (
     <ListGroup>
       <Touchable aria-label={t('common.showOnMap')} onPress={openRoute}>
-        <MapPreview map={map} stops={points} className="h-56" />
+        <MapPreview map={map} stops={points} className="aspect-square" />
       </Touchable>
       {stops.map((stop, stopIndex) => (
         <RouteStopRow

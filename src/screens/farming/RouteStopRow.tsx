@@ -39,7 +39,7 @@ export function RouteStopRow({ map, stop, stopNumber, onPress }: RouteStopRowPro
       title={stop.areaName ?? findArea(map, point)?.name ?? getPointTitle(point)}
       subtitle={joinDetails(
         t(COUNT_KEYS[kind], { count: pointCount }),
-        point.isBehindLockedDoor && t('farming.route.locked'),
+        point.isBehindLockedDoor && t('maps.behindLockedDoor'),
       )}
       leading={leading}
       onPress={onPress}

@@ -22,7 +22,6 @@ export const bestiary = {
   armorLevels: { light: 'Light', heavy: 'Heavy' },
   health: 'Health, community estimate',
   approximateValue: '≈ {{value, number}}',
-  readMore: 'Read more',
   weakPoints: 'Weak points',
   noWeakPoints: 'No weak point is known for this enemy.',
   modifiers: 'Damage taken',

@@ -54,7 +54,6 @@ export const farming = {
     containers_other: '{{count, number}} containers nearby',
     questPoints_one: '{{count, number}} quest spot',
     questPoints_other: '{{count, number}} quest spots',
-    locked: 'Behind a locked door',
     extract: 'Extract here',
     unavailable: 'This map has too few markers for a route.',
     failed: 'Couldn’t load this map’s markers.',
