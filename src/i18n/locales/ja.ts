@@ -59,7 +59,7 @@ export const ja = {
       attackLegsFirst: 'まずは脚の関節を狙おう。胴体よりはるかに大きなダメージが入る。',
       hitCoreDuringLaser: 'レーザーのなぎ払い中はコアが露出する。射線の外から撃とう。',
       moveAwayFromMortars: '3発の迫撃砲弾が着弾したら、2秒以内に離れよう。',
-      guardsHarvester: 'ハーベスターを守っているので、その周辺を探そう。',
+      guardsHarvester: 'ハーベスターを守っている。',
       avoidCloseRange: '距離を保とう。近づくとEMPや叩きつけで反撃してくる。',
       waitOutShield: 'シールドは外からの攻撃を約1分間防ぐ。その間に回復とリロードを。',
       breakFaceplates: '顔のプレートを壊し、奥のコアを撃とう。',
@@ -248,7 +248,7 @@ export const ja = {
       noMaps: '必要なアイテムが手に入るマップは不明です。',
     },
     missingMaps: {
-      message_other: '{{count, number}}件のマップで、敵の出現地点と植物が未確認です。',
+      message_other: '{{count, number}}件のマップで、出現地点が未確認です。',
       cellular: 'マーカーはWi-Fi接続時に自動でダウンロードされます。',
       offline: 'マーカーのダウンロードには接続が必要です。',
       loading: 'マーカーをダウンロード中…',

@@ -59,7 +59,7 @@ export const ko = {
       attackLegsFirst: '다리 관절부터 노리세요. 몸통보다 훨씬 큰 피해를 줍니다.',
       hitCoreDuringLaser: '레이저로 휩쓰는 동안 코어가 드러납니다. 광선을 피해 쏘세요.',
       moveAwayFromMortars: '박격포탄 3발이 떨어지면 2초 안에 벗어나세요.',
-      guardsHarvester: '채취기를 지키고 있으니 그 주변을 찾아보세요.',
+      guardsHarvester: '채취기를 지키고 있습니다.',
       avoidCloseRange: '거리를 유지하세요. 접근하면 EMP나 내려찍기로 반격합니다.',
       waitOutShield: '실드가 약 1분간 외부 사격을 막습니다. 그동안 회복하고 재장전하세요.',
       breakFaceplates: '안면 장갑판을 부순 뒤 안쪽의 코어를 쏘세요.',
@@ -247,7 +247,7 @@ export const ko = {
       noMaps: '필요한 아이템이 나오는 지도는 알려지지 않았습니다.',
     },
     missingMaps: {
-      message_other: '지도 {{count, number}}개의 적 출현 지점과 식물을 아직 확인하지 못했습니다.',
+      message_other: '지도 {{count, number}}개의 출현 지점을 아직 확인하지 못했습니다.',
       cellular: '지도 마커는 Wi-Fi에서 자동으로 다운로드됩니다.',
       offline: '지도 마커를 받으려면 인터넷에 연결하세요.',
       loading: '지도 마커 다운로드 중…',

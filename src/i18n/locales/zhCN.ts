@@ -53,7 +53,7 @@ export const zhCN = {
       attackLegsFirst: '先打腿部关节，伤害远高于攻击躯干。',
       hitCoreDuringLaser: '激光横扫时核心会暴露，避开光束向核心射击。',
       moveAwayFromMortars: '三发迫击炮弹落地后，你有两秒时间躲开。',
-      guardsHarvester: '她守卫着“收割者”，去那里找她。',
+      guardsHarvester: '她守卫着“收割者”。',
       avoidCloseRange: '保持距离。靠近时她会用电磁脉冲或猛砸反击。',
       waitOutShield: '护盾会阻挡外部射击约一分钟，趁机治疗和装填。',
       breakFaceplates: '先打碎面甲，再射击后面的核心。',
@@ -229,7 +229,7 @@ export const zhCN = {
       noMaps: '尚不清楚哪张地图有你所需的物品。',
     },
     missingMaps: {
-      message_other: '还有{{count, number}}张地图未检查刷新点和植物。',
+      message_other: '还有{{count, number}}张地图的刷新点未知。',
       cellular: '连接Wi-Fi后会自动下载地图标记。',
       offline: '请联网下载地图标记。',
       loading: '正在下载地图标记…',
