@@ -57,6 +57,9 @@ export type Structure = Point & Size & { angleDegrees: number };
 
 export const MAP_LAYOUTS: MapLayout[] = mapLayoutSchema.array().parse(maps);
 
+const MIN_STRUCTURE_COUNT = 3;
+const VACANCY_RATE = 0.27;
+
 type Grid = [columnCount: number, rowCount: number, cellWidth: number, cellHeight: number];
 
 const STRUCTURE_GRIDS: Record<AreaStyle, Grid> = {
@@ -74,12 +77,12 @@ const STRUCTURE_GRIDS: Record<AreaStyle, Grid> = {
   yard: [5, 9, 56, 25],
 };
 
-/** Returns the structures of `area`: one of varying size in each cell of a rotated grid. */
+/** Returns the structures of `area`: of varying size, in most cells of a rotated grid. */
 export function listStructures(area: AreaLayout): Structure[] {
   const [columnCount, rowCount, cellWidth, cellHeight] = STRUCTURE_GRIDS[area.style];
   const random = createRandom(area.name);
   const angle = random.getNumber(-0.5, 0.5);
-  return Array.from({ length: columnCount * rowCount }, (_, index) => {
+  const structures = Array.from({ length: columnCount * rowCount }, (_, index) => {
     const offsetX = ((index % columnCount) - (columnCount - 1) / 2) * cellWidth;
     const offsetY = (Math.floor(index / columnCount) - (rowCount - 1) / 2) * cellHeight;
     return {
@@ -87,7 +90,8 @@ export function listStructures(area: AreaLayout): Structure[] {
       y: Math.round(area.y + offsetX * Math.sin(angle) + offsetY * Math.cos(angle)),
       width: Math.round(cellWidth * random.getNumber(0.58, 0.94)),
       height: Math.round(cellHeight * random.getNumber(0.55, 0.86)),
-      angleDegrees: (angle * 180) / Math.PI,
+      angleDegrees: (angle * 180) / Math.PI + (area.style === 'houses' ? random.pickValue([0, 0, 90]) : 0),
     };
   });
+  return structures.filter((_, index) => index < MIN_STRUCTURE_COUNT || random.getNumber(0, 1) > VACANCY_RATE);
 }

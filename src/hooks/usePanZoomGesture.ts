@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
-import { cancelAnimation, clamp, withDecay, withTiming } from 'react-native-reanimated';
+import { cancelAnimation, clamp, useSharedValue, withDecay, withTiming } from 'react-native-reanimated';
 
 import { TIMING_CONFIG } from '@/constants/motion';
 import type { Bounds } from '@/types/geometry';
@@ -39,11 +39,25 @@ export function usePanZoomGesture(
   const [minX, minY, maxX, maxY] = bounds;
   const width = viewportSize?.width ?? 0;
   const height = viewportSize?.height ?? 0;
+  /** The number of axes that are still moving by inertia. */
+  const decayCount = useSharedValue(0);
 
   return useMemo(() => {
+    const createDecay = (velocity: number, range: [number, number]): number => {
+      'worklet';
+      decayCount.set(decayCount.get() + 1);
+      return withDecay({ velocity, clamp: range }, () => decayCount.set(decayCount.get() - 1));
+    };
+
     const pan = Gesture.Pan()
       .averageTouches(true)
       .hitSlop({ left: -BACK_SWIPE_WIDTH })
+      .onBegin(() => {
+        // A touch stops inertia, but not an animated move.
+        if (decayCount.get() === 0) return;
+        cancelAnimation(translateX);
+        cancelAnimation(translateY);
+      })
       .onStart(() => cancelAnimation(scale))
       .onChange(({ changeX, changeY }) => {
         const rangeX = getTranslationRange(minX, maxX, width, scale.get());
@@ -53,16 +67,10 @@ export function usePanZoomGesture(
       })
       .onEnd(({ velocityX, velocityY }) => {
         translateX.set(
-          withDecay({
-            velocity: velocityX,
-            clamp: getTranslationRange(minX, maxX, width, scale.get()),
-          }),
+          createDecay(velocityX, getTranslationRange(minX, maxX, width, scale.get())),
         );
         translateY.set(
-          withDecay({
-            velocity: velocityY,
-            clamp: getTranslationRange(minY, maxY, height, scale.get()),
-          }),
+          createDecay(velocityY, getTranslationRange(minY, maxY, height, scale.get())),
         );
       });
 
@@ -98,5 +106,6 @@ export function usePanZoomGesture(
     maxX,
     maxY,
     isDoubleTapEnabled,
+    decayCount,
   ]);
 }

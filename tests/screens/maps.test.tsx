@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
 import { fakeGameData } from '../../dev/fakeGameData';
@@ -161,7 +161,8 @@ describe('map markers', () => {
 
     await pressRole('button', /Value and uses/);
 
-    expect(screen.getByRole('button', { name: 'Increase Yarrow' })).toBeOnTheScreen();
+    expect(screen.queryByTestId('map-sheet')).toBeNull();
+    expect(screen.getByRole('heading', { name: 'Yarrow' })).toBeOnTheScreen();
   });
 
   it('lists the points of a cluster that the largest scale does not separate', async () => {
@@ -256,7 +257,7 @@ describe('map availability', () => {
 
   it('loads the points on Retry', async () => {
     await renderMap('/maps/glasswood', { scenario: { source: 'http500' } });
-    setScenario({ source: 'success' });
+    act(() => setScenario({ source: 'success' }));
 
     await pressRole('button', 'Retry');
 

@@ -43,7 +43,6 @@ function renderDefinitions({ relief, treeColors }: Biome, seed: number): string 
     <linearGradient id="pitch" x2="0" y2="1"><stop offset=".5" stop-color="#fff2"/><stop offset=".5" stop-color="#0005"/></linearGradient>
     <linearGradient id="dome" y2="1"><stop offset=".15" stop-color="#fff5"/><stop offset=".8" stop-color="#0008"/></linearGradient>
     <linearGradient id="bowl" y2="1"><stop offset=".2" stop-color="#000a"/><stop offset=".9" stop-color="#fff4"/></linearGradient>
-    <linearGradient id="vignette" x2="0" y2="1"><stop/><stop offset=".08" stop-opacity=".1"/><stop offset=".92" stop-opacity=".1"/><stop offset="1"/></linearGradient>
     <pattern id="ribs" width="6" height="6" patternUnits="userSpaceOnUse"><path d="M1 0V6" stroke="#0002" stroke-width="2"/></pattern>
     <pattern id="panes" width="9" height="9" patternUnits="userSpaceOnUse"><path d="M0 9V0H9" fill="none" stroke="#cfe2f088" stroke-width="1.5"/></pattern>
   </defs>`;
@@ -54,6 +53,12 @@ function renderGround({ groundColors: [base, patches, speckles] }: Biome): strin
     <rect ${FULL_FRAME} fill="${patches}" filter="url(#patches)"/>
     <rect ${FULL_FRAME} fill="${speckles}" filter="url(#speckles)" opacity=".55"/>
     <rect ${FULL_FRAME} filter="url(#relief)" style="mix-blend-mode:hard-light" opacity=".7"/>`;
+}
+
+/** Levels the relief around `areas`. */
+function renderClearings(areas: Point[], { groundColors }: Biome): string {
+  const circles = areas.map(({ x, y }) => `<circle cx="${x}" cy="${y}" r="215"/>`).join('');
+  return `<g filter="url(#shore)" opacity=".6"><g fill="${groundColors[0]}" filter="url(#blur)">${circles}</g></g>`;
 }
 
 function renderWaters(waters: Band[], { waterColor }: Biome): string {
@@ -116,13 +121,14 @@ export function renderTerrain(layout: MapLayout, floorId: string, biome: Biome):
   return `<svg xmlns="http://www.w3.org/2000/svg" width="${WIDTH}" height="${HEIGHT}" color-interpolation-filters="sRGB">
     ${renderDefinitions(biome, Math.round(random.getNumber(1, 999)))}
     ${renderGround(biome)}
+    ${renderClearings(areas, biome)}
     ${renderWaters(waters, biome)}
     ${renderRoads(roads, biome)}
-    <g fill="#5b5d60" stroke="#5b5d60" stroke-linejoin="round" filter="url(#erosion)">${areas.map(renderPavement).join('')}</g>
+    <g fill="#5b5d60" stroke="#5b5d60" stroke-linejoin="round" filter="url(#erosion)" opacity=".85">${areas.map(renderPavement).join('')}</g>
     ${areas.map((area) => renderStructures(area, biome, random)).join('')}
     ${extracts.map(renderExtractPad).join('')}
     ${renderTrees(biome, random, isClear)}
     <rect ${FULL_FRAME} fill="#1c1712" filter="url(#stains)" opacity=".2"/>
-    <rect ${FULL_FRAME} fill="url(#vignette)"/>
+    <rect ${FULL_FRAME} fill="#0a102020"/>
   </svg>`;
 }

@@ -101,7 +101,7 @@ function positionMarkup({ x, y, angleDegrees }: Structure, markup: string): stri
 export function renderPavement(area: AreaLayout): string {
   if (UNPAVED_STYLES.includes(area.style)) return '';
   return listStructures(area)
-    .map((structure) => positionMarkup(structure, renderRectangle(structure, 'stroke-width="52"')))
+    .map((structure) => positionMarkup(structure, renderRectangle(structure, 'stroke-width="40"')))
     .join('');
 }
 

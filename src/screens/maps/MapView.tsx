@@ -1,5 +1,5 @@
 import { type ReactNode, useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { getFloor } from '@/domain/maps/floors';
 import { filterPoints } from '@/domain/maps/pointFilter';
@@ -51,7 +51,7 @@ export function MapView({ map, params }: MapViewProps): ReactNode {
 
   return (
     <View className="flex-1 overflow-hidden bg-background">
-      <View className="absolute inset-0">
+      <View className="absolute inset-0" onTouchStart={() => Keyboard.dismiss()}>
         <MapCanvas
           map={map}
           floor={getFloor(map, floorId)}

@@ -40,7 +40,7 @@ export function ClusterMarker({
         className="h-11 w-11 items-center justify-center"
       >
         <View
-          className="h-[34px] min-w-[34px] items-center justify-center rounded-full border-[1.5px] bg-background/90 px-0.5"
+          className="h-[34px] min-w-[34px] items-center justify-center rounded-full border-2 bg-background/90 px-1"
           style={{ borderColor: COLORS[color] }}
         >
           {seed.type !== 'loot' && <Icon name={icon} color={color} size={11} />}

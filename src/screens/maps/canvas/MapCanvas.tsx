@@ -8,6 +8,7 @@ import type { GameMap, MapFloor, MapPoint } from '@/types/map';
 
 import type { MapCamera } from '../useMapCamera';
 import type { MapFocusState } from '../useMapFocus';
+import { EdgeFade } from './EdgeFade';
 import { MarkerLayer } from './MarkerLayer';
 import { useViewportCell } from './useViewportCell';
 
@@ -44,6 +45,7 @@ export function MapCanvas({
       {tiles.map((tile) => (
         <TileImage key={tile.url} tile={tile} scale={1} />
       ))}
+      <EdgeFade size={map.size} />
       {viewport && hasMarkers && (
         <MarkerLayer
           map={map}

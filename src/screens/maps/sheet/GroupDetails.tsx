@@ -1,3 +1,4 @@
+import uniqBy from 'lodash/uniqBy';
 import type { ReactNode } from 'react';
 
 import { findArea } from '@/domain/maps/areas';
@@ -11,7 +12,7 @@ import { PointChips } from './PointChips';
 import { PointLink } from './PointLink';
 
 /** A larger group is browsed on the map only. */
-const MAX_CHIP_COUNT = 20;
+const MAX_LISTED_POINT_COUNT = 200;
 
 type GroupDetailsProps = {
   map: GameMap;
@@ -31,10 +32,13 @@ export function GroupDetails({
   const [firstPoint] = points;
   const count = points.length;
 
-  function getChipLabel(point: MapPoint, index: number): string {
+  function getLocationName(point: MapPoint): string {
     const area = point.type === 'extract' ? undefined : findArea(map, point);
-    const name = area?.name ?? getPointTitle(point);
-    return isRoute ? t('maps.routeStop', { stopNumber: index + 1, name }) : name;
+    return area?.name ?? getPointTitle(point);
+  }
+
+  function getStopLabel(point: MapPoint, index: number): string {
+    return t('maps.routeStop', { stopNumber: index + 1, name: getLocationName(point) });
   }
 
   if (!firstPoint) {
@@ -56,8 +60,8 @@ export function GroupDetails({
         subtitle={isRoute ? t('maps.stopCount', { count }) : t('maps.spotCount', { count })}
         onClose={onClose}
       />
-      {count <= MAX_CHIP_COUNT && (
-        <PointChips points={points} getLabel={getChipLabel} onSelectPoint={onSelectPoint} />
+      {count <= MAX_LISTED_POINT_COUNT && (
+        <PointChips points={isRoute ? points : uniqBy(points, getLocationName)} getLabel={isRoute ? getStopLabel : getLocationName} onSelectPoint={onSelectPoint} />
       )}
       {!isRoute && <PointLink point={firstPoint} />}
     </>
