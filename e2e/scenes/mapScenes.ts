@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
-import { MAP_FACTS } from '@/content/mapFacts';
+import mapAreas from '@/content/mapAreas.json';
 
 import sampleMaps from '../../dev/sample/data/maps.json';
 import { createProgress } from '../../tests/support/builders';
@@ -23,7 +23,7 @@ const FIXTURES = {
     routePointIds: 'p70,p110,p160,p3',
   },
   recorded: {
-    mapIds: MAP_FACTS.map(({ id }) => id),
+    mapIds: Object.keys(mapAreas),
     path: '/maps/dam_battlegrounds',
     twoFloorPath: '/maps/stella_montis',
     extractQuery: 'water treatment elev',
@@ -45,6 +45,12 @@ const SCENARIO_SCENES: Scene[] = [
     prepare: (page) => page.goto('/maps/cinder_flats?network=offline'),
   },
 ];
+
+/** A built-up area of each real map, where containers must sit on buildings. */
+const CALIBRATION_SCENES: Scene[] = Object.entries(mapAreas).map(([mapId, areas]) => ({
+  name: `map-detail-${mapId}`,
+  path: `/maps/${mapId}?areaName=${areas.find(({ lootZones }) => lootZones.includes('Commercial'))?.name}`,
+}));
 
 async function zoomIn(page: Page, t: TFunction, stepCount: number) {
   for (let step = 0; step < stepCount; step++) {
@@ -109,6 +115,6 @@ export const listMapScenes: ListScenes = (dataSource) => {
     { name: 'map-enemy', path: `${path}?enemyId=${fixture.enemyId}` },
     { name: 'map-enemy-absent', path: `${path}?enemyId=${fixture.absentEnemyId}` },
     { name: 'map-route', path: `${path}?routePointIds=${fixture.routePointIds}` },
-    ...(dataSource === 'sample' ? SCENARIO_SCENES : []),
+    ...(dataSource === 'sample' ? SCENARIO_SCENES : CALIBRATION_SCENES),
   ];
 };

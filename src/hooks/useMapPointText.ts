@@ -22,7 +22,7 @@ export type MapPointText = {
 };
 
 /** Other labels are contributors' remarks, such as `Inside apartment`, which make poor titles. */
-function hasProperName({ type, kind }: MapPoint): boolean {
+export function hasProperName({ type, kind }: MapPoint): boolean {
   return type === 'extract' || kind === 'locked_room';
 }
 

@@ -11,8 +11,9 @@ import {
   listMarkerLabels,
   openFirstSearchResult,
   renderMap,
+  typeMapQuery,
 } from '../support/mapScreen';
-import { pressElement, pressRole, renderApp, typeText } from '../support/renderApp';
+import { pressElement, pressRole, renderApp } from '../support/renderApp';
 
 const MAP = createGameMap({
   areas: [createMapArea('Pump House', { x: 4000, y: 4000, lootZones: ['Industrial'] })],
@@ -196,7 +197,7 @@ describe('map search', () => {
   it('reports a query without results', async () => {
     await renderTestMap();
 
-    await typeText('Search Test Map', 'zzzz');
+    await typeMapQuery('zzzz');
 
     expect(screen.getByRole('heading', { name: 'No results' })).toBeOnTheScreen();
   });

@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
@@ -8,7 +8,6 @@ import {
   pressElement,
   renderApp,
   settleApp,
-  typeText,
 } from './renderApp';
 
 const FLIGHT_SETTLE_MS = 600;
@@ -27,8 +26,13 @@ export async function renderMap(path: string, options: Parameters<typeof renderA
   return app;
 }
 
+export async function typeMapQuery(query: string) {
+  fireEvent.changeText(screen.getByRole('searchbox'), query);
+  await settleApp();
+}
+
 export async function openFirstSearchResult(query: string) {
-  await typeText(/^Search /, query);
+  await typeMapQuery(query);
   await pressElement(within(screen.getAllByTestId('map-search-result')[0]).getByRole('button'));
   await finishFlight();
 }

@@ -1,5 +1,5 @@
-import { createGameMap, createMapArea, createMapPoint } from '../../../tests/support/mapBuilders';
 import { findArea } from './areas';
+import { createGameMap, createMapArea, createMapPoint } from '../../../tests/support/mapBuilders';
 
 const map = createGameMap({
   areas: [createMapArea('Lobby', { floorId: 'top' }), createMapArea('Loading Bay', { x: 400 })],

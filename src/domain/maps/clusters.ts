@@ -1,5 +1,6 @@
 import KDBush from 'kdbush';
 import clamp from 'lodash/clamp';
+import minBy from 'lodash/minBy';
 import sortBy from 'lodash/sortBy';
 
 import type { Bounds, Point } from '@/types/geometry';
@@ -18,8 +19,14 @@ const RADIUS_EXPONENT = 0.2;
 /** The rarer types claim their positions first. Extracts are never clustered. */
 const CLUSTERED_TYPES: MapPointType[] = ['quest', 'enemy', 'spawn', 'landmark', 'loot'];
 
-/** `seed` is one of `points`, and gives the marker its position and type. */
-export type Cluster = { seed: MapPoint; points: MapPoint[] };
+export type Cluster = {
+  /** One of `points`. It gives the marker its position. */
+  seed: MapPoint;
+  /** All of one type. */
+  points: MapPoint[];
+  /** Points of other types that lie under the marker. They are not part of its count. */
+  coveredPoints: MapPoint[];
+};
 
 type SpatialIndex<T> = { entries: readonly T[]; tree: KDBush };
 
@@ -45,7 +52,7 @@ type ClusterOptions = {
   scale: number;
   /** In screen points; at least `MARKER_SPACING`. */
   radius: number;
-  /** A point within one of these becomes a seed only if no other seed reaches it. */
+  /** Other markers and labels. A point within one prefers a distant seed to becoming a seed. */
   obstacles: readonly Bounds[];
 };
 
@@ -62,9 +69,7 @@ export function buildClusterIndex(
   const joinCosts = new Float64Array(points.length).fill(Infinity);
   const obstructedIndexes = new Set(obstacles.flatMap((bounds) => tree.range(...bounds)));
 
-  function addSeed(seedIndex: number): void {
-    if (joinCosts[seedIndex] !== Infinity) return;
-    const seed = points[seedIndex]!;
+  function addSeed(seed: MapPoint): void {
     for (const index of tree.within(seed.x, seed.y, radius / scale)) {
       const point = points[index]!;
       const distance = getDistance(seed, point) * scale;
@@ -75,14 +80,32 @@ export function buildClusterIndex(
         clusterIndexes[index] = clusters.length;
       }
     }
-    clusters.push({ seed, points: [] });
+    clusters.push({ seed, points: [], coveredPoints: [] });
   }
 
-  for (let index = 0; index < points.length; index++) {
-    if (!obstructedIndexes.has(index)) addSeed(index);
+  points.forEach((point, index) => {
+    if (joinCosts[index] === Infinity && !obstructedIndexes.has(index)) addSeed(point);
+  });
+
+  const seedTree = buildTree(clusters.map(({ seed }) => seed));
+  // Equals `radius` when that is minimal, so that a close view still separates these points.
+  const extendedRadius = (2 * radius - MARKER_SPACING) / scale;
+  for (const index of obstructedIndexes) {
+    if (joinCosts[index] !== Infinity) continue;
+    const point = points[index]!;
+    const candidates = seedTree
+      .within(point.x, point.y, extendedRadius)
+      .filter((candidate) => clusters[candidate]!.seed.type === point.type);
+    const nearest = minBy(candidates, (candidate) => getDistance(clusters[candidate]!.seed, point));
+    if (nearest === undefined) addSeed(point);
+    else clusterIndexes[index] = nearest;
   }
-  for (const index of obstructedIndexes) addSeed(index);
-  points.forEach((point, index) => clusters[clusterIndexes[index]!]!.points.push(point));
+
+  points.forEach((point, index) => {
+    const cluster = clusters[clusterIndexes[index]!]!;
+    if (point.type === cluster.seed.type) cluster.points.push(point);
+    else cluster.coveredPoints.push(point);
+  });
   return { entries: clusters, tree: buildTree(clusters.map(({ seed }) => seed)) };
 }
 

@@ -1,13 +1,13 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import times from 'lodash/times';
 
 import type { Bounds } from '@/types/geometry';
 import type { MapArea, MapPoint } from '@/types/map';
 
-import { createMapArea, createMapPoint } from '../../../tests/support/mapBuilders';
 import { MARKER_SPACING } from './clusters';
 import { getDistance } from './geometry';
 import { createMarkerQuery } from './markerLayout';
+import { createMapArea, createMapPoint } from '../../../tests/support/mapBuilders';
 
 const BOUNDS: Bounds = [0, 0, 4000, 4000];
 
@@ -25,7 +25,7 @@ function createQuery(points: MapPoint[], areas: MapArea[] = []) {
 it('puts every point in exactly one cluster', () => {
   fc.assert(
     fc.property(pointLists, (points) => {
-      const members = createQuery(points)(BOUNDS, 1).clusters.flatMap((cluster) => cluster.points);
+      const members = createQuery(points)(BOUNDS, 1).clusters.flatMap((cluster) => [...cluster.points, ...cluster.coveredPoints]);
 
       expect(members.map(({ id }) => id).sort()).toEqual(points.map(({ id }) => id).sort());
     }),
@@ -54,10 +54,28 @@ it.each([
   expect(query(BOUNDS, scale).clusters).toHaveLength(expectedCount);
 });
 
+it('counts only points of one type in a cluster', () => {
+  const [spot, crate] = [createMapPoint('spot', { type: 'quest' }), createMapPoint('crate')];
+
+  expect(createQuery([crate, spot])(BOUNDS, 1).clusters).toEqual([
+    { seed: spot, points: [spot], coveredPoints: [crate] },
+  ]);
+});
+
 it('never clusters extracts', () => {
   const extracts = ['a', 'b'].map((id) => createMapPoint(id, { type: 'extract' }));
 
   expect(createQuery(extracts)(BOUNDS, 0.1)).toMatchObject({ extracts, clusters: [] });
+});
+
+it('puts no marker under an extract when a cluster is near', () => {
+  const query = createQuery([
+    createMapPoint('lift', { type: 'extract' }),
+    createMapPoint('covered'),
+    createMapPoint('clear', { x: 1500 }),
+  ]);
+
+  expect(query(BOUNDS, 0.035).clusters.map(({ seed }) => seed.id)).toEqual(['clear']);
 });
 
 it('omits points outside the bounds', () => {

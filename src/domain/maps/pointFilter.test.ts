@@ -1,7 +1,7 @@
 import type { MapFilter } from '@/types/map';
 
-import { createMapPoint } from '../../../tests/support/mapBuilders';
 import { applyShownKinds, filterPoints } from './pointFilter';
+import { createMapPoint } from '../../../tests/support/mapBuilders';
 
 const NO_FILTER: MapFilter = { hiddenTypes: [], hiddenKinds: [] };
 

@@ -1,5 +1,5 @@
-import { createMapPoint } from '../../../tests/support/mapBuilders';
 import { listNearbyPoints, resolveRouteStops } from './pointGroups';
+import { createMapPoint } from '../../../tests/support/mapBuilders';
 
 it('lists the nearest point of each other kind as nearby', () => {
   const origin = createMapPoint('origin');

@@ -1,5 +1,5 @@
-import { createGameMap } from '../../../tests/support/mapBuilders';
 import { listPrefetchUrls, listTilePyramid, selectTileZoom } from './tiles';
+import { createGameMap } from '../../../tests/support/mapBuilders';
 
 const map = createGameMap();
 const floor = map.floors[0]!;

@@ -17,9 +17,9 @@ import { MapSearchBar } from './search/MapSearchBar';
 import { MapSearchResults } from './search/MapSearchResults';
 import { type SearchEntry, useMapSearch } from './search/useMapSearch';
 import { FocusSheet } from './sheet/FocusSheet';
+import { useLinkedFocus } from './useLinkedFocus';
 import { useMapCamera } from './useMapCamera';
 import { useMapFocus } from './useMapFocus';
-import { useLinkedFocus } from './useLinkedFocus';
 import { useTilePrefetch } from './useTilePrefetch';
 
 const NO_POINTS: readonly MapPoint[] = [];

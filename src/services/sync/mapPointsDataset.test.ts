@@ -1,5 +1,5 @@
-import { createMapPoint } from '../../../tests/support/mapBuilders';
 import { getMapPointsDataset } from './mapPointsDataset';
+import { createMapPoint } from '../../../tests/support/mapBuilders';
 
 it('returns the same dataset for the same map', () => {
   expect(getMapPointsDataset('dam')).toBe(getMapPointsDataset('dam'));

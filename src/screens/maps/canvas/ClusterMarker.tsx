@@ -23,7 +23,7 @@ type ClusterMarkerProps = {
 };
 
 export function ClusterMarker({
-  cluster: { seed, points },
+  cluster: { seed, points, coveredPoints },
   scale,
   onPress,
 }: ClusterMarkerProps): ReactNode {
@@ -36,7 +36,7 @@ export function ClusterMarker({
         testID="map-marker-cluster"
         aria-label={joinDetails(t(`maps.layers.${seed.type}`), t('maps.spotCount', { count }))}
         accessibilityHint={t('maps.zoomIn')}
-        onPress={() => onPress(points)}
+        onPress={() => onPress([...points, ...coveredPoints])}
         className="h-11 w-11 items-center justify-center"
       >
         <View

@@ -20,7 +20,7 @@ export function EdgeFade({ size: { width, height } }: EdgeFadeProps): ReactNode 
   return (
     <View
       aria-hidden
-      className="pointer-events-none absolute"
+      className="absolute"
       style={{
         left: (width - SIDE) / 2,
         top: (height - SIDE) / 2,

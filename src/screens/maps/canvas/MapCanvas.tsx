@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { TileImage } from '@/components/maps/TileImage';
 import { PanZoomView } from '@/components/PanZoomView';
@@ -42,10 +43,12 @@ export function MapCanvas({
 
   return (
     <PanZoomView panZoom={panZoom} contentSize={map.size} panBounds={map.bounds} isDoubleTapEnabled>
-      {tiles.map((tile) => (
+      <View className="pointer-events-none absolute inset-0">
+{tiles.map((tile) => (
         <TileImage key={tile.url} tile={tile} scale={1} />
       ))}
       <EdgeFade size={map.size} />
+</View>
       {viewport && hasMarkers && (
         <MarkerLayer
           map={map}

@@ -5,11 +5,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BackButton } from '@/components/BackButton';
 import { SearchField } from '@/components/ui/SearchField';
 import { applyOpacity } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useLocale } from '@/hooks/useLocale';
 import type { GameMap } from '@/types/map';
 
 /** Keeps the status bar legible above bright terrain. */
 const SCRIM_COLOR = applyOpacity('background', 0.7);
+/** A longer prompt does not fit the field, which then shows only the name of the map. */
+const MAX_PROMPT_LENGTH = 28;
 
 type MapSearchBarProps = {
   map: GameMap;
@@ -28,6 +31,9 @@ export function MapSearchBar({
 }: MapSearchBarProps): ReactNode {
   const { t, localizeText } = useLocale();
   const insets = useSafeAreaInsets();
+  const isNarrow = useIsNarrow();
+  const name = localizeText(map.name);
+  const prompt = t('maps.searchPlaceholder', { name });
   return (
     <View className={hasBackground ? 'bg-background' : ''} style={{ paddingTop: insets.top }}>
       <View
@@ -39,7 +45,7 @@ export function MapSearchBar({
         <View className="flex-1">
           <SearchField
             value={query}
-            placeholder={t('maps.searchPlaceholder', { name: localizeText(map.name) })}
+            placeholder={isNarrow || prompt.length > MAX_PROMPT_LENGTH ? name : prompt}
             onChangeText={onChangeQuery}
             onSubmitEditing={onSubmit}
           />

@@ -1,8 +1,9 @@
+import sortBy from 'lodash/sortBy';
 import { useMemo } from 'react';
 
 import { getSubjectKey, groupPoints, type SimilarPoints } from '@/domain/maps/pointGroups';
 import { normalizeText } from '@/domain/search/normalizeText';
-import { type MapPointText, useMapPointText } from '@/hooks/useMapPointText';
+import { hasProperName, type MapPointText, useMapPointText } from '@/hooks/useMapPointText';
 import { useSearch } from '@/hooks/useSearch';
 import type { GameMap, MapArea, MapFocus, MapPoint } from '@/types/map';
 
@@ -13,6 +14,8 @@ export type SearchEntry = {
   /** Empty for an area. */
   points: readonly MapPoint[];
   focus: MapFocus;
+  /** True for a contributor's free text, which ranks below proper names. */
+  isRemark?: boolean;
 };
 
 function createAreaEntry(area: MapArea, index: number): SearchEntry {
@@ -47,7 +50,7 @@ function listSubjectEntries(subject: SimilarPoints, text: MapPointText): SearchE
   const subjectNames = [title, englishTitle].map(normalizeText);
   const labelEntries = groupPoints(points, ({ label }) => label && normalizeText(label))
     .filter(({ key }) => !subjectNames.includes(key))
-    .map((labelled) => createPointEntry(labelled, labelled.firstPoint.label ?? title));
+    .map((labelled) => ({ ...createPointEntry(labelled, labelled.firstPoint.label ?? title), isRemark: !hasProperName(firstPoint) }));
   return [createPointEntry(subject, title, englishTitle), ...labelEntries];
 }
 
@@ -72,5 +75,5 @@ export function useMapSearch(
     ];
   }, [isSearching, map, points, text]);
   const results = useSearch(entries, query, getSearchNames);
-  return isSearching ? results : undefined;
+  return isSearching ? sortBy(results, ({ isRemark = false }) => isRemark) : undefined;
 }

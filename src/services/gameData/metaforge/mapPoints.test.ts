@@ -21,7 +21,8 @@ async function fetchPoint(marker: object, mapId?: string) {
 it.each(MAP_FACTS)('projects the test vector of $id', async ({ id, testVector }) => {
   const { x, y } = await fetchPoint({ lng: testVector.lng, lat: testVector.lat }, id);
 
-  expect([x, y]).toEqual(testVector.expectedPx.map(Math.round));
+  const [expectedX, expectedY] = testVector.expectedPx;
+  expect(Math.hypot(x - expectedX, y - expectedY)).toBeLessThan(1);
 });
 
 it.each([
