@@ -90,8 +90,11 @@ export function listStructures(area: AreaLayout): Structure[] {
       y: Math.round(area.y + offsetX * Math.sin(angle) + offsetY * Math.cos(angle)),
       width: Math.round(cellWidth * random.getNumber(0.58, 0.94)),
       height: Math.round(cellHeight * random.getNumber(0.55, 0.86)),
-      angleDegrees: (angle * 180) / Math.PI + (area.style === 'houses' ? random.pickValue([0, 0, 90]) : 0),
+      angleDegrees:
+        (angle * 180) / Math.PI + (area.style === 'houses' ? random.pickValue([0, 0, 90]) : 0),
     };
   });
-  return structures.filter((_, index) => index < MIN_STRUCTURE_COUNT || random.getNumber(0, 1) > VACANCY_RATE);
+  return structures.filter(
+    (_, index) => index < MIN_STRUCTURE_COUNT || random.getNumber(0, 1) > VACANCY_RATE,
+  );
 }

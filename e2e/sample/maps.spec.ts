@@ -7,6 +7,7 @@ import { performPinch } from '../support/gestures';
 import { getCenter, getMapScale, openMap } from '../support/mapPage';
 
 const MAP_PATH = '/maps/cinder_flats';
+const FRAMES_PER_SECOND = 60;
 const PAN_FRAME_COUNT = 60;
 /** No marker is here in the first view. */
 const EMPTY_POSITION = { x: 36, y: 200 };
@@ -25,10 +26,22 @@ function installCommitCounter() {
   };
 }
 
+/** Drags down with the mouse. Explicit timestamps make the velocity independent of the machine. */
 async function dragMap(page: Page, distance: number, frameCount: number) {
-  await page.mouse.move(EMPTY_POSITION.x, EMPTY_POSITION.y);
-  await page.mouse.down();
-  await page.mouse.move(EMPTY_POSITION.x, EMPTY_POSITION.y + distance, { steps: frameCount });
+  const session = await page.context().newCDPSession(page);
+  const startSeconds = Date.now() / 1000;
+  const sendEvent = (type: 'mousePressed' | 'mouseMoved' | 'mouseReleased', frame: number) =>
+    session.send('Input.dispatchMouseEvent', {
+      type,
+      button: 'left',
+      x: EMPTY_POSITION.x,
+      y: EMPTY_POSITION.y + (distance * frame) / frameCount,
+      timestamp: startSeconds + frame / FRAMES_PER_SECOND,
+    });
+
+  await sendEvent('mousePressed', 0);
+  for (let frame = 1; frame <= frameCount; frame++) await sendEvent('mouseMoved', frame);
+  return { releaseDrag: () => sendEvent('mouseReleased', frameCount) };
 }
 
 test('pans without a React commit for each frame', async ({ page }) => {
@@ -50,8 +63,8 @@ test('keeps moving after a pan is released', async ({ page }) => {
   await openMap(page, MAP_PATH);
   const startCenter = await getCenter(getExtractMarker(page));
 
-  await dragMap(page, 100, 10);
-  await page.mouse.up();
+  const { releaseDrag } = await dragMap(page, 100, 20);
+  await releaseDrag();
 
   await expect
     .poll(async () => (await getCenter(getExtractMarker(page))).y - startCenter.y)

@@ -20,7 +20,7 @@ const FIXTURES = {
     questId: 'first_light',
     enemyId: 'gnat',
     absentEnemyId: 'warden',
-    routePointIds: 'p70,p110,p160,p3',
+    routePointIds: 'p50,p70,p120,p3',
   },
   recorded: {
     mapIds: Object.keys(mapAreas),
@@ -47,10 +47,13 @@ const SCENARIO_SCENES: Scene[] = [
 ];
 
 /** A built-up area of each real map, where containers must sit on buildings. */
-const CALIBRATION_SCENES: Scene[] = Object.entries(mapAreas).map(([mapId, areas]) => ({
-  name: `map-detail-${mapId}`,
-  path: `/maps/${mapId}?areaName=${areas.find(({ lootZones }) => lootZones.includes('Commercial'))?.name}`,
-}));
+const CALIBRATION_SCENES: Scene[] = Object.entries(mapAreas).map(([mapId, areas]) => {
+  const { name } = areas.find(({ lootZones }) => lootZones.includes('Commercial'))!;
+  return {
+    name: `map-detail-${mapId}`,
+    path: `/maps/${mapId}?areaName=${encodeURIComponent(name)}`,
+  };
+});
 
 async function zoomIn(page: Page, t: TFunction, stepCount: number) {
   for (let step = 0; step < stepCount; step++) {

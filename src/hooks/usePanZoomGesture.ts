@@ -1,6 +1,12 @@
 import { useMemo } from 'react';
 import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
-import { cancelAnimation, clamp, useSharedValue, withDecay, withTiming } from 'react-native-reanimated';
+import {
+  cancelAnimation,
+  clamp,
+  useSharedValue,
+  withDecay,
+  withTiming,
+} from 'react-native-reanimated';
 
 import { TIMING_CONFIG } from '@/constants/motion';
 import type { Bounds } from '@/types/geometry';
@@ -66,9 +72,7 @@ export function usePanZoomGesture(
         translateY.set(clamp(translateY.get() + changeY, rangeY[0], rangeY[1]));
       })
       .onEnd(({ velocityX, velocityY }) => {
-        translateX.set(
-          createDecay(velocityX, getTranslationRange(minX, maxX, width, scale.get())),
-        );
+        translateX.set(createDecay(velocityX, getTranslationRange(minX, maxX, width, scale.get())));
         translateY.set(
           createDecay(velocityY, getTranslationRange(minY, maxY, height, scale.get())),
         );

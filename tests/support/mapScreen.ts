@@ -2,13 +2,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
-import {
-  advanceTime,
-  layOutCanvas,
-  pressElement,
-  renderApp,
-  settleApp,
-} from './renderApp';
+import { advanceTime, layOutCanvas, pressElement, renderApp, settleApp } from './renderApp';
 
 const FLIGHT_SETTLE_MS = 600;
 

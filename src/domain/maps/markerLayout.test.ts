@@ -25,7 +25,10 @@ function createQuery(points: MapPoint[], areas: MapArea[] = []) {
 it('puts every point in exactly one cluster', () => {
   fc.assert(
     fc.property(pointLists, (points) => {
-      const members = createQuery(points)(BOUNDS, 1).clusters.flatMap((cluster) => [...cluster.points, ...cluster.coveredPoints]);
+      const members = createQuery(points)(BOUNDS, 1).clusters.flatMap((cluster) => [
+        ...cluster.points,
+        ...cluster.coveredPoints,
+      ]);
 
       expect(members.map(({ id }) => id).sort()).toEqual(points.map(({ id }) => id).sort());
     }),

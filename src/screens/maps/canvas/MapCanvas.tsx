@@ -44,11 +44,11 @@ export function MapCanvas({
   return (
     <PanZoomView panZoom={panZoom} contentSize={map.size} panBounds={map.bounds} isDoubleTapEnabled>
       <View className="pointer-events-none absolute inset-0">
-{tiles.map((tile) => (
-        <TileImage key={tile.url} tile={tile} scale={1} />
-      ))}
-      <EdgeFade size={map.size} />
-</View>
+        {tiles.map((tile) => (
+          <TileImage key={tile.url} tile={tile} scale={1} />
+        ))}
+        <EdgeFade size={map.size} />
+      </View>
       {viewport && hasMarkers && (
         <MarkerLayer
           map={map}

@@ -20,6 +20,7 @@ export function LayerChips(): ReactNode {
             key={type}
             label={t(`maps.layers.${type}`)}
             {...TYPE_STYLES[type]}
+            isCompact
             isShown={!hiddenTypes.includes(type)}
             onPress={() => toggleMapLayer(type)}
           />

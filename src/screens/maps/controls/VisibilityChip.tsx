@@ -4,7 +4,12 @@ import { ChipButton } from '@/components/ui/ChipButton';
 
 import type { PointStyle } from '../pointStyles';
 
-type VisibilityChipProps = PointStyle & { label: string; isShown: boolean; onPress(): void };
+type VisibilityChipProps = PointStyle & {
+  label: string;
+  isShown: boolean;
+  isCompact?: boolean;
+  onPress(): void;
+};
 
 export function VisibilityChip({
   icon,

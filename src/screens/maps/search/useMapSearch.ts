@@ -50,7 +50,10 @@ function listSubjectEntries(subject: SimilarPoints, text: MapPointText): SearchE
   const subjectNames = [title, englishTitle].map(normalizeText);
   const labelEntries = groupPoints(points, ({ label }) => label && normalizeText(label))
     .filter(({ key }) => !subjectNames.includes(key))
-    .map((labelled) => ({ ...createPointEntry(labelled, labelled.firstPoint.label ?? title), isRemark: !hasProperName(firstPoint) }));
+    .map((labelled) => ({
+      ...createPointEntry(labelled, labelled.firstPoint.label ?? title),
+      isRemark: !hasProperName(firstPoint),
+    }));
   return [createPointEntry(subject, title, englishTitle), ...labelEntries];
 }
 

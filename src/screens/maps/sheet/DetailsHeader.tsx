@@ -12,7 +12,13 @@ import type { PointStyle } from '../pointStyles';
 
 type DetailsHeaderProps = PointStyle & SheetHeaderProps;
 
-export function DetailsHeader({ icon, color, title, subtitle, onClose }: DetailsHeaderProps): ReactNode {
+export function DetailsHeader({
+  icon,
+  color,
+  title,
+  subtitle,
+  onClose,
+}: DetailsHeaderProps): ReactNode {
   const { t } = useLocale();
   const announcement = joinDetails(title, subtitle);
   // A non-modal sheet does not take the screen reader's focus.
@@ -24,10 +30,18 @@ export function DetailsHeader({ icon, color, title, subtitle, onClose }: Details
     <View className="flex-row items-center gap-3">
       <IconTile icon={icon} color={color} size={48} />
       <View className="flex-1">
-        <Text variant="heading" role="heading">{title}</Text>
+        <Text variant="heading" role="heading">
+          {title}
+        </Text>
         {subtitle !== undefined && <Text variant="secondary">{subtitle}</Text>}
       </View>
-      <IconButton icon="close" color="muted" accessibilityLabel={t('common.close')} onPress={onClose} className="-mx-2" />
+      <IconButton
+        icon="close"
+        color="muted"
+        accessibilityLabel={t('common.close')}
+        onPress={onClose}
+        className="-mx-2"
+      />
     </View>
   );
 }

@@ -61,7 +61,11 @@ export function GroupDetails({
         onClose={onClose}
       />
       {count <= MAX_LISTED_POINT_COUNT && (
-        <PointChips points={isRoute ? points : uniqBy(points, getLocationName)} getLabel={isRoute ? getStopLabel : getLocationName} onSelectPoint={onSelectPoint} />
+        <PointChips
+          points={isRoute ? points : uniqBy(points, getLocationName)}
+          getLabel={isRoute ? getStopLabel : getLocationName}
+          onSelectPoint={onSelectPoint}
+        />
       )}
       {!isRoute && <PointLink point={firstPoint} />}
     </>
