@@ -1,22 +1,20 @@
 import { type ReactNode, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { NoticeCard } from '@/components/ui/NoticeCard';
 import type { CatalogWeapon } from '@/domain/guns/gunCatalog';
 import type { ResolvedSlot } from '@/domain/guns/loadout';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useLocale } from '@/hooks/useLocale';
 
 import { AttachmentPicker } from './AttachmentPicker';
 import { type SlotColumnCount, SlotTile } from './SlotTile';
 
-/** Below this window width, at the default text size, a long word does not fit in a column. */
-const MIN_MULTI_COLUMN_WIDTH = 360;
-
-function getColumnCount(slots: readonly ResolvedSlot[], scaledWidth: number): SlotColumnCount {
+function getColumnCount(slots: readonly ResolvedSlot[], isNarrow: boolean): SlotColumnCount {
   const hasStatusChip = slots.some(
     ({ status }) => status === 'removed' || status === 'incompatible',
   );
-  if (scaledWidth < MIN_MULTI_COLUMN_WIDTH || hasStatusChip || slots.length === 1) return 1;
+  if (isNarrow || hasStatusChip || slots.length === 1) return 1;
   return slots.length === 3 ? 3 : 2;
 }
 
@@ -24,10 +22,10 @@ type SlotGridProps = { weapon: CatalogWeapon | undefined; slots: readonly Resolv
 
 export function SlotGrid({ weapon, slots }: SlotGridProps): ReactNode {
   const { t } = useLocale();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   // The slot outlives `isOpen`, so that the sheet keeps its content while it closes.
   const [picker, setPicker] = useState<{ slotId: string; isOpen: boolean }>();
-  const columnCount = getColumnCount(slots, width / fontScale);
+  const columnCount = getColumnCount(slots, isNarrow);
 
   if (weapon && slots.length === 0) {
     return <NoticeCard icon="information-outline" message={t('guns.noSlots')} />;
