@@ -14,6 +14,8 @@ export function LeaderRow({ entry: { rank, player, score } }: LeaderRowProps): R
   return (
     <View
       accessible
+      // The list has no control, so a hardware keyboard scrolls it by focusing rows.
+      tabIndex={0}
       role="group"
       aria-label={t('leaderboard.entry', { rank, player, count: score })}
       className="flex-row items-center gap-3 rounded-row bg-surface py-2.5 pl-3 pr-4"
