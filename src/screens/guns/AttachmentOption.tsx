@@ -68,8 +68,11 @@ export function AttachmentOption({
           </Text>
         </View>
         {modifiers.map((modifier) => (
-          <View key={getModifierKey(modifier)} className="flex-row items-center gap-2">
-            <Text variant="secondary" className="flex-1">
+          <View
+            key={getModifierKey(modifier)}
+            className="flex-row flex-wrap items-center justify-end gap-x-2"
+          >
+            <Text variant="secondary" className="shrink grow">
               {formatStatName(modifier.statId, locale)}
             </Text>
             <ModifierAmount modifier={modifier} variant="label" />
