@@ -32,7 +32,7 @@ export default defineConfig<object, AppOptions>({
       name: `screenshots-${dataSource}`,
       testMatch: 'e2e/screenshots.spec.ts',
       grepInvert: OTHER_SOURCE_TAGS[dataSource],
-      use: { dataSource, deviceScaleFactor: 2 },
+      use: { dataSource, deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1) },
     },
   ]),
 });

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 /** The behaviours of the fake services. The first value of each setting is its default. */
 export const SCENARIO_OPTIONS = {
   source: ['success', 'delay', 'networkError', 'http500'],
-  network: ['cellular', 'wifi', 'offline'],
+  network: ['wifi', 'cellular', 'offline'],
   leaderboard: ['present', 'missing'],
   ad: ['success', 'failure'],
   store: ['available', 'delay', 'unreachable', 'unavailable'],

@@ -1,7 +1,6 @@
-import type { Page } from '@playwright/test';
-
 import { createProgress } from '../../tests/support/builders';
 import type { ListScenes, Scene } from '../support/scene';
+import { scrollToHeading } from '../support/scrollToHeading';
 
 const FIXTURES = {
   sample: {
@@ -56,12 +55,6 @@ const SCENARIO_SCENES: Scene[] = [
   { name: 'home-offline', path: '/', prepare: (page) => page.goto('/?network=offline') },
   { name: 'items-loading', path: '/items?source=delay', isLoading: true },
 ];
-
-function scrollToHeading(page: Page, name: string) {
-  return page
-    .getByRole('heading', { name, exact: true })
-    .evaluate((heading) => heading.scrollIntoView());
-}
 
 export const listCoreScenes: ListScenes = (dataSource) => {
   const { materialId, hubId, weaponId, unlinkedId, query, progress } = FIXTURES[dataSource];

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useLocale } from '@/hooks/useLocale';
 
 import { Countdown, type CountdownProps } from './Countdown';
@@ -17,7 +17,7 @@ type CountdownCardProps = CountdownProps & { title: string; icon: IconName };
 /** A titled `Countdown`, with its end in the device's time zone. */
 export function CountdownCard({ title, icon, endsAt, color }: CountdownCardProps): ReactNode {
   const { formatDate } = useLocale();
-  const hasIcon = !useIsNarrowWindow();
+  const hasIcon = !useIsNarrow();
   return (
     <Card
       tint={color}

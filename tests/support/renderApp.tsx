@@ -53,7 +53,8 @@ export async function renderApp({
   storage = createMemoryStorage(),
   progress,
 }: RenderOptions = {}) {
-  setScenario({ ...parseScenario(''), ...scenario });
+  // Mobile data by default, since Wi-Fi prefetches the points of every map.
+  setScenario({ ...parseScenario(''), network: 'cellular', ...scenario });
   setStorageFault(undefined);
   toast.dismiss();
   jest.mocked(Linking.getInitialURL).mockResolvedValue(`keepsack:/${path}`);

@@ -12,6 +12,7 @@ type ItemListRowProps = {
   subtitle?: ReactNode;
   trailing?: ReactNode;
   control?: ReactNode;
+  hasChevron?: boolean;
 };
 
 /** A `ListRow` that shows and opens an item. */

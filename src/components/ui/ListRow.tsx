@@ -14,6 +14,8 @@ type ListRowProps = {
   trailing?: ReactNode;
   /** An interactive element, placed outside the row's touch target. It replaces the chevron. */
   control?: ReactNode;
+  /** The default is true for a row that has `onPress` and no `control`. */
+  hasChevron?: boolean;
   onPress?(): void;
 };
 
@@ -24,6 +26,7 @@ export function ListRow({
   trailing,
   control,
   onPress,
+  hasChevron = onPress !== undefined && !control,
 }: ListRowProps): ReactNode {
   const contentClasses = 'min-h-14 flex-1 flex-row items-center gap-3 py-2.5';
   const content = (
@@ -36,7 +39,7 @@ export function ListRow({
           : subtitle}
       </View>
       {trailing}
-      {onPress && !control && (
+      {hasChevron && (
         <View className="-mx-1">
           <Icon name="chevron-right" color="muted" size={20} />
         </View>

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 
 import { Screen } from '@/components/Screen';
 import { ScreenList } from '@/components/ScreenList';
+import { CollapsibleSearchField } from '@/components/ui/CollapsibleSearchField';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { NoResultsState } from '@/components/ui/NoResultsState';
-import { SearchField } from '@/components/ui/SearchField';
 import { SearchToggleButton } from '@/components/ui/SearchToggleButton';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { compareToughness, isBoss } from '@/domain/bestiary/enemies';
@@ -65,14 +65,7 @@ export function BestiaryScreen(): ReactNode {
       skeleton={<BestiarySkeleton />}
     >
       <View className="gap-2 px-4 py-3">
-        {search.isOpen && (
-          <SearchField
-            autoFocus
-            value={search.query}
-            onChangeText={search.setQuery}
-            placeholder={t('bestiary.searchPlaceholder')}
-          />
-        )}
+        <CollapsibleSearchField search={search} placeholder={t('bestiary.searchPlaceholder')} />
         <SegmentedControl
           segments={TABS.map((value) => ({ value, label: t(`bestiary.tabs.${value}`) }))}
           value={tab}

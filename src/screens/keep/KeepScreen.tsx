@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { KEEP_LABEL_STYLES } from '@/components/keep/keepLabelStyles';
 import { Screen } from '@/components/Screen';
+import { CollapsibleSearchField } from '@/components/ui/CollapsibleSearchField';
 import { IconButton } from '@/components/ui/IconButton';
-import { SearchField } from '@/components/ui/SearchField';
 import { SearchToggleButton } from '@/components/ui/SearchToggleButton';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SwitchRow } from '@/components/ui/SwitchRow';
@@ -47,14 +47,7 @@ export function KeepScreen(): ReactNode {
       optionalDatasets={KEEP_RULE_DATASETS}
     >
       <View className="gap-1.5 px-4 pb-1.5 pt-3">
-        {search.isOpen && (
-          <SearchField
-            autoFocus
-            value={search.query}
-            onChangeText={search.setQuery}
-            placeholder={t('keep.searchPlaceholder')}
-          />
-        )}
+        <CollapsibleSearchField search={search} placeholder={t('keep.searchPlaceholder')} />
         <SegmentedControl
           segments={KEEP_LABELS.map((value) => ({
             value,

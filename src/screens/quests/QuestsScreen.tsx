@@ -2,7 +2,7 @@ import { type ReactNode, useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 
 import { Screen } from '@/components/Screen';
-import { SearchField } from '@/components/ui/SearchField';
+import { CollapsibleSearchField } from '@/components/ui/CollapsibleSearchField';
 import { SearchToggleButton } from '@/components/ui/SearchToggleButton';
 import { filterQuestsByMap } from '@/domain/quests/questListRows';
 import { countQuestsByStatus, getQuestStatus } from '@/domain/quests/questStatus';
@@ -46,14 +46,7 @@ export function QuestsScreen(): ReactNode {
       requiredDatasets={[DATASETS.quests]}
     >
       <View className="gap-1.5 px-4 pt-2">
-        {search.isOpen && (
-          <SearchField
-            autoFocus
-            value={search.query}
-            onChangeText={search.setQuery}
-            placeholder={t('quests.searchPlaceholder')}
-          />
-        )}
+        <CollapsibleSearchField search={search} placeholder={t('quests.searchPlaceholder')} />
         <QuestFilterBar
           filters={filters}
           statusCounts={countQuestsByStatus(questsOnMap, context)}

@@ -10,7 +10,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { listOfferComparisons } from '@/domain/traders/offerComparisons';
 import type { ResolvedOffer } from '@/domain/traders/offerIndex';
 import { useCatalog } from '@/hooks/useCatalog';
-import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useLocale } from '@/hooks/useLocale';
 import { formatOfferComparisons, formatOfferItem, formatOfferLimits } from '@/i18n/offerText';
 
@@ -35,7 +35,7 @@ export function OfferCard({
 }: OfferCardProps): ReactNode {
   const locale = useLocale();
   // In a narrow window the name takes the whole line, so that a long word is not split.
-  const isNarrow = useIsNarrowWindow();
+  const isNarrow = useIsNarrow();
   const { kind, trader, tradedItem } = offer;
   const limits = formatOfferLimits(offer, locale);
   const comparisons = formatOfferComparisons(listOfferComparisons(offer, useCatalog()), locale);

@@ -8,7 +8,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { COLORS } from '@/constants/theme';
 import type { ExpirySync } from '@/hooks/useExpirySync';
-import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useLocale } from '@/hooks/useLocale';
 
 type RotationCardProps = { endsAt: string; rotationSync: ExpirySync };
@@ -16,7 +16,7 @@ type RotationCardProps = { endsAt: string; rotationSync: ExpirySync };
 /** The countdown to the next rotation or, once it has passed, the notice that the offers are stale. */
 export function RotationCard({ endsAt, rotationSync }: RotationCardProps): ReactNode {
   const { t } = useLocale();
-  const hasIcon = !useIsNarrowWindow();
+  const hasIcon = !useIsNarrow();
   const { isExpired, isSyncing, syncDataset } = rotationSync;
 
   if (!isExpired) {

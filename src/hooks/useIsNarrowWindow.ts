@@ -1,9 +1,0 @@
-import { useWindowDimensions } from 'react-native';
-
-const MIN_REGULAR_WIDTH = 350;
-
-/** Returns true on a small phone, or at a text size that leaves as little room. */
-export function useIsNarrowWindow(): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < MIN_REGULAR_WIDTH;
-}
