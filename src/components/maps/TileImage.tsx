@@ -5,6 +5,9 @@ import { useNetworkStore } from '@/stores/networkStore';
 
 import { Picture } from '../ui/Picture';
 
+/** Tiles overlap by about one image pixel, because antialiased edges that only touch show a seam. */
+const OVERLAP_FACTOR = 1.003;
+
 type TileImageProps = {
   tile: MapTile;
   /** Layout points per map pixel. */
@@ -13,10 +16,7 @@ type TileImageProps = {
 
 export function TileImage({ tile, scale }: TileImageProps): ReactNode {
   const isOnline = useNetworkStore((network) => network.isOnline);
-  // Adjacent tiles round their common edge to the same value, which leaves no seam.
-  const [left = 0, top = 0, right = 0, bottom = 0] = tile.bounds.map((edge) =>
-    Math.round(edge * scale),
-  );
+  const [minX, minY, maxX, maxY] = tile.bounds;
   return (
     <Picture
       // A reconnect remounts the picture, which retries a tile that failed offline.
@@ -25,7 +25,13 @@ export function TileImage({ tile, scale }: TileImageProps): ReactNode {
       url={tile.url}
       fallback={null}
       contentFit="fill"
-      style={{ position: 'absolute', left, top, width: right - left, height: bottom - top }}
+      style={{
+        position: 'absolute',
+        left: minX * scale,
+        top: minY * scale,
+        width: (maxX - minX) * scale * OVERLAP_FACTOR,
+        height: (maxY - minY) * scale * OVERLAP_FACTOR,
+      }}
     />
   );
 }
