@@ -1,3 +1,4 @@
+import { listObjectiveReferences } from '@/domain/quests/objectiveReferences';
 import { validateStoredBuild } from '@/domain/skills/invalidSkills';
 import { createPlayerData } from '@/stores/persistence/playerData';
 import { PLAYER_PERSISTENCES } from '@/stores/persistence/playerPersistences';
@@ -46,6 +47,7 @@ it('refers only to ids in the sample', () => {
   const recordsByKind = {
     item: SAMPLE_ITEMS,
     quest: SAMPLE_QUESTS,
+    objective: SAMPLE_QUESTS.flatMap(listObjectiveReferences),
     station: SAMPLE_STATIONS,
     project: createSampleProjects(Date.now()),
     map: createSampleMaps(),

@@ -11,7 +11,7 @@ import { useNoteStore } from '@/stores/noteStore';
 import { createPlayerData } from '@/stores/persistence/playerData';
 import { updateProgress } from '@/stores/progressStore';
 import { skillBuildStore } from '@/stores/skillBuildStore';
-import { setStorageFault } from '@/stores/storageFaultStore';
+import { reportStorageFault } from '@/stores/storageFaultStore';
 import { saveTrialCount } from '@/stores/trialStore';
 import type { PlayerProgress } from '@/types/progress';
 
@@ -96,7 +96,7 @@ export function seedPlayer(): void {
 
 /** Writes the mid-game player to `storage`, before the app mounts. */
 export async function seedPlayerStorage(storage: KeyValueStorage): Promise<void> {
-  const playerData = createPlayerData(storage, setStorageFault);
+  const playerData = createPlayerData(storage, reportStorageFault);
   await playerData.hydrateStores();
   seedPlayer();
   await playerData.flushWrites();

@@ -26,7 +26,7 @@ import type { Services } from '@/services/services';
 import { LAUNCH_DATASETS } from '@/services/sync/datasets';
 import { createDatasetSync } from '@/services/sync/datasetSync';
 import { createPlayerData } from '@/stores/persistence/playerData';
-import { setStorageFault } from '@/stores/storageFaultStore';
+import { reportStorageFault } from '@/stores/storageFaultStore';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -34,7 +34,7 @@ function createRuntime(services: Services): Runtime {
   return {
     services,
     datasetSync: createDatasetSync(services),
-    playerData: createPlayerData(services.storage, setStorageFault),
+    playerData: createPlayerData(services.storage, reportStorageFault),
   };
 }
 

@@ -1,5 +1,6 @@
 import { useLayoutEffect } from 'react';
 
+import { listObjectiveReferences } from '@/domain/quests/objectiveReferences';
 import { buildNameIndex } from '@/domain/referenceNames';
 import { DATASETS } from '@/services/sync/datasets';
 import { PLAYER_PERSISTENCES } from '@/stores/persistence/playerPersistences';
@@ -10,6 +11,7 @@ import {
 } from '@/stores/persistence/reconcileReferences';
 
 import { useDataset } from './useDataset';
+import { discardUndoToasts } from './useToast';
 
 /** Keeps player records attached to game records across patches that rename ids. */
 export function useReferenceReconciliation(): void {
@@ -26,6 +28,7 @@ export function useReferenceReconciliation(): void {
     const indexes: NameIndexes = {
       item: buildNameIndex(items),
       quest: buildNameIndex(quests),
+      objective: buildNameIndex(quests.flatMap(listObjectiveReferences)),
       station: buildNameIndex(stations),
       project: buildNameIndex(projects),
       map: buildNameIndex(maps),
@@ -33,7 +36,8 @@ export function useReferenceReconciliation(): void {
       skill: buildNameIndex(skillTrees.flatMap(({ nodes }) => nodes)),
     };
     const unsubscribeFunctions = PLAYER_PERSISTENCES.map((persistence) => {
-      migrateRenamedReferences(persistence, indexes);
+      // An earlier Undo would bring the former ids back.
+      if (migrateRenamedReferences(persistence, indexes)) discardUndoToasts();
       saveReferenceNames(persistence, indexes);
       return persistence.subscribeListener(() => saveReferenceNames(persistence, indexes));
     });

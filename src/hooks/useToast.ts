@@ -1,4 +1,3 @@
-import once from 'lodash/once';
 import { toast } from 'sonner-native';
 
 import { createRecordId } from '@/utils/createRecordId';
@@ -14,15 +13,23 @@ type Toasts = {
   showUndo(message: string, undoChange: () => void): void;
 };
 
+/** A toast's button stays tappable during the exit animation, so dismissal alone does not disable it. */
+const undoableToastIds = new Set<string>();
+
+/** Disables and dismisses every Undo, for when the data that it would restore is obsolete. */
+export function discardUndoToasts(): void {
+  for (const id of undoableToastIds) toast.dismiss(id);
+  undoableToastIds.clear();
+}
+
 export function useToast(): Toasts {
   const { t } = useLocale();
 
   function showUndo(message: string, undoChange: () => void): void {
-    // The button stays tappable during the exit animation, and a change must be reverted only once.
-    const undoOnce = once(undoChange);
     const id = createRecordId();
+    undoableToastIds.add(id);
     const onClick = (): void => {
-      undoOnce();
+      if (undoableToastIds.delete(id)) undoChange();
       toast.dismiss(id);
     };
     toast.success(message, {

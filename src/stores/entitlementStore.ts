@@ -11,6 +11,8 @@ export const useEntitlementStore = create<Entitlement>(() => ({ adFree: false })
 
 export const entitlementPersistence = persistValue(useEntitlementStore, {
   name: 'entitlement',
+  // The app store reports the ownership again at each launch.
+  isAutomatic: true,
   schema: z.object({ adFree: z.boolean(), purchaseToken: z.string().optional() }),
 });
 

@@ -1,10 +1,12 @@
 import mapKeys from 'lodash/mapKeys';
+import mapValues from 'lodash/mapValues';
 import * as z from 'zod';
 import { create } from 'zustand';
 
 import { MAX_QUANTITY } from '@/constants/limits';
 import { GOAL_REFERENCE_KINDS } from '@/domain/goals/trackedGoals';
 import { EMPTY_PROGRESS } from '@/domain/progress';
+import { mapObjectiveReferences } from '@/domain/quests/objectiveReferences';
 import { revertProgressChange } from '@/domain/revertProgressChange';
 import { KEEP_LABELS, type PlayerProgress } from '@/types/progress';
 import type { ReferenceMapper } from '@/types/reference';
@@ -43,11 +45,14 @@ const progressSchema = z.object({
 });
 
 function mapReferences(progress: PlayerProgress, mapId: ReferenceMapper): PlayerProgress {
+  const quests = mapValues(progress.quests, (questProgress, questId) =>
+    mapObjectiveReferences(questProgress, questId, mapId),
+  );
   return {
     ...progress,
     inventory: mapKeys(progress.inventory, (_, id) => mapId('item', id)),
     overrides: mapKeys(progress.overrides, (_, id) => mapId('item', id)),
-    quests: mapKeys(progress.quests, (_, id) => mapId('quest', id)),
+    quests: mapKeys(quests, (_, id) => mapId('quest', id)),
     builtLevels: mapKeys(progress.builtLevels, (_, id) => mapId('station', id)),
     projects: mapKeys(progress.projects, (_, id) => mapId('project', id)),
     goals: progress.goals.map((goal) => ({

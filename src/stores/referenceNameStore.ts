@@ -10,6 +10,7 @@ export const useReferenceNameStore = create<Record<string, ReferenceName>>(() =>
 
 export const referenceNamePersistence = persistValue(useReferenceNameStore, {
   name: 'referenceNames',
+  isAutomatic: true,
   schema: z.record(
     z.string(),
     z.object({ englishName: z.string(), homonymIds: z.array(z.string()) }),

@@ -1,10 +1,17 @@
+import union from 'lodash/union';
 import { create } from 'zustand';
 
-import type { StorageFault } from '@/services/storage/playerStorage';
+import type { StorageFault } from '@/services/storage/storageFault';
 
-/** The latest storage fault that the player has not dismissed. */
-export const useStorageFaultStore = create<{ fault?: StorageFault }>(() => ({}));
+/** The distinct storage faults that the player has not dismissed, oldest first. */
+export const useStorageFaultStore = create<{ faults: StorageFault[] }>(() => ({ faults: [] }));
 
-export function setStorageFault(fault: StorageFault | undefined): void {
-  useStorageFaultStore.setState({ fault });
+export function reportStorageFault(fault: StorageFault): void {
+  useStorageFaultStore.setState(({ faults }) => ({ faults: union(faults, [fault]) }));
+}
+
+export function dismissStorageFault(fault: StorageFault): void {
+  useStorageFaultStore.setState(({ faults }) => ({
+    faults: faults.filter((other) => other !== fault),
+  }));
 }

@@ -1,6 +1,7 @@
 export const REFERENCE_KINDS = [
   'item',
   'quest',
+  'objective',
   'station',
   'project',
   'map',

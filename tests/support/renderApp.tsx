@@ -4,7 +4,7 @@ import { toast } from 'sonner-native';
 
 import { App } from '@/App';
 import type { Services } from '@/services/services';
-import { setStorageFault } from '@/stores/storageFaultStore';
+import { useStorageFaultStore } from '@/stores/storageFaultStore';
 import type { PlayerProgress } from '@/types/progress';
 
 import { createProgress } from './builders';
@@ -55,7 +55,7 @@ export async function renderApp({
 }: RenderOptions = {}) {
   // Mobile data by default, since Wi-Fi prefetches the points of every map.
   setScenario({ ...parseScenario(''), network: 'cellular', ...scenario });
-  setStorageFault(undefined);
+  useStorageFaultStore.setState({ faults: [] });
   toast.dismiss();
   jest.mocked(Linking.getInitialURL).mockResolvedValue(`keepsack:/${path}`);
   jest.mocked(AppState.addEventListener).mockClear();

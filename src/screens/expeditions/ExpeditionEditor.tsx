@@ -18,7 +18,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { useNavigationGuard } from '@/hooks/useNavigationGuard';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useToast } from '@/hooks/useToast';
-import { deleteExpedition, saveExpedition } from '@/stores/expeditionStore';
+import { deleteExpedition, expeditionPersistence, saveExpedition } from '@/stores/expeditionStore';
 import { createRecordId } from '@/utils/createRecordId';
 import { playErrorHaptic, playSuccessHaptic } from '@/utils/haptics';
 
@@ -63,7 +63,7 @@ export function ExpeditionEditor({
 
     setIsSaving(true);
     saveExpedition({ id, ...result.fields });
-    if (!(await playerData.flushWrites())) return setIsSaving(false);
+    if (!(await playerData.flushWrites(expeditionPersistence.name))) return setIsSaving(false);
     playSuccessHaptic();
     showSuccess(t('expeditions.savedToast'));
     guard.leaveScreen();

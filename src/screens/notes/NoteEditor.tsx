@@ -12,7 +12,7 @@ import { useNavigationGuard } from '@/hooks/useNavigationGuard';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useToast } from '@/hooks/useToast';
 import { deleteNoteDraft } from '@/stores/noteDraftStore';
-import { deleteNote, saveNote } from '@/stores/noteStore';
+import { deleteNote, notePersistence, saveNote } from '@/stores/noteStore';
 import type { NoteLink } from '@/types/note';
 import { playErrorHaptic, playSuccessHaptic } from '@/utils/haptics';
 
@@ -44,7 +44,7 @@ export function NoteEditor({ noteId, initialLink }: NoteEditorProps): ReactNode 
     setIsSaving(true);
     saveNote(noteId, content);
     // The draft is the only stored copy of the text until this write succeeds.
-    if (!(await playerData.flushWrites())) return setIsSaving(false);
+    if (!(await playerData.flushWrites(notePersistence.name))) return setIsSaving(false);
     playSuccessHaptic();
     showSuccess(t('notes.savedToast'));
     closeWithoutDraft();

@@ -6,7 +6,7 @@ import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/hooks/useLocale';
 import { useRuntime } from '@/hooks/useRuntime';
-import { useToast } from '@/hooks/useToast';
+import { discardUndoToasts, useToast } from '@/hooks/useToast';
 
 export function ClearDataCard(): ReactNode {
   const { t } = useLocale();
@@ -15,13 +15,10 @@ export function ClearDataCard(): ReactNode {
   const [dialogState, setDialogState] = useState<'closed' | 'open' | 'failed'>('closed');
 
   async function clearData(): Promise<void> {
-    try {
-      await playerData.clearPlayerData();
-      setDialogState('closed');
-      showSuccess(t('settings.yourData.clearedToast'));
-    } catch {
-      setDialogState('failed');
-    }
+    discardUndoToasts();
+    if (!(await playerData.clearPlayerData())) return setDialogState('failed');
+    setDialogState('closed');
+    showSuccess(t('settings.yourData.clearedToast'));
   }
 
   return (

@@ -1,102 +1,108 @@
-import * as z from 'zod';
-
-import { createRecordId } from '@/utils/createRecordId';
-import { parseJson } from '@/utils/parseJson';
+import type { IdentifiedRecord } from '@/types/record';
 
 import type { KeyValueStorage } from './keyValueStorage';
-import { createWriteQueue } from './writeQueue';
+import {
+  DELETION_MARKER_KEY,
+  getRecordKey,
+  getValueKey,
+  isPlayerKey,
+  isRecordKey,
+} from './playerKeys';
+import { createPlayerWriter, type PlayerWriter } from './playerWriter';
+import { readEntries } from './readEntries';
+import type { FaultReporter } from './storageFault';
+import { decodeValue, encodeValue, type ValueFormat } from './valueFormat';
 
-const PLAYER_FORMAT_VERSION = 1;
-const VALUE_PREFIX = 'player/';
-const BACKUP_PREFIX = 'player-backup/';
-
-const envelopeSchema = z.object({ version: z.int(), value: z.unknown() });
-
-export type StorageFault = 'invalidValue' | 'newerVersion' | 'readFailed' | 'writeFailed';
-
-/** Versioned, validated access to the player's values, addressed by name. */
-export type PlayerStorage = {
-  /** Returns the valid values named `name` or `name/<id>`. An invalid one is moved to a backup key. */
-  readValues<T>(name: string, schema: z.ZodType<T>): Promise<T[]>;
-  writeValue(name: string, value: unknown): void;
-  deleteValue(name: string): void;
-  /** Attempts every pending write. Resolves to true when none is left. */
-  flushWrites(): Promise<boolean>;
-  /** Deletes every backup, and every value whose name is not in `retainedNames`. */
-  deleteAllValues(retainedNames: string[]): Promise<void>;
+/**
+ * Versioned, validated access to the player's data. A read omits an invalid or unreadable value and
+ * reports a fault. `isAutomatic` is described on `PlayerWrite`.
+ */
+export type PlayerStorage = Pick<PlayerWriter, 'flushWrites' | 'deleteAllValues'> & {
+  /** Lists the stored keys and finishes an interrupted deletion. It must precede the reads. */
+  prepareReads(): Promise<void>;
+  readValue<T>(format: ValueFormat<T>): Promise<T | undefined>;
+  readRecords<T extends IdentifiedRecord>(format: ValueFormat<T>): Promise<T[]>;
+  writeValue<T>(format: ValueFormat<T>, value: T, isAutomatic: boolean): void;
+  writeRecord<T extends IdentifiedRecord>(
+    format: ValueFormat<T>,
+    record: T,
+    isAutomatic: boolean,
+  ): void;
+  deleteRecord(collectionName: string, recordId: string): void;
 };
 
+/** `deleteAllValues` keeps the values that are named in `retainedNames`. */
 export function createPlayerStorage(
   storage: KeyValueStorage,
-  reportFault: (fault: StorageFault) => void,
+  reportFault: FaultReporter,
+  retainedNames: string[],
 ): PlayerStorage {
-  /** Keys whose stored value could not be read or backed up, and so must not be overwritten. */
-  const protectedKeys = new Set<string>();
-  const writeQueue = createWriteQueue(
-    async (key, json) => {
-      if (protectedKeys.has(key)) throw new Error(`Key "${key}" holds a value that has no backup`);
-      await (json === null ? storage.removeItem(key) : storage.setItem(key, json));
-    },
-    () => reportFault('writeFailed'),
-  );
+  const retainedKeys = retainedNames.map(getValueKey);
+  const isDeletable = (key: string): boolean => isPlayerKey(key) && !retainedKeys.includes(key);
+  const writer = createPlayerWriter(storage, reportFault, isDeletable);
+  let storedKeys: readonly string[] = [];
 
-  async function moveToBackup(key: string, json: string): Promise<void> {
-    try {
-      await storage.setItem(
-        `${key.replace(VALUE_PREFIX, BACKUP_PREFIX)}/${createRecordId()}`,
-        json,
-      );
-      await storage.removeItem(key);
-    } catch {
-      protectedKeys.add(key);
-    }
+  function handleReadFailure(key?: string): void {
+    writer.blockWrites(key);
+    reportFault('readFailed');
   }
 
-  async function readEntries(rootKey: string): Promise<readonly [string, string | null][]> {
-    try {
-      const keys = await storage.getAllKeys();
-      return await storage.multiGet(
-        keys.filter((key) => key === rootKey || key.startsWith(`${rootKey}/`)),
-      );
-    } catch {
-      protectedKeys.add(rootKey);
-      reportFault('readFailed');
-      return [];
+  /** A value is valid only under its expected key, so a collection never holds an id twice. */
+  async function readKeys<T>(
+    keys: string[],
+    format: ValueFormat<T>,
+    getExpectedKey: (value: T) => string,
+  ): Promise<T[]> {
+    const values: T[] = [];
+    for (const [key, json] of await readEntries(storage, keys)) {
+      if (json === undefined) handleReadFailure(key);
+      if (typeof json !== 'string') continue;
+      const result = decodeValue(json, format);
+      if ('value' in result && getExpectedKey(result.value) === key) {
+        values.push(result.value);
+      } else {
+        await writer.moveToBackup(key, json);
+        reportFault('fault' in result ? result.fault : 'invalidValue');
+      }
     }
+    return values;
+  }
+
+  function writeKey<T>(key: string, format: ValueFormat<T>, value: T, isAutomatic: boolean): void {
+    const perform = (): Promise<void> => storage.setItem(key, encodeValue(value, format));
+    writer.scheduleWrite(key, { isAutomatic, perform });
   }
 
   return {
-    async readValues<T>(name: string, schema: z.ZodType<T>) {
-      const values: T[] = [];
-      for (const [key, json] of await readEntries(VALUE_PREFIX + name)) {
-        if (json === null) continue;
-        const { version = 0, value } = parseJson(json, envelopeSchema) ?? {};
-        const result = schema.safeParse(value);
-        if (version === PLAYER_FORMAT_VERSION && result.success) {
-          values.push(result.data);
-        } else {
-          await moveToBackup(key, json);
-          reportFault(version > PLAYER_FORMAT_VERSION ? 'newerVersion' : 'invalidValue');
-        }
+    flushWrites: writer.flushWrites,
+    deleteAllValues: writer.deleteAllValues,
+    async prepareReads() {
+      try {
+        storedKeys = await storage.getAllKeys();
+      } catch {
+        return handleReadFailure();
       }
-      return values;
+      if (storedKeys.includes(DELETION_MARKER_KEY)) {
+        storedKeys = storedKeys.filter((key) => !isDeletable(key));
+        await writer.deleteAllValues();
+      }
     },
-    writeValue(name, value) {
-      writeQueue.enqueueWrite(
-        VALUE_PREFIX + name,
-        JSON.stringify({ version: PLAYER_FORMAT_VERSION, value }),
-      );
+    async readValue(format) {
+      const valueKey = getValueKey(format.name);
+      const keys = storedKeys.filter((key) => key === valueKey);
+      return (await readKeys(keys, format, () => valueKey))[0];
     },
-    deleteValue: (name) => writeQueue.enqueueWrite(VALUE_PREFIX + name, null),
-    flushWrites: writeQueue.flushWrites,
-    async deleteAllValues(retainedNames) {
-      const retainedKeys = retainedNames.map((name) => VALUE_PREFIX + name);
-      const isDeleted = (key: string): boolean =>
-        (key.startsWith(VALUE_PREFIX) || key.startsWith(BACKUP_PREFIX)) &&
-        !retainedKeys.includes(key);
-      await writeQueue.cancelWrites(isDeleted);
-      await storage.multiRemove((await storage.getAllKeys()).filter(isDeleted));
-      protectedKeys.clear();
+    readRecords(format) {
+      const keys = storedKeys.filter((key) => isRecordKey(key, format.name));
+      return readKeys(keys, format, ({ id }) => getRecordKey(format.name, id));
+    },
+    writeValue: (format, value, isAutomatic) =>
+      writeKey(getValueKey(format.name), format, value, isAutomatic),
+    writeRecord: (format, record, isAutomatic) =>
+      writeKey(getRecordKey(format.name, record.id), format, record, isAutomatic),
+    deleteRecord(collectionName, recordId) {
+      const key = getRecordKey(collectionName, recordId);
+      writer.scheduleWrite(key, { isAutomatic: false, perform: () => storage.removeItem(key) });
     },
   };
 }

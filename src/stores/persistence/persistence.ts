@@ -1,13 +1,15 @@
-import type * as z from 'zod';
 import type { StoreApi } from 'zustand';
 
 import type { PlayerStorage } from '@/services/storage/playerStorage';
+import type { ValueFormat } from '@/services/storage/valueFormat';
 import type { IdentifiedRecord } from '@/types/record';
 import type { ReferenceMapper } from '@/types/reference';
 
 /** Connects one zustand store to the player's storage. */
 export type Persistence = {
   name: string;
+  /** True when each record has its own storage key. */
+  isCollection: boolean;
   loadState(storage: PlayerStorage): Promise<void>;
   /** Writes each later state change to `storage`. Returns the unsubscribe function. */
   subscribeStorage(storage: PlayerStorage): () => void;
@@ -21,67 +23,90 @@ export type Persistence = {
 
 type MapReferences<T> = (value: T, mapId: ReferenceMapper) => T;
 
-type PersistenceOptions<T> = {
-  /** Part of the storage key, so it cannot change after a release. */
-  name: string;
-  schema: z.ZodType<T>;
+type PersistenceOptions<T> = ValueFormat<T> & {
   /** Returns `value` with each game id in it passed through `mapId`. */
   mapReferences?: MapReferences<T>;
 };
+
+type ValueOptions<T> = PersistenceOptions<T> & {
+  /** True when the app, not the player, makes every change. A failed write is then not reported. */
+  isAutomatic?: boolean;
+};
+
+type StateChange<State> = { state: State; previousState: State; isRename: boolean };
 
 export type CollectionState<T> = { records: T[] };
 
 function createStoreBindings<State>(
   store: StoreApi<State>,
-  mapReferences: MapReferences<State> = (state) => state,
-): Omit<Persistence, 'name' | 'loadState' | 'subscribeStorage'> {
+  mapReferences: MapReferences<State>,
+  writeChange: (storage: PlayerStorage, change: StateChange<State>) => void,
+): Omit<Persistence, 'name' | 'isCollection' | 'loadState'> {
+  let renamedState: State | undefined;
   return {
+    subscribeStorage: (storage) =>
+      store.subscribe((state, previousState) =>
+        writeChange(storage, { state, previousState, isRename: state === renamedState }),
+      ),
     subscribeListener: (listener) => store.subscribe(listener),
     resetState: () => store.setState(store.getInitialState(), true),
     visitReferences: (visitor) => void mapReferences(store.getState(), visitor),
-    renameReferences: (mapId) => store.setState(mapReferences(store.getState(), mapId), true),
+    renameReferences(mapId) {
+      renamedState = mapReferences(store.getState(), mapId);
+      store.setState(renamedState, true);
+      renamedState = undefined;
+    },
   };
 }
 
 /** Stores the whole state of `store` under one key, so each update is atomic. */
 export function persistValue<State>(
   store: StoreApi<State>,
-  { name, schema, mapReferences }: PersistenceOptions<NoInfer<State>>,
+  {
+    mapReferences = (state) => state,
+    isAutomatic = false,
+    ...format
+  }: ValueOptions<NoInfer<State>>,
 ): Persistence {
   return {
-    ...createStoreBindings(store, mapReferences),
-    name,
+    ...createStoreBindings(store, mapReferences, (storage, { state, isRename }) =>
+      storage.writeValue(format, state, isAutomatic || isRename),
+    ),
+    name: format.name,
+    isCollection: false,
     async loadState(storage) {
-      const [state = store.getInitialState()] = await storage.readValues(name, schema);
-      store.setState(state, true);
+      store.setState((await storage.readValue(format)) ?? store.getInitialState(), true);
     },
-    subscribeStorage: (storage) => store.subscribe((state) => storage.writeValue(name, state)),
   };
 }
 
 /** Stores each record of `store` under its own key, for unbounded lists. Record order is not stored. */
 export function persistCollection<T extends IdentifiedRecord>(
   store: StoreApi<CollectionState<T>>,
-  { name, schema, mapReferences = (record) => record }: PersistenceOptions<NoInfer<T>>,
+  { mapReferences = (record) => record, ...format }: PersistenceOptions<NoInfer<T>>,
 ): Persistence {
+  const mapStateReferences: MapReferences<CollectionState<T>> = ({ records }, mapId) => ({
+    records: records.map((record) => mapReferences(record, mapId)),
+  });
+
+  function writeChange(storage: PlayerStorage, change: StateChange<CollectionState<T>>): void {
+    const { state, previousState, isRename } = change;
+    const unchangedRecords = new Set(previousState.records);
+    const currentIds = new Set(state.records.map(({ id }) => id));
+    for (const record of state.records) {
+      if (!unchangedRecords.has(record)) storage.writeRecord(format, record, isRename);
+    }
+    for (const { id } of previousState.records) {
+      if (!currentIds.has(id)) storage.deleteRecord(format.name, id);
+    }
+  }
+
   return {
-    ...createStoreBindings(store, ({ records }, mapId) => ({
-      records: records.map((record) => mapReferences(record, mapId)),
-    })),
-    name,
+    ...createStoreBindings(store, mapStateReferences, writeChange),
+    name: format.name,
+    isCollection: true,
     async loadState(storage) {
-      store.setState({ records: await storage.readValues(name, schema) });
+      store.setState({ records: await storage.readRecords(format) });
     },
-    subscribeStorage: (storage) =>
-      store.subscribe(({ records }, { records: previousRecords }) => {
-        const unchangedRecords = new Set(previousRecords);
-        const currentIds = new Set(records.map(({ id }) => id));
-        for (const record of records) {
-          if (!unchangedRecords.has(record)) storage.writeValue(`${name}/${record.id}`, record);
-        }
-        for (const { id } of previousRecords) {
-          if (!currentIds.has(id)) storage.deleteValue(`${name}/${id}`);
-        }
-      }),
   };
 }

@@ -1,5 +1,6 @@
 import type { KeyValueStorage } from '@/services/storage/keyValueStorage';
-import { createPlayerStorage, type StorageFault } from '@/services/storage/playerStorage';
+import { createPlayerStorage, type PlayerStorage } from '@/services/storage/playerStorage';
+import type { FaultReporter } from '@/services/storage/storageFault';
 
 import { entitlementPersistence } from '../entitlementStore';
 import { PLAYER_PERSISTENCES } from './playerPersistences';
@@ -12,17 +13,19 @@ export type PlayerData = {
   hydrateStores(): Promise<void>;
   /** Stops writing changes. */
   disconnectStores(): void;
-  /** Attempts every pending write. Resolves to true when all player data is stored. */
-  flushWrites(): Promise<boolean>;
-  /** Deletes every player record and backup. Ad removal stays, since the app store still owns it. */
-  clearPlayerData(): Promise<void>;
+  flushWrites: PlayerStorage['flushWrites'];
+  /**
+   * Deletes every player record and backup. Ad removal stays, since the app store still owns it.
+   * Resolves to false when the storage failed; the stores are empty in either case.
+   */
+  clearPlayerData(): Promise<boolean>;
 };
 
 export function createPlayerData(
   keyValueStorage: KeyValueStorage,
-  reportFault: (fault: StorageFault) => void,
+  reportFault: FaultReporter,
 ): PlayerData {
-  const storage = createPlayerStorage(keyValueStorage, reportFault);
+  const storage = createPlayerStorage(keyValueStorage, reportFault, [entitlementPersistence.name]);
   let unsubscribeFunctions: (() => void)[] = [];
 
   function disconnectStores(): void {
@@ -38,19 +41,17 @@ export function createPlayerData(
 
   return {
     async hydrateStores() {
+      await storage.prepareReads();
       await Promise.all(ALL_PERSISTENCES.map((persistence) => persistence.loadState(storage)));
       connectStores();
     },
     disconnectStores,
     flushWrites: storage.flushWrites,
-    async clearPlayerData() {
+    clearPlayerData() {
       disconnectStores();
-      try {
-        await storage.deleteAllValues([entitlementPersistence.name]);
-        for (const persistence of PLAYER_PERSISTENCES) persistence.resetState();
-      } finally {
-        connectStores();
-      }
+      for (const persistence of PLAYER_PERSISTENCES) persistence.resetState();
+      connectStores();
+      return storage.deleteAllValues();
     },
   };
 }

@@ -29,10 +29,10 @@ export function saveReferenceNames(persistence: Persistence, indexes: NameIndexe
 }
 
 /**
- * Points the records of `persistence` at the successors of renamed ids. A successor that the store
- * already refers to is skipped, so that one record never overwrites another.
+ * Points the records of `persistence` at the successors of renamed ids. Returns true when any id
+ * was replaced.
  */
-export function migrateRenamedReferences(persistence: Persistence, indexes: NameIndexes): void {
+export function migrateRenamedReferences(persistence: Persistence, indexes: NameIndexes): boolean {
   const savedNames = useReferenceNameStore.getState();
   const references = collectReferences(persistence);
   const usedKeys = new Set(references.keys());
@@ -42,11 +42,15 @@ export function migrateRenamedReferences(persistence: Persistence, indexes: Name
     const savedName = savedNames[key];
     if (!savedName || indexes[kind].namesById.has(id)) continue;
     const successorId = findSuccessorId(indexes[kind], savedName);
-    if (successorId === undefined || usedKeys.has(getReferenceKey(kind, successorId))) continue;
-    usedKeys.add(getReferenceKey(kind, successorId));
+    if (successorId === undefined) continue;
+    const successorKey = getReferenceKey(kind, successorId);
+    // A single value keys its entries by game id, so a successor in use would lose its entry.
+    if (!persistence.isCollection && usedKeys.has(successorKey)) continue;
+    usedKeys.add(successorKey);
     successorIds.set(key, successorId);
   }
 
-  if (successorIds.size === 0) return;
+  if (successorIds.size === 0) return false;
   persistence.renameReferences((kind, id) => successorIds.get(getReferenceKey(kind, id)) ?? id);
+  return true;
 }
