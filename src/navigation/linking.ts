@@ -1,9 +1,18 @@
-import type { LinkingOptions } from '@react-navigation/native';
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 
 import type { RootStackParams } from '@/types/navigation';
 
+/** Gives each query parameter one string value; a repeated one would reach a screen as an array. */
+function normalizeQuery(path: string): string {
+  return path.replace(/\?(.*)/, (_, query: string) => {
+    const valuesByName = new Map(new URLSearchParams(query));
+    return `?${new URLSearchParams([...valuesByName])}`;
+  });
+}
+
 export const LINKING: LinkingOptions<RootStackParams> = {
   prefixes: ['keepsack://'],
+  getStateFromPath: (path, options) => getStateFromPath(normalizeQuery(path), options),
   config: {
     // Puts the tabs below a linked screen, so that Back leads into the app.
     initialRouteName: 'Tabs',

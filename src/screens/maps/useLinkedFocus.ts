@@ -30,8 +30,8 @@ function resolveFocus(
 
   const point = points.find(({ id }) => id === pointId);
   const selection = point && ({ kind: 'point', point } as const);
-  if (routePointIds) {
-    const stops = resolveRouteStops(points, routePointIds);
+  const stops = routePointIds ? resolveRouteStops(points, routePointIds) : [];
+  if (stops.length > 0) {
     return { selection, group: { title: t('maps.focus.route'), points: stops, isRoute: true } };
   }
   if (quest) {
@@ -42,7 +42,8 @@ function resolveFocus(
     const spots = points.filter((candidate) => candidate.enemyId === enemy.id);
     return { selection, group: { title: localizeText(enemy.name), points: spots } };
   }
-  const isTargetMissing = !point && Boolean(areaName ?? pointId ?? questId ?? enemyId);
+  const isTargetMissing =
+    !point && Boolean(areaName ?? pointId ?? questId ?? enemyId ?? routePointIds);
   return isTargetMissing
     ? { group: { title: t('common.notFound.title'), points: [] } }
     : { selection };
