@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 
 import { useLocale } from '@/hooks/useLocale';
-import { useRuntime } from '@/hooks/useRuntime';
 import { useSyncMeta } from '@/hooks/useSyncMeta';
+import { useSyncRetry } from '@/hooks/useSyncRetry';
 import type { DatasetDefinition } from '@/services/sync/datasets';
 import { useNetworkStore } from '@/stores/networkStore';
 
@@ -17,7 +17,7 @@ type DatasetGateProps = PropsWithChildren<{
 /** Renders its children once all `datasets` have records; before that, a skeleton or the failure. */
 export function DatasetGate({ datasets, skeleton, children }: DatasetGateProps): ReactNode {
   const { t } = useLocale();
-  const { datasetSync } = useRuntime();
+  const retrySync = useSyncRetry();
   const { status, failure = 'unreachable' } = useSyncMeta(datasets);
   const isOnline = useNetworkStore((network) => network.isOnline);
 
@@ -32,7 +32,7 @@ export function DatasetGate({ datasets, skeleton, children }: DatasetGateProps):
       action={{
         label: t('common.retry'),
         icon: 'refresh',
-        onPress: () => datasetSync.retryDatasets(datasets),
+        onPress: () => retrySync(datasets),
       }}
     />
   );

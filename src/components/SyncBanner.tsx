@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { MINUTE_MS } from '@/constants/time';
 import { useLocale } from '@/hooks/useLocale';
 import { useNow } from '@/hooks/useNow';
-import { useRuntime } from '@/hooks/useRuntime';
 import { useSyncMeta } from '@/hooks/useSyncMeta';
+import { useSyncRetry } from '@/hooks/useSyncRetry';
 import type { DatasetDefinition } from '@/services/sync/datasets';
 import type { SyncMeta } from '@/services/sync/syncMeta';
 import { useNetworkStore } from '@/stores/networkStore';
@@ -31,7 +31,7 @@ type SyncBannerProps = { datasets: readonly DatasetDefinition[] };
 /** Renders nothing while the device is online and `datasets` are current. */
 export function SyncBanner({ datasets }: SyncBannerProps): ReactNode {
   const { t, formatPastTime } = useLocale();
-  const { datasetSync } = useRuntime();
+  const retrySync = useSyncRetry();
   const nowMs = useNow(MINUTE_MS);
   const syncMeta = useSyncMeta(datasets);
   const isOnline = useNetworkStore((network) => network.isOnline);
@@ -50,7 +50,7 @@ export function SyncBanner({ datasets }: SyncBannerProps): ReactNode {
       {isOnline && (
         <Touchable
           disabled={isFetching}
-          onPress={() => datasetSync.retryDatasets(datasets)}
+          onPress={() => retrySync(datasets)}
           className="min-h-11 min-w-11 items-end justify-center"
         >
           <Text variant="caption" color="warning">

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { NoticeCard } from '@/components/ui/NoticeCard';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useLocale } from '@/hooks/useLocale';
-import { useRuntime } from '@/hooks/useRuntime';
 import { useSyncMeta } from '@/hooks/useSyncMeta';
+import { useSyncRetry } from '@/hooks/useSyncRetry';
 import { getMapPointsDataset } from '@/services/sync/mapPointsDataset';
 import { useNetworkStore } from '@/stores/networkStore';
 
@@ -14,7 +14,7 @@ type PendingRouteCardProps = { mapId: string };
 /** Stands in for the route while the points of `mapId` load, or after they failed to. */
 export function PendingRouteCard({ mapId }: PendingRouteCardProps): ReactNode {
   const { t } = useLocale();
-  const { datasetSync } = useRuntime();
+  const retrySync = useSyncRetry();
   const isOnline = useNetworkStore((network) => network.isOnline);
   const datasets = [getMapPointsDataset(mapId)];
   const { failure } = useSyncMeta(datasets);
@@ -36,7 +36,7 @@ export function PendingRouteCard({ mapId }: PendingRouteCardProps): ReactNode {
       icon="cloud-alert-outline"
       message={t('farming.route.failed')}
       detail={t(`sync.failures.${failure}`)}
-      action={{ label: t('common.retry'), onPress: () => datasetSync.retryDatasets(datasets) }}
+      action={{ label: t('common.retry'), onPress: () => retrySync(datasets) }}
     />
   );
 }

@@ -1,10 +1,12 @@
 import * as z from 'zod';
 
 import type { IdentifiedRecord } from '@/types/record';
+import { createRecordId } from '@/utils/createRecordId';
 import { parseJson } from '@/utils/parseJson';
 
 import type { DatasetDefinition, DatasetSnapshot } from './datasets';
 import type { KeyValueStorage } from '../storage/keyValueStorage';
+import { readEntries } from '../storage/readEntries';
 
 /** Increment when a cached record type changes; a cache with another version is fetched again. */
 const CACHE_FORMAT_VERSION = 1;
@@ -15,7 +17,6 @@ const CHUNK_PREFIX = 'cache-chunk/';
 
 const pointerSchema = z.object({
   formatVersion: z.literal(CACHE_FORMAT_VERSION),
-  generation: z.int(),
   chunks: z.array(z.object({ key: z.string().startsWith(CHUNK_PREFIX), length: z.int() })),
   lastSyncedAt: z.iso.datetime(),
   patch: z.string().optional(),
@@ -29,6 +30,11 @@ async function readPointer(storage: KeyValueStorage, key: string): Promise<Point
 
 function listChunkKeys(pointer: Pointer | undefined): string[] {
   return pointer?.chunks.map(({ key }) => key) ?? [];
+}
+
+/** Ignores a failure, because `deleteOrphanedChunks` finds the chunks at the next launch. */
+async function deleteChunks(storage: KeyValueStorage, pointer: Pointer | undefined): Promise<void> {
+  await storage.multiRemove(listChunkKeys(pointer)).catch(() => undefined);
 }
 
 /** Serializes `records` into JSON arrays of about `MAX_CHUNK_LENGTH` characters at most. */
@@ -56,7 +62,7 @@ export async function readCachedDataset<T extends IdentifiedRecord>(
     const pointer = await readPointer(storage, POINTER_PREFIX + name);
     if (!pointer) return undefined;
 
-    const chunksByKey = new Map(await storage.multiGet(listChunkKeys(pointer)));
+    const chunksByKey = new Map(await readEntries(storage, listChunkKeys(pointer)));
     const storedRecords = pointer.chunks.flatMap(({ key, length }) => {
       const chunk = chunksByKey.get(key);
       if (chunk?.length !== length) {
@@ -80,14 +86,13 @@ export async function writeCachedDataset<T extends IdentifiedRecord>(
   { name, codec }: DatasetDefinition<T>,
   { records, lastSyncedAt, patch }: DatasetSnapshot<T>,
 ): Promise<void> {
-  const previousPointer = await readPointer(storage, POINTER_PREFIX + name);
-  const generation = (previousPointer?.generation ?? 0) + 1;
+  const previousPointer = await readPointer(storage, POINTER_PREFIX + name).catch(() => undefined);
+  const generationId = createRecordId();
   const chunks = serializeChunks(codec ? records.map(codec.encodeRecord) : records).map(
-    (value, index) => ({ key: `${CHUNK_PREFIX}${name}/${generation}/${index}`, value }),
+    (value, index) => ({ key: `${CHUNK_PREFIX}${name}/${generationId}/${index}`, value }),
   );
   const pointer: Pointer = {
     formatVersion: CACHE_FORMAT_VERSION,
-    generation,
     chunks: chunks.map(({ key, value }) => ({ key, length: value.length })),
     lastSyncedAt,
     patch,
@@ -97,10 +102,10 @@ export async function writeCachedDataset<T extends IdentifiedRecord>(
     for (const { key, value } of chunks) await storage.setItem(key, value);
     await storage.setItem(POINTER_PREFIX + name, JSON.stringify(pointer));
   } catch (error) {
-    await storage.multiRemove(listChunkKeys(pointer));
+    await deleteChunks(storage, pointer);
     throw error;
   }
-  await storage.multiRemove(listChunkKeys(previousPointer));
+  await deleteChunks(storage, previousPointer);
 }
 
 /** Deletes the chunks that no pointer refers to, which an interrupted write leaves behind. */

@@ -1,9 +1,11 @@
 import { QueryClient, type UseQueryOptions } from '@tanstack/react-query';
 import once from 'lodash/once';
+import uniq from 'lodash/uniq';
 
 import { HOUR_MS } from '@/constants/time';
 import type { IdentifiedRecord } from '@/types/record';
 
+import { getSourceFailure, type SourceFailure } from '../gameData/sourceError';
 import type { Services } from '../services';
 import { deleteOrphanedChunks, readCachedDataset, writeCachedDataset } from './datasetCache';
 import { type DatasetDefinition, type DatasetSnapshot, LAUNCH_DATASETS } from './datasets';
@@ -24,8 +26,11 @@ export type DatasetSync = {
   syncDueDatasets(datasets: readonly DatasetDefinition[]): Promise<void>;
   /** Fetches all of `datasets`, whatever their age. */
   syncDatasets(datasets: readonly DatasetDefinition[]): Promise<void>;
-  /** Fetches `datasets` and every due launch dataset, so that one Retry recovers all screens. */
-  retryDatasets(datasets: readonly DatasetDefinition[]): Promise<void>;
+  /**
+   * Fetches `datasets` and every due launch dataset, so that one Retry recovers all screens.
+   * Resolves to the first failure among `datasets`.
+   */
+  retryDatasets(datasets: readonly DatasetDefinition[]): Promise<SourceFailure | undefined>;
 };
 
 function getQueryKey({ name }: DatasetDefinition): string[] {
@@ -83,16 +88,31 @@ export function createDatasetSync({
     return Math.abs(Date.now() - Date.parse(state.data.lastSyncedAt)) > SYNC_INTERVAL_MS;
   }
 
+  function getFailure(dataset: DatasetDefinition): SourceFailure | undefined {
+    const error = queryClient.getQueryState(getQueryKey(dataset))?.error;
+    return error ? getSourceFailure(error) : undefined;
+  }
+
   /** React Query joins a fetch that is in progress, so overlapping syncs write each dataset once. */
+  function startOrJoinFetch(dataset: DatasetDefinition): Promise<void> {
+    const queryKey = getQueryKey(dataset);
+    // After the device clock is set back, React Query would otherwise consider the data fresh.
+    void queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
+    return queryClient.prefetchQuery({ queryKey, queryFn: () => fetchSnapshot(dataset) });
+  }
+
+  async function fetchDataset(dataset: DatasetDefinition): Promise<void> {
+    const isJoined = queryClient.isFetching({ queryKey: getQueryKey(dataset) }) > 0;
+    await startOrJoinFetch(dataset);
+    // A joined request may predate the connection that caused this sync.
+    const failure = getFailure(dataset);
+    if (isJoined && (failure === 'unreachable' || failure === 'timeout')) {
+      await startOrJoinFetch(dataset);
+    }
+  }
+
   async function fetchDatasets(datasets: readonly DatasetDefinition[]): Promise<void> {
-    await Promise.all(
-      datasets.map((dataset) =>
-        queryClient.prefetchQuery({
-          queryKey: getQueryKey(dataset),
-          queryFn: () => fetchSnapshot(dataset),
-        }),
-      ),
-    );
+    await Promise.all(uniq(datasets).map(fetchDataset));
   }
 
   return {
@@ -114,6 +134,7 @@ export function createDatasetSync({
     async retryDatasets(datasets) {
       await loadCachedDatasets(datasets);
       await fetchDatasets([...datasets, ...LAUNCH_DATASETS.filter(isDue)]);
+      return datasets.map(getFailure).find(Boolean);
     },
   };
 }

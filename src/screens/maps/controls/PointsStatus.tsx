@@ -7,8 +7,8 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { COLORS } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
-import { useRuntime } from '@/hooks/useRuntime';
 import { useSyncMeta } from '@/hooks/useSyncMeta';
+import { useSyncRetry } from '@/hooks/useSyncRetry';
 import { getMapPointsDataset } from '@/services/sync/mapPointsDataset';
 import { useNetworkStore } from '@/stores/networkStore';
 
@@ -17,7 +17,7 @@ type PointsStatusProps = { mapId: string };
 /** Reports loading, failed and stale points above the map, which stays usable. */
 export function PointsStatus({ mapId }: PointsStatusProps): ReactNode {
   const { t } = useLocale();
-  const { datasetSync } = useRuntime();
+  const retrySync = useSyncRetry();
   const datasets = [getMapPointsDataset(mapId)];
   const { status, failure = 'unreachable' } = useSyncMeta(datasets);
   const isOnline = useNetworkStore((network) => network.isOnline);
@@ -47,7 +47,7 @@ export function PointsStatus({ mapId }: PointsStatusProps): ReactNode {
         <Button
           size="small"
           label={t('common.retry')}
-          onPress={() => datasetSync.retryDatasets(datasets)}
+          onPress={() => retrySync(datasets)}
           className="max-w-[45%]"
         />
       </Card>

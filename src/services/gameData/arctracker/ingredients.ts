@@ -2,15 +2,17 @@ import * as z from 'zod';
 
 import type { Ingredient } from '@/types/item';
 
+import { recordIdSchema } from '../parseRecords';
+
 const quantitySchema = z.int().positive();
 
 /** `[{itemId, quantity}]`, as quests, stations and projects list ingredients. */
 export const ingredientListSchema = z.array(
-  z.object({ itemId: z.string(), quantity: quantitySchema }),
+  z.object({ itemId: recordIdSchema, quantity: quantitySchema }),
 );
 
 /** `{<itemId>: quantity}`, as items list ingredients. */
-export const quantityMapSchema = z.record(z.string(), quantitySchema);
+export const quantityMapSchema = z.record(recordIdSchema, quantitySchema);
 
 export function mapIngredients(
   quantityMap: Record<string, number> | null | undefined,

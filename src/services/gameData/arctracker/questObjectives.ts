@@ -2,16 +2,17 @@ import * as z from 'zod';
 
 import type { QuestObjective } from '@/types/quest';
 
+import { recordIdSchema } from '../parseRecords';
 import { mapText, type WireText } from './localizedText';
 
 const wireStepSchema = z.object({
   type: z.literal('step'),
-  id: z.string(),
+  id: recordIdSchema,
   /** Index into the quest's `objectives` texts. */
   index: z.int(),
   amount: z.int().positive().nullish(),
   optional: z.boolean().nullish(),
-  items: z.array(z.object({ itemId: z.string() })).nullish(),
+  items: z.array(z.object({ itemId: recordIdSchema })).nullish(),
 });
 
 type WireGroup = {
