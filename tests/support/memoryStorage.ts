@@ -6,6 +6,8 @@ const ANDROID_VALUE_LIMIT_BYTES = 2 * 1024 * 1024;
 export type MemoryStorage = KeyValueStorage & {
   values: Map<string, string>;
   capacityBytes: number;
+  /** A read that includes one of these keys fails, until the key is written again. */
+  unreadableKeys: Set<string>;
   /** The number of writes and deletions so far. */
   writeCount: number;
   /** Writes and deletions beyond this count have no effect, as if the process had been killed. */
@@ -18,6 +20,7 @@ export function createMemoryStorage(initialValues: Iterable<[string, string]> = 
   const values = new Map(initialValues);
 
   function readValue(key: string) {
+    if (storage.unreadableKeys.has(key)) throw new Error(`Key "${key}" is unreadable`);
     const value = values.get(key) ?? null;
     if (value !== null && Buffer.byteLength(value) > ANDROID_VALUE_LIMIT_BYTES) {
       throw new Error(`Value of "${key}" exceeds ${ANDROID_VALUE_LIMIT_BYTES} bytes`);
@@ -33,6 +36,7 @@ export function createMemoryStorage(initialValues: Iterable<[string, string]> = 
   const storage: MemoryStorage = {
     values,
     capacityBytes: ANDROID_TOTAL_LIMIT_BYTES,
+    unreadableKeys: new Set(),
     writeCount: 0,
     writeLimit: Infinity,
     getSizeBytes: () =>
@@ -45,10 +49,33 @@ export function createMemoryStorage(initialValues: Iterable<[string, string]> = 
       if (storage.getSizeBytes() + growthBytes > storage.capacityBytes) {
         throw new Error(`Writing "${key}" exceeds the capacity of ${storage.capacityBytes} bytes`);
       }
+      storage.unreadableKeys.delete(key);
       applyWrite(() => values.set(key, value));
     },
     removeItem: async (key) => applyWrite(() => values.delete(key)),
     multiRemove: async (keys) => keys.forEach((key) => applyWrite(() => values.delete(key))),
   };
   return storage;
+}
+
+export function listKeys({ values }: MemoryStorage, prefix: string) {
+  return [...values.keys()].filter((key) => key.startsWith(prefix));
+}
+
+/**
+ * Runs `operation` on copies of `initialStorage`, killed after 0, 1, 2, … writes. Returns the storage
+ * that each run leaves behind; the last run is complete.
+ */
+export async function interruptAtEachWrite(
+  initialStorage: MemoryStorage,
+  operation: (storage: MemoryStorage) => Promise<unknown>,
+) {
+  const results: MemoryStorage[] = [];
+  for (let writeLimit = 0; ; writeLimit++) {
+    const storage = createMemoryStorage(initialStorage.values);
+    storage.writeLimit = writeLimit;
+    await operation(storage);
+    results.push(createMemoryStorage(storage.values));
+    if (storage.writeCount <= writeLimit) return results;
+  }
 }

@@ -1,0 +1,4 @@
+/** Runs every pending promise callback. Needs real timers. */
+export function flushPromises() {
+  return new Promise((resolve) => setTimeout(resolve));
+}
