@@ -433,6 +433,8 @@ export const de = {
       track: 'Teile verfolgen',
       trackedToast_one: '{{count, number}} Teil zur Merkliste hinzugefügt',
       trackedToast_other: '{{count, number}} Teile zur Merkliste hinzugefügt',
+      ownedHint:
+        'Verfolgen setzt Teile in deinem Lager auf „Behalten“, bis du beim Gegenstand etwas anderes wählst.',
     },
     materials: { title: 'Materialien', openKeepList: 'Merkliste' },
   },
@@ -1327,6 +1329,17 @@ export const de = {
       betweenWeeks: 'Neu in {{duration}}',
       stale: 'Woche beendet',
       fallback: 'Jede Woche',
+    },
+  },
+  forms: {
+    characterCount: '{{current, number}} / {{max, number}}',
+    tooLong_one: 'Zu lang. Entferne {{count, number}} Zeichen, um zu speichern.',
+    tooLong_other: 'Zu lang. Entferne {{count, number}} Zeichen, um zu speichern.',
+    unsavedChanges: {
+      title: 'Ohne Speichern verlassen?',
+      message: 'Deine Änderungen sind noch nicht gespeichert.',
+      keepEditing: 'Weiter bearbeiten',
+      discard: 'Änderungen verwerfen',
     },
   },
 };

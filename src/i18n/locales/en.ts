@@ -425,6 +425,8 @@ export const en = {
       track: 'Track parts',
       trackedToast_one: 'Added {{count, number}} part to your keep list',
       trackedToast_other: 'Added {{count, number}} parts to your keep list',
+      ownedHint:
+        'Tracking sets parts in your stash to Keep, until you choose otherwise on the item’s page.',
     },
     materials: { title: 'Materials', openKeepList: 'Keep list' },
   },
@@ -1304,6 +1306,17 @@ export const en = {
       betweenWeeks: 'New in {{duration}}',
       stale: 'Week ended',
       fallback: 'Every week',
+    },
+  },
+  forms: {
+    characterCount: '{{current, number}} / {{max, number}}',
+    tooLong_one: 'Too long. Remove {{count, number}} character to save.',
+    tooLong_other: 'Too long. Remove {{count, number}} characters to save.',
+    unsavedChanges: {
+      title: 'Leave without saving?',
+      message: 'Your changes haven’t been saved yet.',
+      keepEditing: 'Keep editing',
+      discard: 'Discard changes',
     },
   },
 } as const;

@@ -457,6 +457,8 @@ export const es = {
       trackedToast_one: '{{count, number}} pieza añadida a tu lista Conservar',
       trackedToast_many: '{{count, number}} piezas añadidas a tu lista Conservar',
       trackedToast_other: '{{count, number}} piezas añadidas a tu lista Conservar',
+      ownedHint:
+        'Al seguirlas, las piezas de tu alijo pasan a Conservar hasta que elijas otra cosa en la ficha del objeto.',
     },
     materials: { title: 'Materiales', openKeepList: 'Conservar' },
   },
@@ -1384,6 +1386,18 @@ export const es = {
       betweenWeeks: 'Más en {{duration}}',
       stale: 'Semana cerrada',
       fallback: 'Cada semana',
+    },
+  },
+  forms: {
+    characterCount: '{{current, number}} / {{max, number}}',
+    tooLong_one: 'Demasiado largo. Quita {{count, number}} carácter para guardar.',
+    tooLong_many: 'Demasiado largo. Quita {{count, number}} caracteres para guardar.',
+    tooLong_other: 'Demasiado largo. Quita {{count, number}} caracteres para guardar.',
+    unsavedChanges: {
+      title: '¿Salir sin guardar?',
+      message: 'Tus cambios aún no se han guardado.',
+      keepEditing: 'Seguir editando',
+      discard: 'Descartar cambios',
     },
   },
 };

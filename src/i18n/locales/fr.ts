@@ -460,6 +460,8 @@ export const fr = {
       trackedToast_one: '{{count, number}} élément ajouté à votre liste À garder',
       trackedToast_many: '{{count, number}} éléments ajoutés à votre liste À garder',
       trackedToast_other: '{{count, number}} éléments ajoutés à votre liste À garder',
+      ownedHint:
+        'Le suivi passe les éléments en réserve sur « Garder », sauf autre choix de votre part sur la fiche de l’objet.',
     },
     materials: { title: 'Matériaux', openKeepList: 'À garder' },
   },
@@ -1401,6 +1403,18 @@ export const fr = {
       betweenWeeks: 'Dans {{duration}}',
       stale: 'Semaine finie',
       fallback: 'Chaque semaine',
+    },
+  },
+  forms: {
+    characterCount: '{{current, number}} / {{max, number}}',
+    tooLong_one: 'Trop long. Retirez {{count, number}} caractère pour enregistrer.',
+    tooLong_many: 'Trop long. Retirez {{count, number}} caractères pour enregistrer.',
+    tooLong_other: 'Trop long. Retirez {{count, number}} caractères pour enregistrer.',
+    unsavedChanges: {
+      title: 'Quitter sans enregistrer ?',
+      message: 'Vos modifications ne sont pas encore enregistrées.',
+      keepEditing: 'Continuer à modifier',
+      discard: 'Abandonner',
     },
   },
 };

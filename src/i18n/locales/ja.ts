@@ -399,6 +399,7 @@ export const ja = {
       notCraftable: 'レシピなし（探索か購入で入手）',
       track: 'パーツを追跡',
       trackedToast_other: 'パーツ{{count, number}}個をキープリストに追加しました',
+      ownedHint: '追跡すると、保管庫にあるパーツはアイテム画面で変更するまで「キープ」になります。',
     },
     materials: { title: '素材', openKeepList: 'キープリスト' },
   },
@@ -1233,5 +1234,15 @@ export const ja = {
     },
     check: '新しいトライアルを確認',
     summary: { betweenWeeks: '{{duration}}後開始', stale: '期間終了', fallback: '毎週更新' },
+  },
+  forms: {
+    characterCount: '{{current, number}} / {{max, number}}',
+    tooLong_other: '長すぎます。保存するには{{count, number}}文字減らしてください。',
+    unsavedChanges: {
+      title: '保存せずに閉じますか？',
+      message: '変更はまだ保存されていません。',
+      keepEditing: '編集を続ける',
+      discard: '変更を破棄',
+    },
   },
 };

@@ -393,6 +393,7 @@ export const ko = {
       notCraftable: '제작법 없음, 파밍 또는 구매 필요',
       track: '부품 추적',
       trackedToast_other: '부품 {{count, number}}개를 보관 목록에 추가했습니다',
+      ownedHint: '추적하면 보관함에 있는 부품은 아이템 화면에서 바꿀 때까지 ‘보관’으로 표시됩니다.',
     },
     materials: { title: '재료', openKeepList: '보관 목록' },
   },
@@ -1211,5 +1212,15 @@ export const ko = {
     },
     check: '새 시련 확인',
     summary: { betweenWeeks: '{{duration}} 후', stale: '기간 종료', fallback: '매주 갱신' },
+  },
+  forms: {
+    characterCount: '{{current, number}} / {{max, number}}',
+    tooLong_other: '너무 깁니다. 저장하려면 {{count, number}}자를 줄이세요.',
+    unsavedChanges: {
+      title: '저장하지 않고 나갈까요?',
+      message: '변경 사항이 아직 저장되지 않았습니다.',
+      keepEditing: '계속 편집',
+      discard: '변경 사항 버리기',
+    },
   },
 };

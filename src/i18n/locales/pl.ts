@@ -463,6 +463,8 @@ export const pl = {
       trackedToast_few: 'Dodano {{count, number}} części do listy zapasów',
       trackedToast_many: 'Dodano {{count, number}} części do listy zapasów',
       trackedToast_other: 'Dodano {{count, number}} części do listy zapasów',
+      ownedHint:
+        'Śledzenie ustawia części w skrytce na „Zachowaj”, dopóki nie zmienisz tego na stronie przedmiotu.',
     },
     materials: { title: 'Materiały', openKeepList: 'Lista zapasów' },
   },
@@ -1429,6 +1431,19 @@ export const pl = {
       betweenWeeks: 'Nowe za {{duration}}',
       stale: 'Tydzień minął',
       fallback: 'Co tydzień',
+    },
+  },
+  forms: {
+    characterCount: '{{current, number}} / {{max, number}}',
+    tooLong_one: 'Za długi tekst. Usuń {{count, number}} znak, aby zapisać.',
+    tooLong_few: 'Za długi tekst. Usuń {{count, number}} znaki, aby zapisać.',
+    tooLong_many: 'Za długi tekst. Usuń {{count, number}} znaków, aby zapisać.',
+    tooLong_other: 'Za długi tekst. Usuń {{count, number}} znaku, aby zapisać.',
+    unsavedChanges: {
+      title: 'Wyjść bez zapisywania?',
+      message: 'Zmiany nie zostały jeszcze zapisane.',
+      keepEditing: 'Edytuj dalej',
+      discard: 'Odrzuć zmiany',
     },
   },
 };

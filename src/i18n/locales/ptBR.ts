@@ -446,6 +446,8 @@ export const ptBR = {
       trackedToast_one: '{{count, number}} peça adicionada à sua lista Guardar',
       trackedToast_many: '{{count, number}} peças adicionadas à sua lista Guardar',
       trackedToast_other: '{{count, number}} peças adicionadas à sua lista Guardar',
+      ownedHint:
+        'Ao seguir, as peças do seu estoque ficam como Guardar até você mudar isso na página do item.',
     },
     materials: { title: 'Materiais', openKeepList: 'Lista Guardar' },
   },
@@ -1368,5 +1370,17 @@ export const ptBR = {
     },
     check: 'Buscar novos desafios',
     summary: { betweenWeeks: 'Mais em {{duration}}', stale: 'Encerrados', fallback: 'Toda semana' },
+  },
+  forms: {
+    characterCount: '{{current, number}} / {{max, number}}',
+    tooLong_one: 'Longo demais. Remova {{count, number}} caractere para salvar.',
+    tooLong_many: 'Longo demais. Remova {{count, number}} caracteres para salvar.',
+    tooLong_other: 'Longo demais. Remova {{count, number}} caracteres para salvar.',
+    unsavedChanges: {
+      title: 'Sair sem salvar?',
+      message: 'Suas alterações ainda não foram salvas.',
+      keepEditing: 'Continuar editando',
+      discard: 'Descartar alterações',
+    },
   },
 };

@@ -468,6 +468,8 @@ export const ru = {
       trackedToast_few: 'В список запасов добавлены {{count, number}} детали',
       trackedToast_many: 'В список запасов добавлено {{count, number}} деталей',
       trackedToast_other: 'В список запасов добавлено {{count, number}} детали',
+      ownedHint:
+        'При отслеживании детали в хранилище отмечаются как «Оставить», пока вы не выберете другое на странице предмета.',
     },
     materials: { title: 'Материалы', openKeepList: 'Запасы' },
   },
@@ -1414,6 +1416,19 @@ export const ru = {
       betweenWeeks: 'Через {{duration}}',
       stale: 'Неделя прошла',
       fallback: 'Каждую неделю',
+    },
+  },
+  forms: {
+    characterCount: '{{current, number}} / {{max, number}}',
+    tooLong_one: 'Слишком длинно. Удалите {{count, number}} символ, чтобы сохранить.',
+    tooLong_few: 'Слишком длинно. Удалите {{count, number}} символа, чтобы сохранить.',
+    tooLong_many: 'Слишком длинно. Удалите {{count, number}} символов, чтобы сохранить.',
+    tooLong_other: 'Слишком длинно. Удалите {{count, number}} символа, чтобы сохранить.',
+    unsavedChanges: {
+      title: 'Выйти без сохранения?',
+      message: 'Изменения еще не сохранены.',
+      keepEditing: 'Остаться',
+      discard: 'Не сохранять',
     },
   },
 };

@@ -357,6 +357,7 @@ export const zhCN = {
       notCraftable: '无配方，需搜刮或购买',
       track: '追踪部件',
       trackedToast_other: '已将{{count, number}}个部件加入保留清单',
+      ownedHint: '追踪后，储备箱中的部件会设为“保留”，直到你在物品页面更改。',
     },
     materials: { title: '材料', openKeepList: '保留清单' },
   },
@@ -1130,5 +1131,15 @@ export const zhCN = {
     empty: { title: '暂无试炼', message: '目前没有试炼安排，公布后会显示在这里。' },
     check: '检查新试炼',
     summary: { betweenWeeks: '{{duration}}后开启', stale: '本期已结束', fallback: '每周更新' },
+  },
+  forms: {
+    characterCount: '{{current, number}} / {{max, number}}',
+    tooLong_other: '内容过长，删减{{count, number}}个字符后才能保存。',
+    unsavedChanges: {
+      title: '不保存就离开？',
+      message: '你的更改尚未保存。',
+      keepEditing: '继续编辑',
+      discard: '放弃更改',
+    },
   },
 };
