@@ -1,3 +1,6 @@
+// A zone with daylight saving time, so that the date tests cross its changes on every machine.
+process.env.TZ = 'Europe/London';
+
 const RECORDED_TESTS_PATTERN = '<rootDir>/tests/recorded/';
 
 /** Prefixes of the packages that ship untranspiled code. */

@@ -29,7 +29,7 @@ export type CatalogDatasets = {
   traders: readonly Trader[];
 };
 
-export function isProjectOpen({ startsAt, endsAt, isDisabled }: Project, nowMs: number): boolean {
+function isProjectOpen({ startsAt, endsAt, isDisabled }: Project, nowMs: number): boolean {
   const hasStarted = !startsAt || Date.parse(startsAt) <= nowMs;
   const hasEnded = endsAt !== undefined && Date.parse(endsAt) <= nowMs;
   return hasStarted && !hasEnded && !isDisabled;

@@ -47,6 +47,8 @@ export function usePanZoomGesture(
   const height = viewportSize?.height ?? 0;
   /** The number of axes that are still moving by inertia. */
   const decayCount = useSharedValue(0);
+  /** The midpoint of the fingers. Unlike the pinch event's focal point, it is always view-relative. */
+  const pinchFocus = useSharedValue({ x: 0, y: 0 });
 
   return useMemo(() => {
     const createDecay = (velocity: number, range: [number, number]): number => {
@@ -78,12 +80,17 @@ export function usePanZoomGesture(
         );
       });
 
-    const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
-      const factor = clamp(scale.get() * scaleChange, minScale, maxScale) / scale.get();
-      translateX.set(scaleAboutFocus(translateX.get(), focalX, factor));
-      translateY.set(scaleAboutFocus(translateY.get(), focalY, factor));
-      scale.set(scale.get() * factor);
-    });
+    const pinch = Gesture.Pinch()
+      .onTouchesMove(({ allTouches: [first, second] }) => {
+        if (first && second)
+          pinchFocus.set({ x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 });
+      })
+      .onChange(({ scaleChange }) => {
+        const factor = clamp(scale.get() * scaleChange, minScale, maxScale) / scale.get();
+        translateX.set(scaleAboutFocus(translateX.get(), pinchFocus.get().x, factor));
+        translateY.set(scaleAboutFocus(translateY.get(), pinchFocus.get().y, factor));
+        scale.set(scale.get() * factor);
+      });
 
     const doubleTap = Gesture.Tap()
       .enabled(isDoubleTapEnabled)
@@ -111,5 +118,6 @@ export function usePanZoomGesture(
     maxY,
     isDoubleTapEnabled,
     decayCount,
+    pinchFocus,
   ]);
 }

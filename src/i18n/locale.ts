@@ -29,6 +29,11 @@ export type Locale = {
   compareText(left: string, right: string): number;
 };
 
+function findTranslation(language: Language, key: string): string | undefined {
+  const translation: unknown = i18n.getResource(language, 'translation', key);
+  return typeof translation === 'string' ? translation : undefined;
+}
+
 function createLocale(language: Language): Locale {
   const t = i18n.getFixedT(language);
   const numberFormat = new Intl.NumberFormat(language);
@@ -48,7 +53,7 @@ function createLocale(language: Language): Locale {
     t,
     localizeText: (text) => text[language] || text.en,
     translateTerm: (keyPrefix, term) =>
-      t(`${keyPrefix}.${camelCase(term)}`, { defaultValue: term }),
+      findTranslation(language, `${keyPrefix}.${camelCase(term)}`) ?? term,
     formatNumber: (value) => numberFormat.format(value),
     formatDate,
     formatTime,

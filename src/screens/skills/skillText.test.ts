@@ -1,5 +1,5 @@
 import { getLocale } from '@/i18n/locale';
-import { skills } from '@/i18n/locales/en/skills';
+import { en } from '@/i18n/locales/en';
 
 import { formatEffect, formatRankValue, formatRefusal } from './skillText';
 import { GAME_TREE, getGameNode } from '../../../tests/support/skillTree';
@@ -8,7 +8,7 @@ const locale = getLocale('en');
 
 it('has exactly one effect text for each skill of the game', () => {
   expect(GAME_TREE.nodes.map((node) => formatEffect(locale, node)).sort()).toEqual(
-    Object.values(skills.effects).sort(),
+    Object.values(en.skills.effects).sort(),
   );
 });
 
