@@ -112,7 +112,7 @@ export const listCoreScenes: ListScenes = (dataSource) => {
     {
       name: 'graph-one-hop',
       path: `/items/${hubId}/graph`,
-      prepare: (page) => page.getByRole('tab').first().tap(),
+      prepare: (page) => page.getByRole('checkbox').last().tap(),
     },
     {
       name: 'graph-overflow',

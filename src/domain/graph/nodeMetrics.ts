@@ -15,7 +15,7 @@ type NodeMetrics = {
 /** By hops from the centre. `offsetX` keeps the boxes of adjacent columns apart. */
 const NODE_METRICS: NodeMetrics[] = [
   { tileSize: 66, width: 88, labelLineCount: 4, offsetX: 0 },
-  { tileSize: 46, width: 80, labelLineCount: 3, offsetX: 84 },
+  { tileSize: 46, width: 72, labelLineCount: 3, offsetX: 86 },
   { tileSize: 36, width: 72, labelLineCount: 3, offsetX: 160 },
 ];
 

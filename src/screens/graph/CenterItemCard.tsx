@@ -6,6 +6,7 @@ import { KeepLabelChip } from '@/components/keep/KeepLabelChip';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useKeepDecision } from '@/hooks/useKeepDecisions';
 import { useLocale } from '@/hooks/useLocale';
 import { useOpenScreen } from '@/hooks/useOpenScreen';
@@ -18,6 +19,7 @@ type CenterItemCardProps = { item: Item };
 export function CenterItemCard({ item }: CenterItemCardProps): ReactNode {
   const locale = useLocale();
   const openScreen = useOpenScreen();
+  const isNarrow = useIsNarrow();
   const decision = useKeepDecision(item);
   return (
     <Touchable
@@ -25,7 +27,7 @@ export function CenterItemCard({ item }: CenterItemCardProps): ReactNode {
       onPress={() => openScreen('ItemDetail', { itemId: item.id })}
       className="min-h-[72px] flex-1 flex-row items-center gap-2.5 rounded-row bg-surface px-2.5 py-1.5"
     >
-      <ItemIcon item={item} size={48} />
+      {!isNarrow && <ItemIcon item={item} size={48} />}
       <View className="flex-1 gap-0.5">
         <Text variant="row" numberOfLines={1}>
           {locale.localizeText(item.name)}

@@ -3,16 +3,13 @@ import { View } from 'react-native';
 
 import { ChipButton } from '@/components/ui/ChipButton';
 import { ChipRow } from '@/components/ui/ChipRow';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import type { GraphOptions } from '@/domain/graph/dependencyGraph';
 import { EDGE_KINDS } from '@/domain/graph/graphNeighbors';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useLocale } from '@/hooks/useLocale';
 import { toggleValue } from '@/utils/collections';
 
 import { EDGE_STYLES } from './edgeStyles';
-
-const CHARACTER_WIDTH = 6;
-const SEGMENT_PADDING = 27;
 
 export type GraphFilters = Pick<GraphOptions, 'edgeKinds' | 'hopCount'>;
 
@@ -20,12 +17,14 @@ type GraphControlsProps = { filters: GraphFilters; onChange(filters: GraphFilter
 
 export function GraphControls({ filters, onChange }: GraphControlsProps): ReactNode {
   const { t } = useLocale();
+  const isNarrow = useIsNarrow();
   return (
     <View className="px-4 pt-2.5">
       <ChipRow>
         {EDGE_KINDS.map((kind) => (
           <ChipButton
             key={kind}
+            isCompact={isNarrow}
             role="checkbox"
             label={t(`graph.edgeKinds.${kind}`)}
             icon={EDGE_STYLES[kind].icon}
@@ -36,22 +35,13 @@ export function GraphControls({ filters, onChange }: GraphControlsProps): ReactN
             }
           />
         ))}
-        <View
-          className="ml-auto"
-          style={{
-            width:
-              2 * (t('graph.hopCount', { count: 2 }).length * CHARACTER_WIDTH + SEGMENT_PADDING),
-          }}
-        >
-          <SegmentedControl
-            segments={([1, 2] as const).map((count) => ({
-              value: count,
-              label: t('graph.hopCount', { count }),
-            }))}
-            value={filters.hopCount}
-            onChange={(hopCount) => onChange({ ...filters, hopCount })}
-          />
-        </View>
+        <ChipButton
+          role="checkbox"
+          isCompact={isNarrow}
+          label={t('graph.hopCount', { count: 2 })}
+          isSelected={filters.hopCount === 2}
+          onPress={() => onChange({ ...filters, hopCount: filters.hopCount === 2 ? 1 : 2 })}
+        />
       </ChipRow>
     </View>
   );

@@ -44,6 +44,8 @@ export function GraphView({ center, canvasRef, onSelectCenter }: GraphViewProps)
     [center, catalog, filters, density, neededItemIds],
   );
 
+  const isFiltered = filters.edgeKinds.length < EDGE_KINDS.length;
+
   function handlePressNode(node: GraphNode): void {
     playSelectionHaptic();
     if (node.kind === 'overflow') setOverflow({ node, isOpen: true });
@@ -53,10 +55,12 @@ export function GraphView({ center, canvasRef, onSelectCenter }: GraphViewProps)
 
   return (
     <>
-      <GraphControls filters={filters} onChange={setFilters} />
+      {(graph.edges.length > 0 || isFiltered) && (
+        <GraphControls filters={filters} onChange={setFilters} />
+      )}
       {graph.edges.length === 0 ? (
         <GraphEmptyState
-          isFiltered={filters.edgeKinds.length < EDGE_KINDS.length}
+          isFiltered={isFiltered}
           onClearFilters={() => setFilters(DEFAULT_FILTERS)}
         />
       ) : (

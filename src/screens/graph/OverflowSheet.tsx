@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { ItemIcon } from '@/components/items/ItemIcon';
 import { KeepLabelChip } from '@/components/keep/KeepLabelChip';
 import { ListRow } from '@/components/ui/ListRow';
 import { ListSheet } from '@/components/ui/ListSheet';
+import { Text } from '@/components/ui/Text';
 import type { OverflowNode } from '@/domain/graph/dependencyGraph';
 import { useLocale } from '@/hooks/useLocale';
 import { joinDetails } from '@/utils/joinDetails';
@@ -42,12 +44,18 @@ export function OverflowSheet({
       renderRow={({ item, edgeKind, link }) => (
         <ListRow
           title={localizeText(item.name)}
-          subtitle={joinDetails(
-            t(`graph.edgeKinds.${edgeKind}`),
-            `×${formatNumber(link.quantity)}`,
-          )}
+          subtitle={
+            <View className="mt-1 flex-row flex-wrap items-center gap-x-2">
+              <KeepLabelChip item={item} />
+              <Text variant="secondary">{t(`graph.edgeKinds.${edgeKind}`)}</Text>
+            </View>
+          }
           leading={<ItemIcon item={item} />}
-          trailing={<KeepLabelChip item={item} />}
+          trailing={
+            <Text variant="row" isNumeric>
+              ×{formatNumber(link.quantity)}
+            </Text>
+          }
           onPress={() => selectItem(item.id)}
         />
       )}
