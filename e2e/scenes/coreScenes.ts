@@ -1,6 +1,7 @@
 import { createProgress } from '../../tests/support/builders';
 import type { ListScenes, Scene } from '../support/scene';
 import { scrollToHeading } from '../support/scrollToHeading';
+import { tapButton } from '../support/tapButton';
 
 const FIXTURES = {
   sample: {
@@ -48,12 +49,26 @@ const REMOVED_RECORDS = {
   },
 };
 
-const SCENARIO_SCENES: Scene[] = [
+const SAMPLE_ONLY_SCENES: Scene[] = [
   { name: 'home-first-launch-offline', path: '/?network=offline' },
   { name: 'home-first-launch-failed', path: '/?source=http500' },
   { name: 'home-loading', path: '/?source=delay', isLoading: true },
   { name: 'home-offline', path: '/', prepare: (page) => page.goto('/?network=offline') },
   { name: 'items-loading', path: '/items?source=delay', isLoading: true },
+  { name: 'home-new-player', path: '/' },
+  {
+    name: 'items-no-results',
+    path: '/items',
+    prepare: (page) => page.getByRole('searchbox').fill('zzzz'),
+  },
+  { name: 'item-not-found', path: '/items/constructor' },
+  { name: 'item-removed', path: '/items/old_lantern', playerValues: REMOVED_RECORDS },
+  { name: 'keep-empty', path: '/keep', prepare: (page) => page.getByRole('switch').tap() },
+  { name: 'keep-removed', path: '/keep', playerValues: REMOVED_RECORDS },
+  { name: 'goals-empty', path: '/goals' },
+  { name: 'goals-removed', path: '/goals', playerValues: REMOVED_RECORDS },
+  { name: 'home-mid-game', path: '/?player=midGame' },
+  { name: 'goals-mid-game', path: '/goals?player=midGame' },
 ];
 
 export const listCoreScenes: ListScenes = (dataSource) => {
@@ -61,7 +76,6 @@ export const listCoreScenes: ListScenes = (dataSource) => {
   const playerValues = { progress };
   const scenes: Scene[] = [
     { name: 'home', path: '/', playerValues },
-    { name: 'home-new-player', path: '/' },
     { name: 'items', path: '/items' },
     {
       name: 'items-search',
@@ -70,15 +84,9 @@ export const listCoreScenes: ListScenes = (dataSource) => {
       prepare: (page) => page.getByRole('searchbox').fill(query),
     },
     {
-      name: 'items-no-results',
-      path: '/items',
-      prepare: (page) => page.getByRole('searchbox').fill('zzzz'),
-    },
-    {
       name: 'items-category-filter',
       path: '/items',
-      prepare: (page, t) =>
-        page.getByRole('button', { name: t('items.filters.category'), exact: true }).tap(),
+      prepare: (page, t) => tapButton(page, t('items.filters.category')),
     },
     { name: 'item', path: `/items/${materialId}`, playerValues },
     {
@@ -101,11 +109,8 @@ export const listCoreScenes: ListScenes = (dataSource) => {
     {
       name: 'item-track-craft',
       path: `/items/${weaponId}`,
-      prepare: (page, t) =>
-        page.getByRole('button', { name: t('itemDetail.craftGoal.track'), exact: true }).tap(),
+      prepare: (page, t) => tapButton(page, t('itemDetail.craftGoal.track')),
     },
-    { name: 'item-not-found', path: '/items/constructor' },
-    { name: 'item-removed', path: '/items/old_lantern', playerValues: REMOVED_RECORDS },
     { name: 'graph', path: `/items/${materialId}/graph`, playerValues },
     { name: 'graph-hub', path: `/items/${hubId}/graph` },
     { name: 'graph-weapon', path: `/items/${weaponId}/graph` },
@@ -134,11 +139,7 @@ export const listCoreScenes: ListScenes = (dataSource) => {
       playerValues,
       prepare: (page) => page.getByRole('tab').nth(2).tap(),
     },
-    { name: 'keep-empty', path: '/keep', prepare: (page) => page.getByRole('switch').tap() },
-    { name: 'keep-removed', path: '/keep', playerValues: REMOVED_RECORDS },
     { name: 'goals', path: '/goals', playerValues },
-    { name: 'goals-empty', path: '/goals' },
-    { name: 'goals-removed', path: '/goals', playerValues: REMOVED_RECORDS },
   ];
-  return dataSource === 'sample' ? [...scenes, ...SCENARIO_SCENES] : scenes;
+  return dataSource === 'sample' ? [...scenes, ...SAMPLE_ONLY_SCENES] : scenes;
 };

@@ -8,16 +8,6 @@ const FIXTURES = {
     stationId: 'armory',
     storageId: 'storeroom',
     projectId: 'the_night_ferry',
-    endedProjectId: 'storm_shutters',
-    maxLevels: {
-      armory: 3,
-      foundry: 3,
-      clinic: 3,
-      outfitter: 3,
-      munitions_lab: 3,
-      archive: 3,
-      storeroom: 5,
-    },
     progress: createProgress({
       inventory: {
         gear_assembly: 2,
@@ -42,18 +32,6 @@ const FIXTURES = {
     stationId: 'weapon_bench',
     storageId: 'stash',
     projectId: 'trophy_display_project',
-    endedProjectId: 'phantom_targets_project',
-    maxLevels: {
-      equipment_bench: 3,
-      explosives_bench: 3,
-      med_station: 3,
-      refiner: 3,
-      research_station: 4,
-      scrappy: 5,
-      stash: 12,
-      utility_bench: 3,
-      weapon_bench: 4,
-    },
     progress: createProgress({
       inventory: { mechanical_components: 2, rusted_tools: 1, wasp_driver: 8, fireball_burner: 2 },
       builtLevels: { equipment_bench: 3, med_station: 2, weapon_bench: 1, refiner: 1, stash: 2 },
@@ -72,6 +50,16 @@ const FIXTURES = {
   },
 };
 
+const MAX_SAMPLE_LEVELS = {
+  armory: 3,
+  foundry: 3,
+  clinic: 3,
+  outfitter: 3,
+  munitions_lab: 3,
+  archive: 3,
+  storeroom: 5,
+};
+
 const REMOVED_STATION = {
   progress: createProgress({ builtLevels: { greenhouse: 2 } }),
   referenceNames: { 'station:greenhouse': { englishName: 'Greenhouse', homonymIds: [] } },
@@ -81,9 +69,24 @@ function openShortfallTab(page: Page) {
   return page.getByRole('tab').nth(1).tap();
 }
 
+const SAMPLE_ONLY_SCENES: Scene[] = [
+  { name: 'hideout-shortfall-empty', path: '/hideout', prepare: openShortfallTab },
+  {
+    name: 'hideout-all-built',
+    path: '/hideout',
+    playerValues: { progress: createProgress({ builtLevels: MAX_SAMPLE_LEVELS }) },
+  },
+  {
+    name: 'hideout-removed',
+    path: '/hideout',
+    playerValues: REMOVED_STATION,
+    prepare: (page) => page.getByTestId('removed-station-greenhouse').scrollIntoViewIfNeeded(),
+  },
+  { name: 'hideout-project-ended', path: '/hideout?projectId=storm_shutters' },
+];
+
 export const listHideoutScenes: ListScenes = (dataSource) => {
-  const { stationId, storageId, projectId, endedProjectId, maxLevels, progress } =
-    FIXTURES[dataSource];
+  const { stationId, storageId, projectId, progress } = FIXTURES[dataSource];
   const playerValues = { progress };
   const scenes: Scene[] = [
     { name: 'hideout', path: '/hideout', playerValues },
@@ -95,18 +98,6 @@ export const listHideoutScenes: ListScenes = (dataSource) => {
       prepare: (page) => page.getByTestId('level-unlocks').first().tap(),
     },
     { name: 'hideout-shortfall', path: '/hideout', playerValues, prepare: openShortfallTab },
-    { name: 'hideout-shortfall-empty', path: '/hideout', prepare: openShortfallTab },
-    {
-      name: 'hideout-all-built',
-      path: '/hideout',
-      playerValues: { progress: createProgress({ builtLevels: maxLevels }) },
-    },
-    {
-      name: 'hideout-removed',
-      path: '/hideout',
-      playerValues: REMOVED_STATION,
-      prepare: (page) => page.getByTestId('removed-hideout-greenhouse').scrollIntoViewIfNeeded(),
-    },
     {
       name: 'hideout-projects',
       path: '/hideout',
@@ -114,8 +105,6 @@ export const listHideoutScenes: ListScenes = (dataSource) => {
       prepare: (page) => page.getByRole('tab').nth(2).tap(),
     },
     { name: 'hideout-project', path: `/hideout?projectId=${projectId}`, playerValues },
-    { name: 'hideout-project-ended', path: `/hideout?projectId=${endedProjectId}` },
   ];
-  const loadingScene = { name: 'hideout-loading', path: '/hideout?source=delay', isLoading: true };
-  return dataSource === 'sample' ? [...scenes, loadingScene] : scenes;
+  return dataSource === 'sample' ? [...scenes, ...SAMPLE_ONLY_SCENES] : scenes;
 };

@@ -2,17 +2,15 @@ import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import type { ListScenes, Scene } from '../support/scene';
-
-function tapButton(page: Page, name: string) {
-  return page.getByRole('button', { name }).last().tap();
-}
+import { tapButton } from '../support/tapButton';
 
 function tapBuy(page: Page, t: TFunction) {
   return tapButton(page, t('purchase.buyFor', { price: '$2.99' }));
 }
 
-const SHARED_SCENES: Scene[] = [
-  { name: 'settings', path: '/settings' },
+const DEFAULT_SCENE: Scene = { name: 'settings', path: '/settings' };
+
+const SAMPLE_ONLY_SCENES: Scene[] = [
   {
     name: 'settings-end',
     path: '/settings',
@@ -22,7 +20,7 @@ const SHARED_SCENES: Scene[] = [
   {
     name: 'settings-language',
     path: '/settings',
-    prepare: (page, t) => tapButton(page, t('settings.language')),
+    prepare: (page, t) => tapButton(page, new RegExp(`^${t('settings.language')}`)),
   },
   {
     name: 'settings-clear-data',
@@ -35,11 +33,6 @@ const SHARED_SCENES: Scene[] = [
     playerValues: { entitlement: { adFree: true } },
   },
   { name: 'settings-sources', path: '/settings/sources' },
-];
-
-const SCENARIO_SCENES: Scene[] = [
-  { name: 'home-mid-game', path: '/?player=midGame' },
-  { name: 'goals-mid-game', path: '/goals?player=midGame' },
   { name: 'settings-first-launch-offline', path: '/settings?network=offline' },
   { name: 'settings-syncing', path: '/settings?source=delay&store=delay', isLoading: true },
   {
@@ -56,9 +49,9 @@ const SCENARIO_SCENES: Scene[] = [
   {
     name: 'settings-scenario-sheet',
     path: '/settings',
-    prepare: (page) => tapButton(page, 'Dev scenario'),
+    prepare: (page) => tapButton(page, /^Dev scenario/),
   },
 ];
 
 export const listSettingsScenes: ListScenes = (dataSource) =>
-  dataSource === 'sample' ? [...SHARED_SCENES, ...SCENARIO_SCENES] : SHARED_SCENES;
+  dataSource === 'sample' ? [DEFAULT_SCENE, ...SAMPLE_ONLY_SCENES] : [DEFAULT_SCENE];

@@ -11,7 +11,7 @@ export function RemovedChip(): ReactNode {
       icon="archive-off-outline"
       color="error"
       label={t('common.removedFromGame')}
-      className="self-start"
+      className="max-w-full self-start"
     />
   );
 }

@@ -22,7 +22,8 @@ export function ScreenHeader({ title, headerLeft, headerRight }: ScreenHeaderPro
   const isTabScreen = useContext(BottomTabBarHeightContext) !== undefined;
   return (
     <View
-      className={title ? 'border-b border-foreground/10' : ''}
+      testID="screen-header"
+      className={`border-b ${title ? 'border-foreground/10' : 'border-transparent'}`}
       style={{ paddingTop: insets.top }}
     >
       <View className="min-h-[52px] flex-row items-center gap-1 px-2">

@@ -49,3 +49,8 @@ export function setKeepOverride(
 ): PlayerProgress {
   return { ...progress, overrides: setEntry(progress.overrides, itemId, override) };
 }
+
+/** Deletes the inventory and the override of `itemId`. */
+export function resetItem(progress: PlayerProgress, itemId: string): PlayerProgress {
+  return setKeepOverride(setInventoryQuantity(progress, itemId, 0), itemId, undefined);
+}

@@ -66,7 +66,7 @@ describe('stations', () => {
   it('marks a built station that left the game as removed', async () => {
     await renderApp({ path: '/hideout', progress: { builtLevels: { greenhouse: 2 } } });
 
-    expect(screen.getByTestId('removed-hideout-greenhouse')).toHaveTextContent(/Removed from game/);
+    expect(screen.getByTestId('removed-station-greenhouse')).toHaveTextContent(/Removed from game/);
   });
 
   it.each(['stationId=constructor', 'projectId=__proto__'])(

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { useProgressStore } from '@/stores/progressStore';
 
@@ -89,4 +89,27 @@ it('opens an ingredient', async () => {
   await pressElement(screen.getAllByText('Scrap Metal')[0]);
 
   expect(screen.getByRole('heading', { name: 'Scrap Metal' })).toBeOnTheScreen();
+});
+
+it('shows the error for an invalid craft quantity inside the dialog', async () => {
+  await renderApp({ path: '/items/gear_assembly' });
+  await pressRole('button', 'Track craft');
+
+  await typeText('How many', '10000');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/The most you can enter is 9,999/);
+});
+
+it.each([
+  [0, false],
+  [400, true],
+])('at scroll offset %i, the header shows the item name: %s', async (y, expected) => {
+  await renderApp({ path: '/items/bench_vise' });
+
+  fireEvent.scroll(screen.getByTestId('screen-scroll-view'), {
+    nativeEvent: { contentOffset: { y } },
+  });
+
+  const title = within(screen.getByTestId('screen-header')).queryByText('Bench Vise');
+  expect(title !== null).toBe(expected);
 });

@@ -5,7 +5,7 @@ import { useProgressStore } from '@/stores/progressStore';
 
 import { fakeGameData } from '../../dev/fakeGameData';
 import { createItem } from '../support/builders';
-import { renderApp } from '../support/renderApp';
+import { pressRole, renderApp } from '../support/renderApp';
 
 /** Serves one unrelated item, plus an item named Lantern for each of `lanternIds`. */
 function createServices(lanternIds: string[]) {
@@ -49,6 +49,14 @@ it('shows a removed item under its last known name', async () => {
 
   expect(screen.getByText('Lantern')).toBeOnTheScreen();
   expect(screen.getByText('Removed from game')).toBeOnTheScreen();
+});
+
+it('deletes the inventory of a removed item', async () => {
+  await applyPatches(['lantern'], []);
+
+  await pressRole('button', 'Delete Lantern');
+
+  expect(useProgressStore.getState().inventory).toEqual({});
 });
 
 it('restores the record when the id returns', async () => {

@@ -2,17 +2,16 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useIngredientItem } from '@/hooks/useIngredientItem';
-import { useLocale } from '@/hooks/useLocale';
 import { useOpenScreen } from '@/hooks/useOpenScreen';
 import type { Ingredient } from '@/types/item';
 
 import { ItemIcon } from './ItemIcon';
+import { QuantityText } from './QuantityText';
 import { IconTile } from '../ui/IconTile';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 function IngredientCell({ itemId, quantity }: Ingredient): ReactNode {
-  const { formatNumber } = useLocale();
   const openScreen = useOpenScreen();
   const { item, name } = useIngredientItem(itemId);
   return (
@@ -28,7 +27,7 @@ function IngredientCell({ itemId, quantity }: Ingredient): ReactNode {
       )}
       <View className="flex-1">
         <Text variant="label">{name}</Text>
-        <Text variant="secondary">×{formatNumber(quantity)}</Text>
+        <QuantityText quantity={quantity} variant="secondary" />
       </View>
     </Touchable>
   );

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from './Icon';
+import { FieldError } from './FieldError';
 import { Text } from './Text';
 
 export type FormFieldProps = {
@@ -31,14 +31,7 @@ export function FormField({
         )}
       </View>
       {children}
-      {error !== undefined && (
-        <View role="alert" className="flex-row items-center gap-1.5 px-1">
-          <Icon name="alert-circle" color="error" size={16} />
-          <Text variant="secondary" color="error" className="flex-1">
-            {error}
-          </Text>
-        </View>
-      )}
+      {error !== undefined && <FieldError message={error} />}
     </View>
   );
 }

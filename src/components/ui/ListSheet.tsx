@@ -12,7 +12,7 @@ import { SheetHeader } from './SheetHeader';
 type ListSheetProps<Row> = SheetProps & {
   rows: readonly Row[];
   getRowKey(row: Row, index: number): string;
-  renderRow(row: Row): ReactElement;
+  renderRow(row: Row, index: number): ReactElement;
   /** Fixed above the list, such as a `SearchField`; the keyboard cannot cover it. */
   controls?: ReactNode;
   emptyState?: ReactElement;
@@ -38,7 +38,7 @@ export function ListSheet<Row>({
       <BottomSheetFlatList
         data={rows}
         keyExtractor={getRowKey}
-        renderItem={({ item }: ListRenderItemInfo<Row>) => renderRow(item)}
+        renderItem={({ item, index }: ListRenderItemInfo<Row>) => renderRow(item, index)}
         ListEmptyComponent={emptyState}
         initialNumToRender={14}
         windowSize={5}

@@ -8,17 +8,26 @@ import { Icon } from './Icon';
 import { StepperInput } from './StepperInput';
 import { Touchable } from './Touchable';
 
-type StepperProps = {
+export type StepperProps = {
   /** Names the value for screen readers. */
   name: string;
   value: number;
   min?: number;
   max: number;
   onChange(value: number): void;
+  /** Receives the message for invalid text, or `undefined`. Without it, a toast shows the message. */
+  onErrorChange?(message: string | undefined): void;
 };
 
 /** Each button is 44 pt wide and extends past the visible background, inside the stepper's bounds. */
-export function Stepper({ name, value, min = 0, max, onChange }: StepperProps): ReactNode {
+export function Stepper({
+  name,
+  value,
+  min = 0,
+  max,
+  onChange,
+  onErrorChange,
+}: StepperProps): ReactNode {
   const { t } = useLocale();
 
   function applyStep(difference: number): void {
@@ -38,7 +47,14 @@ export function Stepper({ name, value, min = 0, max, onChange }: StepperProps): 
       >
         <Icon name="minus" size={18} color={value <= min ? 'muted' : 'foreground'} />
       </Touchable>
-      <StepperInput name={name} value={value} min={min} max={max} onChange={onChange} />
+      <StepperInput
+        name={name}
+        value={value}
+        min={min}
+        max={max}
+        onChange={onChange}
+        onErrorChange={onErrorChange}
+      />
       <Touchable
         aria-label={t('common.increase', { name })}
         disabled={value >= max}

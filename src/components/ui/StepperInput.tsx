@@ -16,22 +16,40 @@ type StepperInputProps = {
   min: number;
   max: number;
   onChange(value: number): void;
+  onErrorChange?(message: string | undefined): void;
 };
 
 type Draft = { text: string; initialValue: number; isInvalid: boolean };
 
 /** Applies each valid keystroke at once. Invalid text restores the value from before the edit. */
-export function StepperInput({ name, value, min, max, onChange }: StepperInputProps): ReactNode {
+export function StepperInput({
+  name,
+  value,
+  min,
+  max,
+  onChange,
+  onErrorChange,
+}: StepperInputProps): ReactNode {
   const { t } = useLocale();
   const { showError } = useToast();
   const [draft, setDraft] = useState<Draft>();
   const text = draft?.text ?? String(value);
 
+  function reportError(message: string | undefined): void {
+    if (onErrorChange) onErrorChange(message);
+    else if (message) showError(message);
+  }
+
+  function discardDraft(): void {
+    setDraft(undefined);
+    reportError(undefined);
+  }
+
   function handleChangeText(nextText: string): void {
     const initialValue = draft?.initialValue ?? value;
     const { value: parsedValue = min, error } = parseWholeNumber(nextText, max);
     const isInvalid = error !== undefined && error !== 'empty';
-    if (isInvalid) showError(t(`common.numberErrors.${error}`, { max }));
+    reportError(isInvalid ? t(`common.numberErrors.${error}`, { max }) : undefined);
     setDraft({ text: nextText.slice(0, MAX_TEXT_LENGTH), initialValue, isInvalid });
     onChange(isInvalid ? initialValue : Math.max(min, parsedValue));
   }
@@ -41,7 +59,7 @@ export function StepperInput({ name, value, min, max, onChange }: StepperInputPr
       aria-label={name}
       value={text}
       onChangeText={handleChangeText}
-      onBlur={() => setDraft(undefined)}
+      onBlur={discardDraft}
       inputMode="numeric"
       returnKeyType="done"
       selectTextOnFocus

@@ -5,13 +5,14 @@ import type { Item } from '@/types/item';
 
 import type { KeepContext } from './keepContext';
 import type { ScrapAdvice } from './scrapAdvice';
+import { getInventoryQuantity } from '../progress';
 
 export const ADVICE_PREVIEW_COUNT = 3;
 
 export type KeepListRow = { key: string } & (
   | { kind: 'keepItem' | 'valueItem'; item: Item }
   | { kind: 'advice'; advice: ScrapAdvice }
-  | { kind: 'removedItem'; itemId: string }
+  | { kind: 'removedItem'; itemId: string; quantity: number }
   | { kind: 'adviceHeader'; adviceCount: number }
   | { kind: 'scrapHeader' }
 );
@@ -30,7 +31,12 @@ export function buildKeepRows(
 export function buildRemovedRows({ catalog, progress }: KeepContext): KeepListRow[] {
   return union(Object.keys(progress.inventory), Object.keys(progress.overrides))
     .filter((itemId) => !catalog.itemsById.has(itemId))
-    .map((itemId) => ({ key: itemId, kind: 'removedItem', itemId }));
+    .map((itemId) => ({
+      key: itemId,
+      kind: 'removedItem',
+      itemId,
+      quantity: getInventoryQuantity(progress, itemId),
+    }));
 }
 
 export function buildValueRows(items: readonly Item[]): KeepListRow[] {

@@ -2,6 +2,7 @@ import sortBy from 'lodash/sortBy';
 import type { ReactNode } from 'react';
 
 import { GOAL_STYLES } from '@/components/goals/goalStyles';
+import { ExpandableListSection } from '@/components/ui/ExpandableListSection';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { isProducible } from '@/domain/farming/farmingIndex';
@@ -11,7 +12,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { useOpenScreen } from '@/hooks/useOpenScreen';
 import type { Item } from '@/types/item';
 
-import { RelationSection } from '../itemDetail/RelationSection';
+import { RelationRow } from '../itemDetail/RelationRow';
 
 type OtherSourcesSectionProps = { item: Item };
 
@@ -22,10 +23,11 @@ export function OtherSourcesSection({ item }: OtherSourcesSectionProps): ReactNo
   // Recycling can be repeated and a reward cannot, so the links come first.
   const relations = sortBy(listItemSources(item, catalog), ({ kind }) => kind !== 'link');
   return (
-    <RelationSection
+    <ExpandableListSection
       title={t('farming.otherSources')}
-      relations={relations}
-      firstRow={
+      rows={relations}
+      renderRow={(relation, index) => <RelationRow key={index} relation={relation} />}
+      pinnedRow={
         isProducible(item, catalog) && (
           <ListRow
             title={t('farming.craft')}

@@ -2,7 +2,7 @@ import sortBy from 'lodash/sortBy';
 import type { ReactNode } from 'react';
 
 import { GOAL_STYLES } from '@/components/goals/goalStyles';
-import { RemovedRecordRow } from '@/components/goals/RemovedRecordRow';
+import { RemovedRecordRow } from '@/components/RemovedRecordRow';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -54,7 +54,7 @@ export function ProjectList({ linkedProjectId, onShowStations }: ProjectListProp
         />
       )}
       {removedIds.map((id) => (
-        <RemovedRecordRow key={id} goalKind="project" id={id} />
+        <RemovedRecordRow key={id} kind="project" id={id} />
       ))}
     </ScreenScrollView>
   );

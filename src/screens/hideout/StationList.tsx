@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy';
 import { type ReactNode, useState } from 'react';
 
-import { RemovedRecordRow } from '@/components/goals/RemovedRecordRow';
+import { RemovedRecordRow } from '@/components/RemovedRecordRow';
 import { ScreenList } from '@/components/ScreenList';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
@@ -62,7 +62,7 @@ export function StationList({ linkedStationId, isFullyBuilt }: StationListProps)
       ListFooterComponent={
         <>
           {removedIds.map((id) => (
-            <RemovedRecordRow key={id} goalKind="hideout" id={id} />
+            <RemovedRecordRow key={id} kind="station" id={id} className="mt-2" />
           ))}
         </>
       }

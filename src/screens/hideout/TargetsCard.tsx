@@ -6,7 +6,7 @@ import { CoinAmount } from '@/components/CoinAmount';
 import { GoalProgress } from '@/components/goals/GoalProgress';
 import { Card } from '@/components/ui/Card';
 import { ChipRow } from '@/components/ui/ChipRow';
-import { Glow } from '@/components/ui/Glow';
+import { CornerGlow } from '@/components/ui/CornerGlow';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { HideoutPlan } from '@/domain/hideout/hideoutPlan';
@@ -28,7 +28,7 @@ export function TargetsCard({
 
   return (
     <Card className="gap-2 py-4">
-      <Glow color="primary" centerX={0} centerY={0} radius={110} opacity={0.2} />
+      <CornerGlow />
       <View className="flex-row items-center gap-3 px-4">
         <Text variant="section" color="primary" role="heading" className="flex-1">
           {locale.t('hideout.shortfall.targets')}

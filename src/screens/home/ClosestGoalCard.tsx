@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { GoalProgress } from '@/components/goals/GoalProgress';
 import { ItemIcon } from '@/components/items/ItemIcon';
 import { Badge } from '@/components/ui/Badge';
-import { Glow } from '@/components/ui/Glow';
+import { CornerGlow } from '@/components/ui/CornerGlow';
 import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
@@ -73,7 +73,7 @@ export function ClosestGoalCard(): ReactNode {
       onPress={() => openScreen('Goals')}
       className="overflow-hidden rounded-card bg-surface p-4"
     >
-      <Glow color="primary" centerX={0} centerY={0} radius={110} opacity={0.22} />
+      <CornerGlow />
       {summary?.name ? (
         <GoalOverview
           goalName={formatGoalName({ goal: summary.goal, name: summary.name }, locale)}

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { QuantityText } from '@/components/items/QuantityText';
 import { OfferItemIcon } from '@/components/traders/OfferItemIcon';
 import { OfferLinkRow } from '@/components/traders/OfferLinkRow';
-import { Text } from '@/components/ui/Text';
 import type { BarterUse } from '@/domain/items/barterUses';
 import { useLocale } from '@/hooks/useLocale';
 import { formatOfferItem } from '@/i18n/offerText';
@@ -11,7 +11,7 @@ type BarterUseRowProps = { barterUse: BarterUse };
 
 export function BarterUseRow({ barterUse }: BarterUseRowProps): ReactNode {
   const locale = useLocale();
-  const { t, formatNumber } = locale;
+  const { t } = locale;
   const { trader, offer, quantity, barterValue } = barterUse;
   const rowProps = {
     offer,
@@ -32,11 +32,7 @@ export function BarterUseRow({ barterUse }: BarterUseRowProps): ReactNode {
     <OfferLinkRow
       {...rowProps}
       details={[action]}
-      trailing={
-        <Text variant="row" isNumeric>
-          ×{formatNumber(quantity)}
-        </Text>
-      }
+      trailing={<QuantityText quantity={quantity} />}
     />
   );
 }

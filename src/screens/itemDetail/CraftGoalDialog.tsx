@@ -2,9 +2,10 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { ItemIcon } from '@/components/items/ItemIcon';
+import { QuantityText } from '@/components/items/QuantityText';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
-import { Stepper } from '@/components/ui/Stepper';
+import { StepperField } from '@/components/ui/StepperField';
 import { Text } from '@/components/ui/Text';
 import { MAX_QUANTITY } from '@/constants/limits';
 import { computeCraftCost } from '@/domain/goals/craftCost';
@@ -17,7 +18,6 @@ import type { Ingredient, Item } from '@/types/item';
 import { playSelectionHaptic } from '@/utils/haptics';
 
 function CostRow({ itemId, quantity }: Ingredient): ReactNode {
-  const { formatNumber } = useLocale();
   const { item, name } = useIngredientItem(itemId);
   return (
     <View accessible className="flex-row items-center gap-3">
@@ -25,9 +25,7 @@ function CostRow({ itemId, quantity }: Ingredient): ReactNode {
       <Text variant="label" className="flex-1">
         {name}
       </Text>
-      <Text variant="label" isNumeric>
-        ×{formatNumber(quantity)}
-      </Text>
+      <QuantityText quantity={quantity} variant="label" />
     </View>
   );
 }
@@ -54,18 +52,13 @@ export function CraftGoalDialog({
 
   return (
     <Dialog isOpen title={localizeText(item.name)} onClose={onClose}>
-      <View className="flex-row items-center gap-3">
-        <Text variant="row" className="flex-1">
-          {t('itemDetail.craftGoal.quantity')}
-        </Text>
-        <Stepper
-          name={t('itemDetail.craftGoal.quantity')}
-          value={quantity}
-          min={1}
-          max={MAX_QUANTITY}
-          onChange={setQuantity}
-        />
-      </View>
+      <StepperField
+        label={t('itemDetail.craftGoal.quantity')}
+        value={quantity}
+        min={1}
+        max={MAX_QUANTITY}
+        onChange={setQuantity}
+      />
       <View className="gap-2 border-t border-foreground/5 pb-1 pt-3">
         {computeCraftCost(item, quantity, catalog, inventory).map((ingredient) => (
           <CostRow key={ingredient.itemId} {...ingredient} />

@@ -17,7 +17,6 @@ export function DroppedBySection({ item }: DroppedBySectionProps): ReactNode {
     <ExpandableListSection
       title={locale.t('bestiary.droppedBy')}
       rows={drops}
-      previewRowCount={5}
       renderRow={({ enemy, chance }) => (
         <EnemyListRow
           key={enemy.id}

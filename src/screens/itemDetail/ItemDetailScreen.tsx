@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { LinkedNotes } from '@/components/notes/LinkedNotes';
@@ -31,10 +31,11 @@ import { UsesSection } from './UsesSection';
 
 export function ItemDetailScreen({ route }: StackScreenProps<'ItemDetail'>): ReactNode {
   const { itemId } = route.params;
-  const { t } = useLocale();
+  const { t, localizeText } = useLocale();
   const openScreen = useOpenScreen();
   const item = useCatalog().itemsById.get(itemId);
   const lastKnownName = useLastKnownName('item', itemId);
+  const [isHeroVisible, setIsHeroVisible] = useState(true);
 
   if (!item) {
     return (
@@ -46,6 +47,7 @@ export function ItemDetailScreen({ route }: StackScreenProps<'ItemDetail'>): Rea
 
   return (
     <Screen
+      title={isHeroVisible ? undefined : localizeText(item.name)}
       optionalDatasets={KEEP_RULE_DATASETS}
       background={
         <View className="absolute inset-x-0 top-0 h-[390px]">
@@ -68,8 +70,7 @@ export function ItemDetailScreen({ route }: StackScreenProps<'ItemDetail'>): Rea
         />
       }
     >
-      <ScreenScrollView>
-        <ItemHero item={item} />
+      <ScreenScrollView hero={<ItemHero item={item} />} onHeroVisibilityChange={setIsHeroVisible}>
         <KeepDecisionCard item={item} />
         <ItemFacts item={item} />
         <StatsSection item={item} />

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { GoalIcon } from '@/components/goals/GoalIcon';
 import { TrackGoalButton } from '@/components/goals/TrackGoalButton';
 import { ItemListRow } from '@/components/items/ItemListRow';
+import { QuantityText } from '@/components/items/QuantityText';
 import { ListRow } from '@/components/ui/ListRow';
-import { Text } from '@/components/ui/Text';
 import type { ItemRelation } from '@/domain/items/itemRelations';
 import { useLocale } from '@/hooks/useLocale';
 import { useOpenGoal } from '@/hooks/useOpenGoal';
@@ -17,15 +17,11 @@ type RelationRowProps = { relation: ItemRelation };
 
 export function RelationRow({ relation }: RelationRowProps): ReactNode {
   const locale = useLocale();
-  const { t, formatNumber } = locale;
+  const { t } = locale;
   const openGoal = useOpenGoal();
   if (relation.kind === 'barter') return <BarterUseRow barterUse={relation} />;
 
-  const quantity = (
-    <Text variant="row" isNumeric>
-      ×{formatNumber(relation.quantity)}
-    </Text>
-  );
+  const quantity = <QuantityText quantity={relation.quantity} />;
 
   if (relation.kind === 'link') {
     const { linkKind, otherItem } = relation;

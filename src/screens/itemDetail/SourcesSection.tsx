@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { ExpandableListSection } from '@/components/ui/ExpandableListSection';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { listItemSources } from '@/domain/items/itemRelations';
@@ -9,7 +10,7 @@ import { useOpenScreen } from '@/hooks/useOpenScreen';
 import type { Item } from '@/types/item';
 import { joinDetails } from '@/utils/joinDetails';
 
-import { RelationSection } from './RelationSection';
+import { RelationRow } from './RelationRow';
 
 type SourcesSectionProps = { item: Item };
 
@@ -18,10 +19,11 @@ export function SourcesSection({ item }: SourcesSectionProps): ReactNode {
   const openScreen = useOpenScreen();
   const catalog = useCatalog();
   return (
-    <RelationSection
+    <ExpandableListSection
       title={t('itemDetail.sources')}
-      relations={listItemSources(item, catalog)}
-      firstRow={
+      rows={listItemSources(item, catalog)}
+      renderRow={(relation, index) => <RelationRow key={index} relation={relation} />}
+      pinnedRow={
         <ListRow
           title={t('itemDetail.farmingGuide')}
           subtitle={joinDetails(

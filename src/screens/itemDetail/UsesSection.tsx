@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { GOAL_STYLES } from '@/components/goals/goalStyles';
+import { ExpandableListSection } from '@/components/ui/ExpandableListSection';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { listItemUses } from '@/domain/items/itemRelations';
@@ -8,7 +9,7 @@ import { useKeepContext } from '@/hooks/useKeepDecisions';
 import { useLocale } from '@/hooks/useLocale';
 import type { Item } from '@/types/item';
 
-import { RelationSection } from './RelationSection';
+import { RelationRow } from './RelationRow';
 
 type UsesSectionProps = { item: Item };
 
@@ -23,10 +24,11 @@ export function UsesSection({ item }: UsesSectionProps): ReactNode {
     />
   );
   return (
-    <RelationSection
+    <ExpandableListSection
       title={t('itemDetail.uses')}
-      relations={listItemUses(item, context)}
-      firstRow={researchRow}
+      rows={listItemUses(item, context)}
+      renderRow={(relation, index) => <RelationRow key={index} relation={relation} />}
+      pinnedRow={researchRow}
     />
   );
 }

@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 
+import { RemovedRecordRow } from '@/components/RemovedRecordRow';
 import { ScreenList } from '@/components/ScreenList';
 import { ListSectionHeader } from '@/components/ui/ListSectionHeader';
 import { NoResultsState } from '@/components/ui/NoResultsState';
@@ -9,7 +10,6 @@ import type { KeepLabel } from '@/types/progress';
 
 import { KeepEmptyState } from './KeepEmptyState';
 import { KeepRow } from './KeepRow';
-import { RemovedItemRow } from './RemovedItemRow';
 import { useKeepListRows } from './useKeepListRows';
 import { ValueRow } from './ValueRow';
 
@@ -29,7 +29,7 @@ export function KeepList({ label, query, onClearQuery }: KeepListProps): ReactNo
       case 'advice':
         return <ValueRow {...row.advice} />;
       case 'removedItem':
-        return <RemovedItemRow itemId={row.itemId} />;
+        return <RemovedRecordRow kind="item" id={row.itemId} quantity={row.quantity} />;
       case 'scrapHeader':
         return <ListSectionHeader title={t('keep.scrapTitle')} />;
       case 'adviceHeader': {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { TrackGoalButton } from '@/components/goals/TrackGoalButton';
@@ -36,6 +36,7 @@ export function QuestDetailScreen({ route }: StackScreenProps<'QuestDetail'>): R
   const isTracked = useProgressStore(
     (progress) => findGoal(progress, 'quest', questId) !== undefined,
   );
+  const [isHeroVisible, setIsHeroVisible] = useState(true);
   const screenProps = {
     title: t('quests.detailTitle'),
     requiredDatasets: [DATASETS.quests, DATASETS.items],
@@ -54,6 +55,7 @@ export function QuestDetailScreen({ route }: StackScreenProps<'QuestDetail'>): R
   return (
     <Screen
       {...screenProps}
+      title={isHeroVisible ? screenProps.title : localizeText(quest.name)}
       headerRight={
         status !== 'done' && (
           <TrackGoalButton
@@ -65,8 +67,10 @@ export function QuestDetailScreen({ route }: StackScreenProps<'QuestDetail'>): R
       }
       footer={<QuestActions quest={quest} status={status} />}
     >
-      <ScreenScrollView>
-        <QuestHero quest={quest} status={status} />
+      <ScreenScrollView
+        hero={<QuestHero quest={quest} status={status} />}
+        onHeroVisibilityChange={setIsHeroVisible}
+      >
         {quest.description && (
           <View className="px-1">
             <ExpandableText text={localizeText(quest.description)} />

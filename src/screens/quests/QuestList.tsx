@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
-import { RemovedRecordRow } from '@/components/goals/RemovedRecordRow';
+import { RemovedRecordRow } from '@/components/RemovedRecordRow';
 import { ScreenList } from '@/components/ScreenList';
 import { ListGroupRow } from '@/components/ui/ListGroupRow';
 import { NoResultsState } from '@/components/ui/NoResultsState';
@@ -61,7 +61,7 @@ export function QuestList({ quests, filterKey, onClearFilters }: QuestListProps)
           </ListGroupRow>
         );
       case 'removedQuest':
-        return <RemovedRecordRow goalKind="quest" id={row.questId} />;
+        return <RemovedRecordRow kind="quest" id={row.questId} className="mt-2" />;
     }
   }
 

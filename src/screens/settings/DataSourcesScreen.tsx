@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Screen } from '@/components/Screen';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { Card } from '@/components/ui/Card';
-import { Glow } from '@/components/ui/Glow';
+import { CornerGlow } from '@/components/ui/CornerGlow';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
@@ -17,7 +17,7 @@ export function DataSourcesScreen(): ReactNode {
     <Screen title={t('settings.sources.title')}>
       <ScreenScrollView>
         <Card className="gap-1 p-4">
-          <Glow color="primary" centerX={0} centerY={0} radius={110} opacity={0.22} />
+          <CornerGlow />
           <Text variant="heading" role="heading">
             {t('settings.sources.introTitle')}
           </Text>

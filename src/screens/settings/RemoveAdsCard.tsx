@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { Glow } from '@/components/ui/Glow';
+import { CornerGlow } from '@/components/ui/CornerGlow';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/hooks/useLocale';
@@ -15,7 +15,7 @@ export function RemoveAdsCard(): ReactNode {
   const adFree = useEntitlementStore((entitlement) => entitlement.adFree);
   return (
     <Card className="gap-3 p-4">
-      <Glow color="primary" centerX={0} centerY={0} radius={110} opacity={0.22} />
+      <CornerGlow />
       <View className="flex-row items-center gap-3">
         <IconTile icon={adFree ? 'check-decagram' : 'star-four-points'} color="primary" size={44} />
         <View aria-live="polite" className="flex-1">
