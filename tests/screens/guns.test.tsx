@@ -76,7 +76,7 @@ describe('weapon picker', () => {
 });
 
 describe('slots and stats', () => {
-  it('offers only what fits, each with its effect', async () => {
+  it('lists only the compatible attachments, with their modifiers', async () => {
     await renderApp({ path: '/guns?weaponId=thresher_i' });
 
     await pressElement(getSlot('magazine'));
@@ -136,6 +136,24 @@ describe('Track parts', () => {
     expect(queryKeepRow('steel_ingot')).toHaveTextContent(/Needed 1 for tracked goals/);
   });
 
+  it('labels a part that is in the inventory Keep', async () => {
+    await renderDraft({ progress: { demandScope: 'tracked', inventory: { banana_mag: 1 } } });
+
+    await pressRole('button', 'Track parts');
+    await pressRole('button', 'Keep list');
+
+    expect(queryKeepRow('banana_mag')).toHaveTextContent(/Your choice/);
+  });
+
+  it('removes the added override on Undo', async () => {
+    await renderDraft({ progress: { inventory: { banana_mag: 1 } } });
+    await pressRole('button', 'Track parts');
+
+    await pressElement(screen.getByText('Undo'));
+
+    expect(useProgressStore.getState().overrides).toEqual({});
+  });
+
   it('is disabled once every part is tracked', async () => {
     await renderDraft();
 
@@ -165,7 +183,7 @@ describe('link to a weapon', () => {
     expect(queryStatRow('Damage')).toHaveAccessibleName('Damage: 58');
   });
 
-  it('keeps unsaved work when the player cancels', async () => {
+  it('keeps unsaved changes when the player cancels', async () => {
     const { restartApp } = await renderDraft();
     await restartApp({ path: '/guns?weaponId=sparrow_i' });
 
@@ -174,7 +192,7 @@ describe('link to a weapon', () => {
     expect(getSlot('magazine')).toHaveAccessibleName('Magazine: Banana Mag');
   });
 
-  it('replaces unsaved work when the player confirms', async () => {
+  it('replaces unsaved changes when the player confirms', async () => {
     const { restartApp } = await renderDraft();
     await restartApp({ path: '/guns?weaponId=sparrow_i' });
 

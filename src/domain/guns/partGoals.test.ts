@@ -24,6 +24,7 @@ const items = [
 ];
 const catalog = createCatalog({ items });
 const PART_IDS = ['rifle_ii', 'grip', 'rare_stock'];
+const UPDATED_AT = '2026-11-03T12:00:00.000Z';
 
 const progressArbitrary = fc
   .record({
@@ -39,28 +40,45 @@ const progressArbitrary = fc
 
 describe('trackParts', () => {
   it('adds a craft goal for each part', () => {
-    expect(trackParts(createProgress(), ['rifle_ii', 'grip']).goals).toEqual([
+    expect(trackParts(createProgress(), ['rifle_ii', 'grip'], UPDATED_AT).goals).toEqual([
       { kind: 'craft', refId: 'rifle_ii', quantity: 1 },
       { kind: 'craft', refId: 'grip', quantity: 1 },
     ]);
   });
 
-  it('skips a part that is in the inventory', () => {
-    expect(trackParts(createProgress({ inventory: { grip: 1 } }), ['grip']).goals).toEqual([]);
+  it('adds no goal for an owned part', () => {
+    const progress = createProgress({ inventory: { grip: 1 } });
+
+    expect(trackParts(progress, ['grip'], UPDATED_AT).goals).toEqual([]);
+  });
+
+  it('adds a keep override for the owned parts only', () => {
+    const progress = createProgress({ inventory: { grip: 1 } });
+
+    expect(trackParts(progress, PART_IDS, UPDATED_AT).overrides).toEqual({
+      grip: { label: 'keep', updatedAt: UPDATED_AT },
+    });
+  });
+
+  it('keeps the existing override of an owned part', () => {
+    const overrides = { grip: { label: 'sell' as const, updatedAt: UPDATED_AT } };
+    const progress = createProgress({ inventory: { grip: 1 }, overrides });
+
+    expect(trackParts(progress, ['grip'], UPDATED_AT).overrides).toEqual(overrides);
   });
 
   it('keeps the quantity of an existing goal', () => {
     const goals = [{ kind: 'craft' as const, refId: 'grip', quantity: 3 }];
 
-    expect(trackParts(createProgress({ goals }), ['grip']).goals).toEqual(goals);
+    expect(trackParts(createProgress({ goals }), ['grip'], UPDATED_AT).goals).toEqual(goals);
   });
 
   it('is idempotent', () => {
     fc.assert(
       fc.property(progressArbitrary, (progress) => {
-        const trackedProgress = trackParts(progress, PART_IDS);
+        const trackedProgress = trackParts(progress, PART_IDS, UPDATED_AT);
 
-        expect(trackParts(trackedProgress, PART_IDS)).toEqual(trackedProgress);
+        expect(trackParts(trackedProgress, PART_IDS, UPDATED_AT)).toEqual(trackedProgress);
       }),
     );
   });
@@ -99,7 +117,9 @@ describe('computePartShortfalls', () => {
   it('equals the demand of the keep list after tracking', () => {
     fc.assert(
       fc.property(progressArbitrary, (progress) => {
-        const demand = computeDemand(listRequirements(catalog, trackParts(progress, PART_IDS)));
+        const demand = computeDemand(
+          listRequirements(catalog, trackParts(progress, PART_IDS, UPDATED_AT)),
+        );
 
         expect(computeRequiredQuantities(PART_IDS, progress)).toEqual(
           Object.fromEntries(

@@ -4,22 +4,48 @@ import type { Catalog } from '../catalog';
 import { listRequirements } from '../goals/requirements';
 import { computeShortfalls, type Shortfall } from '../goals/shortfall';
 import { findGoal, trackGoal } from '../goals/trackedGoals';
-import { getInventoryQuantity } from '../progress';
+import { getInventoryQuantity, setKeepOverride } from '../progress';
 
 export function createPartGoal(partId: string): TrackedGoal {
   return { kind: 'craft', refId: partId, quantity: 1 };
 }
 
-/** Returns the `partIds` that are neither in the inventory nor tracked. */
-export function listMissingPartIds(progress: PlayerProgress, partIds: readonly string[]): string[] {
-  return partIds.filter(
-    (id) => getInventoryQuantity(progress, id) === 0 && !findGoal(progress, 'craft', id),
+export function isPartOwned(progress: PlayerProgress, partId: string): boolean {
+  return getInventoryQuantity(progress, partId) > 0;
+}
+
+/** Returns the owned `partIds` that have no override, and the others that have no craft goal. */
+export function listUntrackedPartIds(
+  progress: PlayerProgress,
+  partIds: readonly string[],
+): string[] {
+  return partIds.filter((id) =>
+    isPartOwned(progress, id) ? !progress.overrides[id] : !findGoal(progress, 'craft', id),
   );
 }
 
-/** Adds a craft goal for each missing part. Existing goals keep their quantity. */
-export function trackParts(progress: PlayerProgress, partIds: readonly string[]): PlayerProgress {
-  return listMissingPartIds(progress, partIds).map(createPartGoal).reduce(trackGoal, progress);
+function addPartGoals(progress: PlayerProgress, partIds: readonly string[]): PlayerProgress {
+  return listUntrackedPartIds(progress, partIds)
+    .filter((id) => !isPartOwned(progress, id))
+    .map(createPartGoal)
+    .reduce(trackGoal, progress);
+}
+
+/**
+ * Adds a craft goal for each missing part. An owned part has no demand, so it gets a `keep`
+ * override instead. Existing goals and overrides are unchanged.
+ */
+export function trackParts(
+  progress: PlayerProgress,
+  partIds: readonly string[],
+  updatedAt: string,
+): PlayerProgress {
+  return listUntrackedPartIds(progress, partIds)
+    .filter((id) => isPartOwned(progress, id))
+    .reduce(
+      (current, id) => setKeepOverride(current, id, { label: 'keep', updatedAt }),
+      addPartGoals(progress, partIds),
+    );
 }
 
 /** Returns what the keep list demands for `partIds` after `trackParts`, against the inventory. */
@@ -28,7 +54,7 @@ export function computePartShortfalls(
   progress: PlayerProgress,
   partIds: readonly string[],
 ): Shortfall[] {
-  const cost = listRequirements(catalog, trackParts(progress, partIds))
+  const cost = listRequirements(catalog, addPartGoals(progress, partIds))
     .filter(({ goal }) => goal.kind === 'craft' && partIds.includes(goal.refId))
     .flatMap((requirement) => requirement.cost);
   return computeShortfalls(cost, progress.inventory);

@@ -8,7 +8,7 @@ import { gunBuildStore } from '@/stores/gunBuildStore';
 
 type NewBuildRequestProps = { weaponId: string; onFinish(): void };
 
-/** Starts a new build with `weaponId`, unless the draft has it. Asks before discarding unsaved work. */
+/** Starts a new build with `weaponId`, unless the draft has it. Asks before discarding unsaved changes. */
 export function NewBuildRequest({ weaponId, onFinish }: NewBuildRequestProps): ReactNode {
   const { t } = useLocale();
   const { draft, activeBuild, hasUnsavedChanges } = useBuildLibrary(gunBuildStore);

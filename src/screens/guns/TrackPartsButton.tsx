@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { listMissingPartIds, trackParts } from '@/domain/guns/partGoals';
-import { getInventoryQuantity } from '@/domain/progress';
+import { listUntrackedPartIds, trackParts } from '@/domain/guns/partGoals';
 import { useLocale } from '@/hooks/useLocale';
 import { useToast } from '@/hooks/useToast';
 import { updateProgress, useProgressStore } from '@/stores/progressStore';
@@ -13,27 +12,26 @@ type TrackPartsButtonProps = { partIds: readonly string[] };
 export function TrackPartsButton({ partIds }: TrackPartsButtonProps): ReactNode {
   const { t } = useLocale();
   const { showUndo } = useToast();
-  const missingCount = useProgressStore((progress) => listMissingPartIds(progress, partIds).length);
-  const isEveryPartOwned = useProgressStore((progress) =>
-    partIds.every((id) => getInventoryQuantity(progress, id) > 0),
+  const untrackedCount = useProgressStore(
+    (progress) => listUntrackedPartIds(progress, partIds).length,
   );
-  const isComplete = missingCount === 0;
-  const completeLabel = isEveryPartOwned ? t('guns.parts.owned') : t('goals.tracked');
+  const isTracked = untrackedCount === 0;
 
-  function trackMissingParts(): void {
+  function trackBuildParts(): void {
     playSuccessHaptic();
-    const undoChange = updateProgress((progress) => trackParts(progress, partIds));
-    showUndo(t('guns.parts.trackedToast', { count: missingCount }), undoChange);
+    const updatedAt = new Date().toISOString();
+    const undoChange = updateProgress((progress) => trackParts(progress, partIds, updatedAt));
+    showUndo(t('guns.parts.trackedToast', { count: untrackedCount }), undoChange);
   }
 
   return (
     <Button
-      label={isComplete ? completeLabel : t('guns.parts.track')}
-      icon={isComplete ? 'check' : 'crosshairs-gps'}
+      label={isTracked ? t('goals.tracked') : t('guns.parts.track')}
+      icon={isTracked ? 'check' : 'crosshairs-gps'}
       variant="secondary"
-      isDisabled={isComplete}
+      isDisabled={isTracked}
       className="flex-1"
-      onPress={trackMissingParts}
+      onPress={trackBuildParts}
     />
   );
 }
