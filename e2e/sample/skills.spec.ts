@@ -34,7 +34,7 @@ test('gives every node a touch target of at least 44 pt', async ({ page }) => {
   expect(heights.filter((height) => height >= 44)).toHaveLength(16);
 });
 
-test('frees a node on a long press, and adds no rank on release', async ({ page }) => {
+test('deallocates a node on a long press, and adds no rank on release', async ({ page }) => {
   await openPlanner(page, { thick_skin: 1, porter: 3 });
 
   await page.getByTestId('skill-node-porter').click({ delay: 1000 });

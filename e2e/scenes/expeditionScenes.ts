@@ -4,7 +4,7 @@ import type { TFunction } from 'i18next';
 import type { Expedition } from '@/types/expedition';
 
 import { createCollectionValues, createExpedition } from '../../tests/support/journal';
-import type { ListScenes } from '../support/scene';
+import type { ListScenes, Scene } from '../support/scene';
 
 const MAP_IDS = {
   sample: ['cinder_flats', 'sunken_metro', 'frostline_quarry', 'glasswood'],
@@ -44,12 +44,16 @@ export const listExpeditionScenes: ListScenes = (dataSource) => {
       createExpedition({ id: String(index), mapId: mapIds[index % mapIds.length], ...fields }),
     ),
   );
-  return [
+  const dataScenes: Scene[] = [
     { name: 'expeditions', path: '/expeditions', playerValues },
+    { name: 'expedition-edit', path: '/expeditions/edit?expeditionId=1', playerValues },
+  ];
+  if (dataSource === 'recorded') return dataScenes;
+
+  return [
+    ...dataScenes,
     { name: 'expeditions-empty', path: '/expeditions' },
     { name: 'expeditions-removed-map', path: '/expeditions', playerValues: REMOVED_MAP_VALUES },
-    { name: 'expedition-new', path: '/expeditions/edit', playerValues },
-    { name: 'expedition-edit', path: '/expeditions/edit?expeditionId=1', playerValues },
     {
       name: 'expedition-calendar',
       path: '/expeditions/edit?expeditionId=2',

@@ -22,10 +22,6 @@ const FIXTURES = {
         stock: 'carbon_stock',
       },
     },
-    launcherId: 'bellringer_i',
-    slotlessId: 'daybreak_i',
-    incompatibleId: 'shell_tube',
-    query: 'shotgun',
     inventory: { ported_brake: 1, coil_spring: 2, steel_ingot: 4 },
   },
   recorded: {
@@ -42,10 +38,6 @@ const FIXTURES = {
         stock: 'kinetic_converter',
       },
     },
-    launcherId: 'hullcracker_i',
-    slotlessId: 'jupiter',
-    incompatibleId: 'extended_shotgun_mag_i',
-    query: 'drum mag',
     inventory: { compensator_ii: 1, medium_gun_parts: 2, steel_spring: 4 },
   },
 };
@@ -57,16 +49,10 @@ const REFERENCE_NAMES = {
 
 const AMPLIFIED_PATH = '/guns?weaponId=rattler_amplified_more_reload_drum_mag_incendiary_rounds';
 
-const SOURCE_SCENES = {
-  sample: [
-    { name: 'guns-loading', path: '/guns?source=delay', isLoading: true },
-    { name: 'guns-failed', path: '/guns?source=http500' },
-  ],
-  recorded: [
-    { name: 'guns-amplified', path: AMPLIFIED_PATH },
-    { name: 'guns-amplified-picker', path: AMPLIFIED_PATH, prepare: openPicker },
-  ],
-} satisfies Record<string, Scene[]>;
+const AMPLIFIED_SCENES: Scene[] = [
+  { name: 'guns-amplified', path: AMPLIFIED_PATH },
+  { name: 'guns-amplified-picker', path: AMPLIFIED_PATH, prepare: openPicker },
+];
 
 function openPicker(page: Page, t: TFunction) {
   return page.getByRole('button', { name: t('guns.changeWeapon') }).tap();
@@ -80,11 +66,10 @@ async function searchWeapons(page: Page, t: TFunction, query: string) {
 }
 
 export const listGunScenes: ListScenes = (dataSource) => {
-  const { rifle, fourSlots, launcherId, slotlessId, incompatibleId, query, inventory } =
-    FIXTURES[dataSource];
+  const { rifle, fourSlots, inventory } = FIXTURES[dataSource];
   const removedAttachments = {
     ...rifle,
-    attachments: { muzzle: 'tin_silencer', magazine: incompatibleId },
+    attachments: { muzzle: 'tin_silencer', magazine: 'shell_tube' },
   };
   const removedWeapon = { ...rifle, weaponId: 'old_musket' };
   const builds = Object.entries({
@@ -102,27 +87,29 @@ export const listGunScenes: ListScenes = (dataSource) => {
     return { name, path: '/guns', playerValues, prepare };
   }
 
-  return [
+  const dataScenes = [
     createScene('guns', rifle),
     createScene('guns-four-slots', fourSlots),
-    createScene('guns-materials', rifle, (page, t) => scrollToHeading(page, t('guns.parts.title'))),
-    createScene('guns-tracked', rifle, (page, t) =>
-      page.getByRole('button', { name: t('guns.parts.track') }).tap(),
-    ),
+    createScene('guns-tracked', rifle, async (page, t) => {
+      await page.getByRole('button', { name: t('guns.parts.track') }).tap();
+      await scrollToHeading(page, t('guns.parts.title'));
+    }),
     createScene('guns-attachments', rifle, (page) => page.getByTestId('gun-slot-muzzle').tap()),
     createScene('guns-picker', rifle, openPicker),
-    createScene('guns-picker-search', rifle, (page, t) => searchWeapons(page, t, query)),
+  ];
+  if (dataSource === 'recorded') return [...dataScenes, ...AMPLIFIED_SCENES];
+
+  return [
+    ...dataScenes,
     createScene('guns-picker-no-results', rifle, (page, t) => searchWeapons(page, t, 'zzzz')),
     createScene('guns-saved-builds', rifle, (page, t) =>
       page.getByRole('button', { name: t('builds.title') }).tap(),
     ),
     createScene('guns-removed-attachments', removedAttachments),
     createScene('guns-removed-weapon', removedWeapon),
-    { ...createScene('guns-discard-question', rifle), path: `/guns?weaponId=${launcherId}` },
+    { ...createScene('guns-discard-dialog', rifle), path: '/guns?weaponId=bellringer_i' },
     { name: 'guns-empty', path: '/guns' },
-    { name: 'guns-launcher', path: `/guns?weaponId=${launcherId}` },
-    { name: 'guns-no-slots', path: `/guns?weaponId=${slotlessId}` },
-    { name: 'guns-not-found', path: '/guns?weaponId=constructor' },
-    ...SOURCE_SCENES[dataSource],
+    { name: 'guns-no-slots', path: '/guns?weaponId=daybreak_i' },
+    { name: 'guns-loading', path: '/guns?source=delay', isLoading: true },
   ];
 };

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { createCollectionValues, createNote } from '../../tests/support/journal';
 import type { DataSource } from '../support/fixtures';
-import type { ListScenes } from '../support/scene';
+import type { ListScenes, Scene } from '../support/scene';
 
 const LINK_IDS = {
   sample: { map: 'harrow_docks', item: 'gear_assembly', enemy: 'lancer' },
@@ -68,8 +68,18 @@ function tapButton(page: Page, name: string) {
 
 export const listNoteScenes: ListScenes = (dataSource) => {
   const playerValues = createPlayerValues(dataSource);
-  return [
+  const dataScenes: Scene[] = [
     { name: 'notes', path: '/notes', playerValues: { ...playerValues, ...DRAFT_VALUES } },
+    {
+      name: 'note-link-picker',
+      path: '/notes/edit',
+      prepare: (page, t) => tapButton(page, t('notes.link.choose')),
+    },
+  ];
+  if (dataSource === 'recorded') return dataScenes;
+
+  return [
+    ...dataScenes,
     { name: 'notes-empty', path: '/notes' },
     {
       name: 'notes-no-results',
@@ -94,11 +104,6 @@ export const listNoteScenes: ListScenes = (dataSource) => {
         await page.getByRole('textbox').last().fill('Check every locker. '.repeat(502));
         await tapButton(page, t('common.save'));
       },
-    },
-    {
-      name: 'note-link-picker',
-      path: '/notes/edit',
-      prepare: (page, t) => tapButton(page, t('notes.link.choose')),
     },
     {
       name: 'note-unsaved-changes',

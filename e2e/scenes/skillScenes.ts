@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import type { ListScenes } from '../support/scene';
+import type { ListScenes, Scene } from '../support/scene';
 
 const LONG_PRESS_MS = 1000;
 
@@ -72,7 +72,7 @@ function clickButton(page: Page, name: string) {
 export const listSkillScenes: ListScenes = (dataSource) => {
   const { ranks, otherRanks, secondRowId, topRowId } = FIXTURES[dataSource];
   const path = '/skills';
-  const brokenBuild = createSavedBuild('Launch day', {
+  const outdatedBuild = createSavedBuild('Launch day', {
     ...otherRanks,
     lucky_charm: 3,
     [secondRowId]: 2,
@@ -80,28 +80,32 @@ export const listSkillScenes: ListScenes = (dataSource) => {
   const playerValues = createPlayerValues(
     createSavedBuild('Solo looter', { ...ranks, ...otherRanks }),
     createSavedBuild('Night raids with the whole squad', otherRanks, 5),
-    brokenBuild,
+    outdatedBuild,
   );
   const clickNode = (page: Page, delay = 0) =>
     page.getByTestId(`skill-node-${secondRowId}`).click({ delay });
 
-  return [
-    { name: 'skills-empty', path },
+  const dataScenes: Scene[] = [
+    { name: 'skills', path, playerValues, prepare: (page) => clickNode(page) },
     {
       name: 'skills-choice',
       path,
       playerValues,
       prepare: (page) => page.getByTestId(`skill-node-${topRowId}`).dispatchEvent('click'),
     },
-    { name: 'skills', path, playerValues, prepare: (page) => clickNode(page) },
-    { name: 'skills-refused', path, prepare: (page) => clickNode(page) },
-    { name: 'skills-freed', path, playerValues, prepare: (page) => clickNode(page, LONG_PRESS_MS) },
     {
       name: 'skills-second-branch',
       path,
       playerValues,
       prepare: (page) => page.getByRole('tab').nth(1).click(),
     },
+  ];
+  if (dataSource === 'recorded') return dataScenes;
+
+  return [
+    ...dataScenes,
+    { name: 'skills-empty', path },
+    { name: 'skills-freed', path, playerValues, prepare: (page) => clickNode(page, LONG_PRESS_MS) },
     {
       name: 'skills-bonus',
       path,
@@ -110,7 +114,7 @@ export const listSkillScenes: ListScenes = (dataSource) => {
     {
       name: 'skills-patched',
       path,
-      playerValues: createPlayerValues(brokenBuild),
+      playerValues: createPlayerValues(outdatedBuild),
       prepare: (page) => page.getByTestId('invalid-skills-banner').click(),
     },
     {
@@ -132,16 +136,6 @@ export const listSkillScenes: ListScenes = (dataSource) => {
         await clickButton(page, t('builds.title'));
         await clickButton(page, t('builds.saveAsNew'));
         await clickButton(page, t('common.save'));
-      },
-    },
-    {
-      name: 'skills-build-discard',
-      path,
-      playerValues,
-      async prepare(page, t) {
-        await clickNode(page, LONG_PRESS_MS);
-        await clickButton(page, t('builds.title'));
-        await clickButton(page, t('builds.startNew'));
       },
     },
   ];

@@ -34,7 +34,7 @@ it('overwrites a build with the draft', () => {
   expect(getLibrary().builds).toEqual([{ ...build, content: ['rope'] }]);
 });
 
-it('keeps the draft of a deleted build as unsaved work', () => {
+it('keeps the draft of a deleted build as unsaved changes', () => {
   const { store, getLibrary, build } = createStoreWithBuild();
 
   store.deleteBuild(build);

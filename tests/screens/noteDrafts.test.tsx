@@ -56,7 +56,7 @@ it.each([
   expect(screen.getByText(expectedCount)).toBeOnTheScreen();
 });
 
-it('leaves without a question when the changes were reverted', async () => {
+it('leaves without a confirmation when the changes were reverted', async () => {
   await typeNewNote();
   await typeText('Title', '');
   await typeText('Note', '');

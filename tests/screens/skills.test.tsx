@@ -84,8 +84,8 @@ describe('a tap', () => {
   });
 });
 
-describe('freeing a skill', () => {
-  it('frees its dependents on a long press', async () => {
+describe('deallocating a skill', () => {
+  it('deallocates its dependents on a long press', async () => {
     await renderPlanner(SEVEN_POINTS);
 
     await longPressSkill('Porter');
@@ -94,7 +94,7 @@ describe('freeing a skill', () => {
     expect(screen.getByText('Freed 2 skills')).toBeOnTheScreen();
   });
 
-  it('frees its dependents with the visible control', async () => {
+  it('deallocates its dependents with the visible control', async () => {
     await renderPlanner(SEVEN_POINTS);
 
     await tapSkill('Porter');

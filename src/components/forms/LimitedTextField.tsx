@@ -41,8 +41,8 @@ export function LimitedTextField({
   };
   return (
     <TextField
-      detail={t('notes.form.characterCount', { current: characterCount, max: characterLimit })}
-      error={excessCount > 0 ? t('notes.form.tooLong', { count: excessCount }) : error}
+      detail={t('forms.characterCount', { current: characterCount, max: characterLimit })}
+      error={excessCount > 0 ? t('forms.tooLong', { count: excessCount }) : error}
       {...multilineProps}
       {...fieldProps}
     />

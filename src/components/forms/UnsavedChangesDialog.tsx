@@ -18,17 +18,13 @@ export function UnsavedChangesDialog({
   return (
     <Dialog
       isOpen={guard.isBlocking}
-      title={t('notes.form.unsavedChanges.title')}
-      message={t('notes.form.unsavedChanges.message')}
+      title={t('forms.unsavedChanges.title')}
+      message={t('forms.unsavedChanges.message')}
       onClose={guard.cancelNavigation}
     >
-      <Button label={t('notes.form.unsavedChanges.keepEditing')} onPress={guard.cancelNavigation} />
+      <Button label={t('forms.unsavedChanges.keepEditing')} onPress={guard.cancelNavigation} />
       {children}
-      <Button
-        label={t('notes.form.unsavedChanges.discard')}
-        variant="destructive"
-        onPress={onDiscard}
-      />
+      <Button label={t('forms.unsavedChanges.discard')} variant="destructive" onPress={onDiscard} />
     </Dialog>
   );
 }

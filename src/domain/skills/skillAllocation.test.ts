@@ -83,7 +83,7 @@ describe('addRank', () => {
 });
 
 describe('removeRanks', () => {
-  it('frees every dependent of the root', () => {
+  it('deallocates every dependent of the root', () => {
     const build = createGameBuild(FORTY_POINTS);
 
     expect(removeRanks(GAME_TREE, build, getGameNode('Used To The Weight'), 1).ranks).toEqual({});
@@ -105,7 +105,7 @@ describe('removeRanks', () => {
     );
   });
 
-  it('frees the later pick when the gate of the second pick closes', () => {
+  it('deallocates the later pick when the gate of the second pick closes', () => {
     const build = createGameBuild({ ...FORTY_POINTS, 'Security Breach': 1 });
 
     expect(removeRanks(GAME_TREE, build, getGameNode('Speedy Mule'), 1)).toEqual(
@@ -133,7 +133,7 @@ describe('setBonusPoints', () => {
     [0, 2],
     [7, 7],
     [16, 15],
-  ])('turns %d into %d when 2 are spent', (bonusPoints, expectedPoints) => {
+  ])('clamps %d to %d when 2 are spent', (bonusPoints, expectedPoints) => {
     const build = createGameBuild(TEN_POINTS, 5);
 
     expect(setBonusPoints(LOW_CAP_TREE, build, bonusPoints).bonusPoints).toBe(expectedPoints);

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { CoinAmount } from '@/components/CoinAmount';
 import { RemovedChip } from '@/components/RemovedChip';
 import { IconTile } from '@/components/ui/IconTile';
+import { ListGroupRow } from '@/components/ui/ListGroupRow';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { ExpeditionHistoryRow } from '@/domain/expeditions/historyRows';
@@ -16,21 +17,17 @@ import { useMapName } from './useMapName';
 
 type ExpeditionRowProps = { row: ExpeditionHistoryRow };
 
-/** The rows of one day join into a card, although each is a separate row of the virtualized list. */
 export function ExpeditionRow({ row }: ExpeditionRowProps): ReactNode {
   const { id, mapId, date, outcome, lootValue, notes } = row.expedition;
   const { t, formatTime } = useLocale();
   const openScreen = useOpenScreen();
   const map = useMapName(mapId);
   return (
-    <View
-      className={`bg-surface px-4 ${row.isFirstOfDay ? 'rounded-t-card' : ''} ${row.isLastOfDay ? 'rounded-b-card' : ''}`}
-    >
-      {!row.isFirstOfDay && <View className="h-px bg-foreground/5" />}
+    <ListGroupRow isFirst={row.isFirstOfDay} isLast={row.isLastOfDay}>
       <Touchable
         testID="expedition-row"
         onPress={() => openScreen('ExpeditionEditor', { expeditionId: id })}
-        className="flex-row items-center gap-3 py-3"
+        className="flex-row items-center gap-3 px-4 py-3"
       >
         <IconTile {...OUTCOME_STYLES[outcome]} />
         <View className="flex-1 gap-1">
@@ -56,6 +53,6 @@ export function ExpeditionRow({ row }: ExpeditionRowProps): ReactNode {
           {map.isRemoved && <RemovedChip />}
         </View>
       </Touchable>
-    </View>
+    </ListGroupRow>
   );
 }

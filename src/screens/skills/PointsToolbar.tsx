@@ -6,12 +6,12 @@ import { Button } from '@/components/ui/Button';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { countSpentPoints, getPointCap } from '@/domain/skills/skillRules';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useLocale } from '@/hooks/useLocale';
 import { skillBuildStore } from '@/stores/skillBuildStore';
 import type { SkillBuild, SkillTree } from '@/types/skill';
 
 import { BonusPointsDialog } from './BonusPointsDialog';
-import { useIsNarrowScreen } from './useIsNarrowScreen';
 
 type PointsToolbarProps = {
   tree: SkillTree;
@@ -21,7 +21,7 @@ type PointsToolbarProps = {
 
 export function PointsToolbar({ tree, build, onChangeBonusPoints }: PointsToolbarProps): ReactNode {
   const { t, formatNumber } = useLocale();
-  const isNarrowScreen = useIsNarrowScreen();
+  const isNarrow = useIsNarrow();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const spentPoints = countSpentPoints(build.ranks);
   const pointCap = getPointCap(tree, build);
@@ -37,9 +37,7 @@ export function PointsToolbar({ tree, build, onChangeBonusPoints }: PointsToolba
         >
           {formatNumber(spentPoints)}{' '}
           <Text variant="secondary" maxFontSizeMultiplier={1.15}>
-            {isNarrowScreen
-              ? `/ ${formatNumber(pointCap)}`
-              : t('skills.pointCap', { count: pointCap })}
+            {isNarrow ? `/ ${formatNumber(pointCap)}` : t('skills.pointCap', { count: pointCap })}
           </Text>
         </Text>
         <ProgressBar value={spentPoints} total={pointCap} />

@@ -5,6 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { countBranchPoints } from '@/domain/skills/skillRules';
 import { useBottomInset } from '@/hooks/useBottomInset';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useLocale } from '@/hooks/useLocale';
 import type { SkillTree } from '@/types/skill';
 
@@ -15,7 +16,6 @@ import { GestureHints } from './GestureHints';
 import { InvalidSkillsBanner } from './InvalidSkillsBanner';
 import { PointsToolbar } from './PointsToolbar';
 import { SkillDetails } from './SkillDetails';
-import { useIsNarrowScreen } from './useIsNarrowScreen';
 import { useSkillPlanner } from './useSkillPlanner';
 
 /** A taller panel overlaps the canvas instead of resizing it, so that no node moves between taps. */
@@ -27,9 +27,8 @@ export function SkillPlanner({ tree }: SkillPlannerProps): ReactNode {
   const { localizeText, formatNumber } = useLocale();
   const bottomInset = useBottomInset();
   const { fontScale } = useWindowDimensions();
-  const isNarrowScreen = useIsNarrowScreen();
-  const panelHeight =
-    PANEL_HEIGHTS[isNarrowScreen ? 'narrow' : 'regular'] * clamp(fontScale, 1, 1.5);
+  const isNarrow = useIsNarrow();
+  const panelHeight = PANEL_HEIGHTS[isNarrow ? 'narrow' : 'regular'] * clamp(fontScale, 1, 1.5);
   const planner = useSkillPlanner(tree);
   const { build, invalidSkills, selectedNode, deallocation } = planner;
   const [branchId, setBranchId] = useState(tree.branches[0]?.id ?? '');
