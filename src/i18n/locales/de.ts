@@ -834,15 +834,6 @@ export const de = {
       body: 'Notiz',
       bodyPlaceholder: 'Routen, Fundorte, Taktiken …',
       pasteError: 'Der Text ist viel zu lang für eine Notiz und wurde nicht eingefügt.',
-      characterCount: '{{current, number}} / {{max, number}}',
-      tooLong_one: 'Zu lang. Entferne {{count, number}} Zeichen, um zu speichern.',
-      tooLong_other: 'Zu lang. Entferne {{count, number}} Zeichen, um zu speichern.',
-      unsavedChanges: {
-        title: 'Ohne Speichern verlassen?',
-        message: 'Deine Änderungen sind noch nicht gespeichert.',
-        keepEditing: 'Weiter bearbeiten',
-        discard: 'Änderungen verwerfen',
-      },
     },
     link: {
       label: 'Verknüpft mit',

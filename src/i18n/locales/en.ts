@@ -824,15 +824,6 @@ export const en = {
       body: 'Note',
       bodyPlaceholder: 'Routes, loot spots, tactics…',
       pasteError: 'That text is far too long for a note, so it wasn’t added.',
-      characterCount: '{{current, number}} / {{max, number}}',
-      tooLong_one: 'Too long. Remove {{count, number}} character to save.',
-      tooLong_other: 'Too long. Remove {{count, number}} characters to save.',
-      unsavedChanges: {
-        title: 'Leave without saving?',
-        message: 'Your changes haven’t been saved yet.',
-        keepEditing: 'Keep editing',
-        discard: 'Discard changes',
-      },
     },
     link: {
       label: 'Linked to',

@@ -871,16 +871,6 @@ export const es = {
       body: 'Nota',
       bodyPlaceholder: 'Rutas, puntos de botín, tácticas…',
       pasteError: 'El texto es demasiado largo para una nota y no se ha añadido.',
-      characterCount: '{{current, number}} / {{max, number}}',
-      tooLong_one: 'Demasiado largo. Quita {{count, number}} carácter para guardar.',
-      tooLong_many: 'Demasiado largo. Quita {{count, number}} caracteres para guardar.',
-      tooLong_other: 'Demasiado largo. Quita {{count, number}} caracteres para guardar.',
-      unsavedChanges: {
-        title: '¿Salir sin guardar?',
-        message: 'Tus cambios aún no se han guardado.',
-        keepEditing: 'Seguir editando',
-        discard: 'Descartar cambios',
-      },
     },
     link: {
       label: 'Vinculada a',

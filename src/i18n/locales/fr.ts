@@ -886,16 +886,6 @@ export const fr = {
       body: 'Note',
       bodyPlaceholder: 'Itinéraires, butin, tactiques…',
       pasteError: 'Ce texte est bien trop long pour une note : il n’a pas été ajouté.',
-      characterCount: '{{current, number}} / {{max, number}}',
-      tooLong_one: 'Trop long. Retirez {{count, number}} caractère pour enregistrer.',
-      tooLong_many: 'Trop long. Retirez {{count, number}} caractères pour enregistrer.',
-      tooLong_other: 'Trop long. Retirez {{count, number}} caractères pour enregistrer.',
-      unsavedChanges: {
-        title: 'Quitter sans enregistrer ?',
-        message: 'Vos modifications ne sont pas encore enregistrées.',
-        keepEditing: 'Continuer à modifier',
-        discard: 'Abandonner',
-      },
     },
     link: {
       label: 'Liée à',

@@ -779,14 +779,6 @@ export const ja = {
       body: 'メモ',
       bodyPlaceholder: 'ルート、戦利品の場所、戦術など',
       pasteError: 'テキストが長すぎるため、追加されませんでした。',
-      characterCount: '{{current, number}} / {{max, number}}',
-      tooLong_other: '長すぎます。保存するには{{count, number}}文字減らしてください。',
-      unsavedChanges: {
-        title: '保存せずに閉じますか？',
-        message: '変更はまだ保存されていません。',
-        keepEditing: '編集を続ける',
-        discard: '変更を破棄',
-      },
     },
     link: {
       label: 'リンク先',

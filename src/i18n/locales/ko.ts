@@ -770,14 +770,6 @@ export const ko = {
       body: '메모',
       bodyPlaceholder: '경로, 전리품 위치, 전술…',
       pasteError: '텍스트가 너무 길어 메모에 추가하지 않았습니다.',
-      characterCount: '{{current, number}} / {{max, number}}',
-      tooLong_other: '너무 깁니다. 저장하려면 {{count, number}}자를 줄이세요.',
-      unsavedChanges: {
-        title: '저장하지 않고 나갈까요?',
-        message: '변경 사항이 아직 저장되지 않았습니다.',
-        keepEditing: '계속 편집',
-        discard: '변경 사항 버리기',
-      },
     },
     link: {
       label: '연결 대상',

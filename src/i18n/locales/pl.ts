@@ -904,17 +904,6 @@ export const pl = {
       body: 'Notatka',
       bodyPlaceholder: 'Trasy, łupy, taktyki…',
       pasteError: 'Ten tekst jest o wiele za długi na notatkę, więc go nie dodano.',
-      characterCount: '{{current, number}} / {{max, number}}',
-      tooLong_one: 'Za długi tekst. Usuń {{count, number}} znak, aby zapisać.',
-      tooLong_few: 'Za długi tekst. Usuń {{count, number}} znaki, aby zapisać.',
-      tooLong_many: 'Za długi tekst. Usuń {{count, number}} znaków, aby zapisać.',
-      tooLong_other: 'Za długi tekst. Usuń {{count, number}} znaku, aby zapisać.',
-      unsavedChanges: {
-        title: 'Wyjść bez zapisywania?',
-        message: 'Zmiany nie zostały jeszcze zapisane.',
-        keepEditing: 'Edytuj dalej',
-        discard: 'Odrzuć zmiany',
-      },
     },
     link: {
       label: 'Powiązanie',

@@ -864,16 +864,6 @@ export const ptBR = {
       body: 'Nota',
       bodyPlaceholder: 'Rotas, pontos de saque, táticas…',
       pasteError: 'O texto é longo demais para uma nota e não foi adicionado.',
-      characterCount: '{{current, number}} / {{max, number}}',
-      tooLong_one: 'Longo demais. Remova {{count, number}} caractere para salvar.',
-      tooLong_many: 'Longo demais. Remova {{count, number}} caracteres para salvar.',
-      tooLong_other: 'Longo demais. Remova {{count, number}} caracteres para salvar.',
-      unsavedChanges: {
-        title: 'Sair sem salvar?',
-        message: 'Suas alterações ainda não foram salvas.',
-        keepEditing: 'Continuar editando',
-        discard: 'Descartar alterações',
-      },
     },
     link: {
       label: 'Vinculada a',

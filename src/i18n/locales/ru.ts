@@ -902,17 +902,6 @@ export const ru = {
       body: 'Заметка',
       bodyPlaceholder: 'Маршруты, добыча, тактика…',
       pasteError: 'Текст слишком длинный для заметки, поэтому не добавлен.',
-      characterCount: '{{current, number}} / {{max, number}}',
-      tooLong_one: 'Слишком длинно. Удалите {{count, number}} символ, чтобы сохранить.',
-      tooLong_few: 'Слишком длинно. Удалите {{count, number}} символа, чтобы сохранить.',
-      tooLong_many: 'Слишком длинно. Удалите {{count, number}} символов, чтобы сохранить.',
-      tooLong_other: 'Слишком длинно. Удалите {{count, number}} символа, чтобы сохранить.',
-      unsavedChanges: {
-        title: 'Выйти без сохранения?',
-        message: 'Изменения еще не сохранены.',
-        keepEditing: 'Остаться',
-        discard: 'Не сохранять',
-      },
     },
     link: {
       label: 'Привязка',

@@ -713,14 +713,6 @@ export const zhCN = {
       body: '笔记',
       bodyPlaceholder: '路线、物资点、战术…',
       pasteError: '文本远超笔记长度上限，未能添加。',
-      characterCount: '{{current, number}} / {{max, number}}',
-      tooLong_other: '内容过长，删减{{count, number}}个字符后才能保存。',
-      unsavedChanges: {
-        title: '不保存就离开？',
-        message: '你的更改尚未保存。',
-        keepEditing: '继续编辑',
-        discard: '放弃更改',
-      },
     },
     link: {
       label: '关联对象',
