@@ -17,12 +17,12 @@ import { Touchable } from './ui/Touchable';
 type SyncWarning = 'offline' | 'stale' | 'incomplete' | 'memoryOnly';
 
 function getSyncWarning(
-  { status, isMemoryOnly }: SyncMeta,
+  { status, isIncomplete, isMemoryOnly }: SyncMeta,
   isOnline: boolean,
 ): SyncWarning | undefined {
   if (!isOnline) return 'offline';
   if (status === 'stale') return 'stale';
-  if (status === 'error') return 'incomplete';
+  if (status === 'error' || isIncomplete) return 'incomplete';
   return isMemoryOnly ? 'memoryOnly' : undefined;
 }
 

@@ -1,8 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressRole, renderApp } from '../support/renderApp';
+import { getSourceStatus } from '../support/settings';
 import { createStubbedGameData } from '../support/stubbedGameData';
 import { createSyncedStorage } from '../support/syncState';
+import { createWireGameData, WIRE_BODIES } from '../support/wire/endpoints';
+import { applyMutation } from '../support/wire/mutations';
 
 const SERVER_ERROR_MESSAGE = 'The data source is having trouble right now.';
 
@@ -46,4 +49,25 @@ it('responds to Retry while the device is offline', async () => {
   await pressRole('button', 'Retry');
 
   expect(screen.getByText('You’re offline.')).toBeOnTheScreen();
+});
+
+describe('with a quest that arrives invalid', () => {
+  const mutation = { path: ['quests', 'quests', 'errand', 'trader'], value: null };
+  const services = { gameData: createWireGameData(applyMutation(WIRE_BODIES, mutation)) };
+
+  it('warns on the keep list, also after a restart', async () => {
+    const { restartApp } = await renderApp({ services });
+
+    await restartApp({ path: '/keep' });
+
+    expect(screen.getByText(/^Some game data is missing/)).toBeOnTheScreen();
+  });
+
+  it('does not warn when the quest has a cached copy', async () => {
+    await renderApp({ path: '/settings', storage: await createSyncedStorage(), services });
+
+    await pressRole('button', 'Sync now');
+
+    expect(getSourceStatus('arctracker')).toHaveTextContent(/Up to date/);
+  });
 });

@@ -22,8 +22,14 @@ const CHIP_STYLES = {
   error: { icon: 'alert-circle-outline', color: 'error' },
 } satisfies Record<string, { icon: IconName; color: ColorName }>;
 
-function getChipStatus({ status, isFetching, isMemoryOnly }: SyncMeta): keyof typeof CHIP_STYLES {
+function getChipStatus({
+  status,
+  isFetching,
+  isIncomplete,
+  isMemoryOnly,
+}: SyncMeta): keyof typeof CHIP_STYLES {
   if (isFetching || status === 'loading') return 'syncing';
+  if (isIncomplete) return 'error';
   return status === 'ok' && isMemoryOnly ? 'memoryOnly' : status;
 }
 

@@ -20,6 +20,7 @@ const pointerSchema = z.object({
   chunks: z.array(z.object({ key: z.string().startsWith(CHUNK_PREFIX), length: z.int() })),
   lastSyncedAt: z.iso.datetime(),
   patch: z.string().optional(),
+  isIncomplete: z.boolean().optional(),
 });
 
 type Pointer = z.infer<typeof pointerSchema>;
@@ -71,7 +72,8 @@ export async function readCachedDataset<T extends IdentifiedRecord>(
       return JSON.parse(chunk);
     });
     const records = codec ? storedRecords.map(codec.decodeRecord) : storedRecords;
-    return { records, lastSyncedAt: pointer.lastSyncedAt, patch: pointer.patch };
+    const { lastSyncedAt, patch, isIncomplete } = pointer;
+    return { records, lastSyncedAt, patch, isIncomplete };
   } catch {
     return undefined;
   }
@@ -84,7 +86,7 @@ export async function readCachedDataset<T extends IdentifiedRecord>(
 export async function writeCachedDataset<T extends IdentifiedRecord>(
   storage: KeyValueStorage,
   { name, codec }: DatasetDefinition<T>,
-  { records, lastSyncedAt, patch }: DatasetSnapshot<T>,
+  { records, lastSyncedAt, patch, isIncomplete }: DatasetSnapshot<T>,
 ): Promise<void> {
   const previousPointer = await readPointer(storage, POINTER_PREFIX + name).catch(() => undefined);
   const generationId = createRecordId();
@@ -96,6 +98,7 @@ export async function writeCachedDataset<T extends IdentifiedRecord>(
     chunks: chunks.map(({ key, value }) => ({ key, length: value.length })),
     lastSyncedAt,
     patch,
+    isIncomplete,
   };
 
   try {

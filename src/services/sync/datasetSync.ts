@@ -5,11 +5,17 @@ import uniq from 'lodash/uniq';
 import { HOUR_MS } from '@/constants/time';
 import type { IdentifiedRecord } from '@/types/record';
 
-import { getSourceFailure, type SourceFailure } from '../gameData/sourceError';
+import type { SourceFailure } from '../gameData/sourceError';
 import type { Services } from '../services';
 import { deleteOrphanedChunks, readCachedDataset, writeCachedDataset } from './datasetCache';
-import { type DatasetDefinition, type DatasetSnapshot, LAUNCH_DATASETS } from './datasets';
-import { mergeCachedRecords } from './mergeCachedRecords';
+import {
+  type DatasetDefinition,
+  type DatasetSnapshot,
+  KEEP_RULE_DATASETS,
+  LAUNCH_DATASETS,
+} from './datasets';
+import { hasMissingRecords, mergeCachedRecords } from './mergeCachedRecords';
+import { getDatasetFailure } from './syncMeta';
 
 const SYNC_INTERVAL_MS = 6 * HOUR_MS;
 
@@ -55,10 +61,12 @@ export function createDatasetSync({
   ): Promise<DatasetSnapshot<T>> {
     const fetched = (await dataset.fetchDataset(gameData)) ?? { records: [] };
     const previous = queryClient.getQueryData<DatasetSnapshot<T>>(getQueryKey(dataset));
+    const records = mergeCachedRecords(fetched, previous?.records ?? []);
     const snapshot = {
-      records: mergeCachedRecords(fetched, previous?.records ?? []),
+      records,
       lastSyncedAt: new Date().toISOString(),
       patch: fetched.patch,
+      isIncomplete: KEEP_RULE_DATASETS.includes(dataset) && hasMissingRecords(fetched, records),
     };
     if (dataset.sourceId === 'bundled') return snapshot;
     try {
@@ -89,8 +97,8 @@ export function createDatasetSync({
   }
 
   function getFailure(dataset: DatasetDefinition): SourceFailure | undefined {
-    const error = queryClient.getQueryState(getQueryKey(dataset))?.error;
-    return error ? getSourceFailure(error) : undefined;
+    const state = queryClient.getQueryState<DatasetSnapshot>(getQueryKey(dataset));
+    return state && getDatasetFailure({ snapshot: state.data, error: state.error });
   }
 
   /** React Query joins a fetch that is in progress, so overlapping syncs write each dataset once. */

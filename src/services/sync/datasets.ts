@@ -19,6 +19,8 @@ export type DatasetSnapshot<T extends IdentifiedRecord = IdentifiedRecord> = {
   /** ISO 8601 date-time. */
   lastSyncedAt: string;
   patch?: string;
+  /** True when a record that the keep rule needs was invalid and had no cached copy. */
+  isIncomplete?: boolean;
   /** True when the cache write failed, so the records are lost when the app exits. */
   isMemoryOnly?: boolean;
 };

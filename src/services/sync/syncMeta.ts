@@ -24,7 +24,17 @@ export type SyncMeta = {
   isFetching: boolean;
   /** True when a dataset could not be written to the cache. */
   isMemoryOnly: boolean;
+  /** True when a loaded dataset lacks a record that the keep rule needs. */
+  isIncomplete: boolean;
 };
+
+export function getDatasetFailure({
+  snapshot,
+  error,
+}: Pick<DatasetState, 'snapshot' | 'error'>): SourceFailure | undefined {
+  if (error) return getSourceFailure(error);
+  return snapshot?.isIncomplete ? 'invalidResponse' : undefined;
+}
 
 function getSyncStatus(states: DatasetState[]): SyncMeta['status'] {
   const missingStates = states.filter(({ snapshot }) => !snapshot);
@@ -38,13 +48,13 @@ export function computeSyncMeta(states: DatasetState[]): SyncMeta {
   const downloads = states.flatMap(({ snapshot, isBundled }) =>
     snapshot?.records.length && !isBundled ? [snapshot] : [],
   );
-  const firstError = states.find(({ error }) => error)?.error;
   return {
     status: getSyncStatus(states),
     lastSyncedAt: min(downloads.map(({ lastSyncedAt }) => lastSyncedAt)),
     patch: downloads.find(({ patch }) => patch)?.patch,
-    failure: firstError ? getSourceFailure(firstError) : undefined,
+    failure: states.map(getDatasetFailure).find(Boolean),
     isFetching: states.some(({ isFetching }) => isFetching),
     isMemoryOnly: downloads.some(({ isMemoryOnly }) => isMemoryOnly),
+    isIncomplete: downloads.some(({ isIncomplete }) => isIncomplete),
   };
 }
