@@ -1,18 +1,17 @@
 import { expect, type Request } from '@playwright/test';
 
 import { test } from '../support/fixtures';
-import { openMap } from '../support/mapPage';
 
-const ALLOWED_HOSTS = [
-  'arctracker.io',
-  'cdn.arctracker.io',
-  'raw.githubusercontent.com',
-  'metaforge.app',
-  'cdn.metaforge.app',
-  'static.metaforge.app',
-  // MetaForge's storage for enemy pictures.
-  'unhbvkszwhczbjxgetgk.supabase.co',
-];
+/** A screen that loads pictures from each image host. */
+const PATHS_BY_IMAGE_HOST = {
+  'cdn.arctracker.io': '/keep',
+  'raw.githubusercontent.com': '/traders',
+  'static.metaforge.app': '/maps/stella_montis',
+  // MetaForge's file storage.
+  'unhbvkszwhczbjxgetgk.supabase.co': '/bestiary/wasp',
+};
+
+const ALLOWED_HOSTS = ['arctracker.io', 'metaforge.app', ...Object.keys(PATHS_BY_IMAGE_HOST)];
 
 const NOTE_TITLE = 'Zanzibar';
 const INVENTORY_QUANTITY = '7319';
@@ -33,10 +32,10 @@ test('a run with player data sends only bodiless GETs to the sources and their i
   await page.getByLabel('Title', { exact: true }).fill(NOTE_TITLE);
   await page.getByRole('button', { name: 'Save' }).tap();
   await expect(page.getByRole('heading', { name: 'Keepsack' })).toBeVisible();
-  await openMap(page, '/maps/stella_montis');
-  for (const path of ['/traders', '/bestiary', '/trials', '/settings']) {
-    await page.goto(path, { waitUntil: 'networkidle' });
+  for (const [host, path] of Object.entries(PATHS_BY_IMAGE_HOST)) {
+    await Promise.all([page.waitForRequest(`https://${host}/**`), page.goto(path)]);
   }
+  await page.goto('/settings');
   await Promise.all([
     page.waitForResponse('**/api/items'),
     page.getByRole('button', { name: 'Sync now' }).tap(),

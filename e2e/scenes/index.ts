@@ -2,6 +2,7 @@ import { listBestiaryScenes } from './bestiaryScenes';
 import { listCoreScenes } from './coreScenes';
 import { listExpeditionScenes } from './expeditionScenes';
 import { listFarmingScenes } from './farmingScenes';
+import { listFaultScenes } from './faultScenes';
 import { listGunScenes } from './gunScenes';
 import { listHideoutScenes } from './hideoutScenes';
 import { listMapScenes } from './mapScenes';
@@ -18,6 +19,7 @@ const SECTIONS = [
   listCoreScenes,
   listExpeditionScenes,
   listFarmingScenes,
+  listFaultScenes,
   listGunScenes,
   listHideoutScenes,
   listMapScenes,
