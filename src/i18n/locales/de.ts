@@ -91,7 +91,7 @@ export const de = {
     title: 'Meine Builds',
     save: 'Build speichern',
     saved: 'Gespeichert',
-    saveAsNew: 'Als neuen Build',
+    saveAsNew: 'Als neuen Build speichern',
     saveTitle: 'Build benennen',
     savedToast: '{{name}} gespeichert',
     startNew: 'Neuer Build',
@@ -430,7 +430,7 @@ export const de = {
       owned: 'In deinem Lager',
       craftable: 'Herzustellen',
       notCraftable: 'Kein Rezept: finden oder kaufen',
-      track: 'Teile verfolgen',
+      track: 'Verfolgen',
       trackedToast_one: '{{count, number}} Teil zur Merkliste hinzugefügt',
       trackedToast_other: '{{count, number}} Teile zur Merkliste hinzugefügt',
       ownedHint:
