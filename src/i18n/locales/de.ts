@@ -260,8 +260,8 @@ export const de = {
     },
     nextRaid: {
       title: 'Nächster Raid',
-      itemCount_one: '{{count, number}} benötigtes Item',
-      itemCount_other: '{{count, number}} benötigte Items',
+      itemCount_one: '{{count, number}} Item nötig',
+      itemCount_other: '{{count, number}} Items nötig',
       openMap: 'Karte öffnen',
       noNeeds: 'Für deine Ziele brauchst du gerade keine Items.',
       invitation: 'Verfolge ein Ziel oder starte eine Quest, um die beste Karte für dich zu sehen.',
@@ -1243,7 +1243,7 @@ export const de = {
     paidIn: 'Bezahlung: {{name}}',
     inventory: '{{quantity, number}} in deinem Lager',
     comparisons: {
-      costValue: 'Wert der Bezahlung: {{value, number}}',
+      costValue: 'Bezahlwert: {{value, number}}',
       materialValue: 'Materialwert: {{value, number}}',
       sellValue: 'Verkauf bringt {{value, number}}',
       recycleValue: 'Recycling bringt {{value, number}}',
