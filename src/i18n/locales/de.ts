@@ -144,7 +144,7 @@ export const de = {
     weight: '{{weight, number}} kg',
     coins_one: '{{count, number}} Münze',
     coins_other: '{{count, number}} Münzen',
-    removedFromGame: 'Aus dem Spiel entfernt',
+    removedFromGame: 'Nicht mehr im Spiel',
     unknownName: 'Unbekannt',
     todayAt: 'heute um {{time}}',
     yesterdayAt: 'gestern um {{time}}',
@@ -512,7 +512,7 @@ export const de = {
   },
   home: {
     title: 'Keepsack',
-    searchPlaceholder: 'Behalten oder weg? Item suchen',
+    searchPlaceholder: 'Behalten oder verkaufen?',
     closestGoal: 'Nächstes Ziel',
     noGoal: {
       title: 'Verfolge ein Ziel',

@@ -574,7 +574,7 @@ export const ru = {
       bestiary: 'Бестиарий',
       skills: 'Навыки',
       hideout: 'Мастерская',
-      guns: 'Сборка оружия',
+      guns: 'Оружейная',
       expeditions: 'Экспедиции',
       trials: 'Испытания',
       leaderboard: 'Рейтинг',
