@@ -1,3 +1,5 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+
 import { SAMPLE_SKILL_TREES } from '../../../../dev/sample/skillTrees';
 import { GAME_TREE } from '../../../../tests/support/skillTree';
 
@@ -22,6 +24,10 @@ describe.each([
     expect(
       nodes.filter(({ rankValues, maxRank }) => rankValues && rankValues.values.length !== maxRank),
     ).toEqual([]);
+  });
+
+  it('names only icons that the font has', () => {
+    expect(nodes.filter(({ icon }) => !(icon in MaterialCommunityIcons.glyphMap))).toEqual([]);
   });
 
   it('has a different icon for each node', () => {

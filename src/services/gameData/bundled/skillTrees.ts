@@ -1,4 +1,3 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import * as z from 'zod';
 
 import skillTree from '@/content/skillTree.json';
@@ -7,10 +6,8 @@ import { RANK_VALUE_KINDS, type SkillNode, type SkillTree } from '@/types/skill'
 
 const countSchema = z.int().nonnegative();
 const nameSchema = z.record(z.enum(LANGUAGES), z.string());
-const iconSchema = z.custom<SkillNode['icon']>(
-  (icon) => typeof icon === 'string' && icon in MaterialCommunityIcons.glyphMap,
-  'Unknown icon name',
-);
+// A test checks the names against the icon font, so that no service imports React Native.
+const iconSchema = z.custom<SkillNode['icon']>((icon) => typeof icon === 'string');
 
 const nodeSchema = z.strictObject({
   id: z.string(),
