@@ -5,6 +5,8 @@ import { View } from 'react-native';
 import { useScreenScrollProps } from '@/hooks/useScreenScrollProps';
 
 const DISABLED_POSITION_MAINTENANCE = { disabled: true };
+/** FlashList's default on a phone; its default in a browser is twice as much. */
+const DRAW_DISTANCE = 250;
 
 function RowSeparator(): ReactNode {
   return <View className="h-2" />;
@@ -32,6 +34,7 @@ export function ScreenList<Row>({
   return (
     <FlashList
       ref={listRef}
+      drawDistance={DRAW_DISTANCE}
       ItemSeparatorComponent={RowSeparator}
       maintainVisibleContentPosition={DISABLED_POSITION_MAINTENANCE}
       {...scrollProps}

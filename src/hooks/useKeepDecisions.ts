@@ -4,11 +4,11 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { buildKeepContext, type KeepContext } from '@/domain/keep/keepContext';
 import { decideKeepLabel, groupItemsByLabel, type KeepDecision } from '@/domain/keep/keepRule';
-import { useProgressStore } from '@/stores/progressStore';
 import type { Item } from '@/types/item';
 import type { KeepLabel } from '@/types/progress';
 
 import { useCatalog } from './useCatalog';
+import { useFocusedProgress } from './useFocusedProgress';
 
 // Every subscriber passes the same catalog and progress, so each result is computed once per change.
 const getKeepContext = memoizeOne(buildKeepContext);
@@ -17,7 +17,7 @@ const getItemsByLabel = memoizeOne(groupItemsByLabel);
 /** Returns `selector` applied to the keep context, and re-renders only on a shallow change of it. */
 export function useKeepSelector<T>(selector: (context: KeepContext) => T): T {
   const catalog = useCatalog();
-  return useProgressStore(useShallow((progress) => selector(getKeepContext(catalog, progress))));
+  return useFocusedProgress(useShallow((progress) => selector(getKeepContext(catalog, progress))));
 }
 
 export function useKeepContext(): KeepContext {

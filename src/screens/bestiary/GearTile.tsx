@@ -19,7 +19,8 @@ export function GearTile({ item }: GearTileProps): ReactNode {
   const { localizeText } = useLocale();
   const openScreen = useOpenScreen();
   const name = localizeText(item.name);
-  const contentWidth = Math.max(ICON_SIZE, estimateWordWidth(name) * NAME_FONT_SIZE);
+  const wordWidth = estimateWordWidth(name) * NAME_FONT_SIZE;
+  const contentWidth = Math.max(ICON_SIZE, wordWidth);
   return (
     <Touchable
       onPress={() => openScreen('ItemDetail', { itemId: item.id })}

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import intersectionBy from 'lodash/intersectionBy';
+import { useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Svg } from 'react-native-svg';
 
@@ -23,6 +24,8 @@ export function GraphScene({
   onPressNode,
 }: GraphSceneProps): ReactNode {
   const exitingNodes = useExitingNodes(nodes);
+  // New nodes and edges mount in a deferred render, so that the others start moving first.
+  const mountedNodes = intersectionBy(nodes, useDeferredValue(nodes), ({ node }) => node.id);
   return (
     <>
       <View aria-hidden className="pointer-events-none absolute inset-0">
@@ -31,10 +34,12 @@ export function GraphScene({
       <View aria-hidden testID="graph-edges" className="pointer-events-none absolute inset-0">
         <Svg {...size}>
           {/* The key restarts the drawing animation when the set of nodes changes. */}
-          <GraphEdges key={nodes.map(({ node }) => node.id).join()} edges={edges} />
+          {mountedNodes.length === nodes.length && (
+            <GraphEdges key={nodes.map(({ node }) => node.id).join()} edges={edges} />
+          )}
         </Svg>
       </View>
-      {[...exitingNodes, ...nodes].map((positionedNode, index) => (
+      {[...exitingNodes, ...mountedNodes].map((positionedNode, index) => (
         <AnimatedNode
           key={positionedNode.node.id}
           positionedNode={positionedNode}

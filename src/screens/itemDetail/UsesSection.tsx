@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 
 import { GOAL_STYLES } from '@/components/goals/goalStyles';
 import { ExpandableListSection } from '@/components/ui/ExpandableListSection';
@@ -15,7 +15,8 @@ type UsesSectionProps = { item: Item };
 
 export function UsesSection({ item }: UsesSectionProps): ReactNode {
   const { t } = useLocale();
-  const context = useKeepContext();
+  // Deferred, so that a stash tap paints the new label before these rows render again.
+  const context = useDeferredValue(useKeepContext());
   const researchRow = item.researchPoints !== undefined && (
     <ListRow
       title={t('itemDetail.research.points', { count: item.researchPoints })}

@@ -1,3 +1,5 @@
+import { useMemo } from 'react';
+
 import { type ItemSortOrder, sortItems } from '@/domain/items/itemSorting';
 import { decideKeepLabel } from '@/domain/keep/keepRule';
 import { useItemSearch } from '@/hooks/useItemSearch';
@@ -12,13 +14,16 @@ export function useFilteredItems(
   { category, rarity, label }: ItemFilters,
   sortOrder: ItemSortOrder,
 ): readonly Item[] {
-  const matches = useItemSearch(query).filter(
-    (item) => (!category || item.category === category) && (!rarity || item.rarity === rarity),
-  );
-  const sortedItems = sortItems(matches, sortOrder);
+  const matches = useItemSearch(query);
   // Without a label filter the list does not depend on player progress, so it does not subscribe to it.
   const context = useKeepSelector((keepContext) => (label ? keepContext : undefined));
-  return context
-    ? sortedItems.filter((item) => decideKeepLabel(item, context).label === label)
-    : sortedItems;
+  return useMemo(() => {
+    const filteredItems = matches.filter(
+      (item) =>
+        (!category || item.category === category) &&
+        (!rarity || item.rarity === rarity) &&
+        (!context || decideKeepLabel(item, context).label === label),
+    );
+    return sortItems(filteredItems, sortOrder);
+  }, [matches, category, rarity, context, label, sortOrder]);
 }

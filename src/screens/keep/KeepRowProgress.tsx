@@ -1,4 +1,3 @@
-import sortBy from 'lodash/sortBy';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -15,11 +14,14 @@ type KeepRowProgressProps = { item: Item; isStacked: boolean };
 export function KeepRowProgress({ item, isStacked }: KeepRowProgressProps): ReactNode {
   const locale = useLocale();
   const { requiredQuantity, remainingDemand } = useKeepDecision(item);
-  const goalNames = useKeepSelector(({ scopedDemand }) =>
-    sortBy(scopedDemand.get(item.id)?.requirements, ({ isTracked }) => !isTracked).map(
-      (requirement) => formatGoalName(requirement, locale),
-    ),
-  );
+  const { goalName, goalCount } = useKeepSelector(({ scopedDemand }) => {
+    const requirements = scopedDemand.get(item.id)?.requirements ?? [];
+    const requirement = requirements.find(({ isTracked }) => isTracked) ?? requirements[0];
+    return {
+      goalName: requirement && formatGoalName(requirement, locale),
+      goalCount: requirements.length,
+    };
+  });
   if (requiredQuantity === 0) return null;
 
   const coveredQuantity = requiredQuantity - remainingDemand;
@@ -27,11 +29,11 @@ export function KeepRowProgress({ item, isStacked }: KeepRowProgressProps): Reac
     <View className={isStacked ? 'gap-0.5' : 'flex-row items-center gap-2.5'}>
       <View className={`shrink flex-row gap-1 ${isStacked ? '' : 'max-w-[55%]'}`}>
         <Text variant="caption" numberOfLines={1} className="shrink">
-          {goalNames[0]}
+          {goalName}
         </Text>
-        {goalNames.length > 1 && (
+        {goalCount > 1 && (
           <Text variant="caption" color="muted">
-            +{goalNames.length - 1}
+            +{goalCount - 1}
           </Text>
         )}
       </View>

@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
 
 import {
   buildKeepRows,
@@ -21,8 +22,9 @@ export function useKeepListRows(
   query: string,
   isAdviceExpanded: boolean,
 ): KeepListRow[] {
-  const context = useKeepContext();
-  const itemsByLabel = useItemsByLabel();
+  // Deferred, so that a stash tap paints its own row before the list is rebuilt.
+  const context = useDeferredValue(useKeepContext());
+  const itemsByLabel = useDeferredValue(useItemsByLabel());
   const matches = useItemSearch(query);
   const isFocused = useIsFocused();
   const keepItems = useRetainedItems(
