@@ -1,12 +1,12 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { useScreenScrollProps } from '@/hooks/useScreenScrollProps';
 
 const DISABLED_POSITION_MAINTENANCE = { disabled: true };
-/** FlashList's default on a phone; its default in a browser is twice as much. */
-const DRAW_DISTANCE = 250;
+/** A keystroke renders every mounted row again, so the full buffer waits for the first scroll. */
+const DRAW_DISTANCES = { initial: 40, scrolled: 250 };
 
 function RowSeparator(): ReactNode {
   return <View className="h-2" />;
@@ -26,6 +26,7 @@ export function ScreenList<Row>({
 }: ScreenListProps<Row>): ReactNode {
   const scrollProps = useScreenScrollProps(paddingTop);
   const listRef = useRef<FlashListRef<Row>>(null);
+  const [drawDistance, setDrawDistance] = useState(DRAW_DISTANCES.initial);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -34,7 +35,8 @@ export function ScreenList<Row>({
   return (
     <FlashList
       ref={listRef}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={drawDistance}
+      onScroll={() => setDrawDistance(DRAW_DISTANCES.scrolled)}
       ItemSeparatorComponent={RowSeparator}
       maintainVisibleContentPosition={DISABLED_POSITION_MAINTENANCE}
       {...scrollProps}

@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize';
 import snakeCase from 'lodash/snakeCase';
 import * as z from 'zod';
 
@@ -19,7 +20,7 @@ const MAX_DUPLICATE_DISTANCE_PX = 200;
 
 const envelopeSchema = z.object({ allData: z.array(z.unknown()) });
 
-const wireMarkerSchema = z.object({
+const wireMarkerSchema = z.compile(z.object({
   id: recordIdSchema,
   lng: z.number(),
   lat: z.number(),
@@ -29,7 +30,10 @@ const wireMarkerSchema = z.object({
   zlayers: z.number().nullish(),
   behindLockedDoor: z.boolean().nullish(),
   eventConditionMask: z.number().nullish(),
-});
+}));
+
+/** Thousands of markers share each frequent label. */
+const getKindForLabel = memoize(snakeCase);
 
 function shortenId(uuid: string): string {
   return uuid.slice(-POINT_ID_LENGTH);
@@ -55,7 +59,7 @@ function mapMarker(marker: z.infer<typeof wireMarkerSchema>, facts: MapFacts): M
     x: Math.round(a * lng + b * lat + c),
     y: Math.round(d * lng + e * lat + f),
     ...markerClass,
-    label: instanceName && snakeCase(instanceName) !== markerClass.kind ? instanceName : undefined,
+    label: instanceName && getKindForLabel(instanceName) !== markerClass.kind ? instanceName : undefined,
     floorId: facts.floors.find(({ zlayersMask }) => zlayersMask === zlayers)?.id,
     isUnderground: zlayers === facts.undergroundZlayersMask || undefined,
     isBehindLockedDoor: marker.behindLockedDoor || undefined,
