@@ -22,35 +22,36 @@ export type KeepDecision = {
   recycleValue: number | undefined;
 };
 
+function getRemainingDemand(itemId: string, { progress, scopedDemand }: KeepContext): number {
+  const demand = scopedDemand.get(itemId);
+  return demand ? Math.max(0, demand.requiredQuantity - (progress.inventory[itemId] ?? 0)) : 0;
+}
+
 /** The keep rule, in order: the override, the remaining demand, then recycle value against sell value. */
-export function decideKeepLabel(
-  { id, sellValue }: Item,
-  { catalog, progress, scopedDemand }: KeepContext,
-): KeepDecision {
-  const override = progress.overrides[id];
-  const requiredQuantity = scopedDemand.get(id)?.requiredQuantity ?? 0;
-  const remainingDemand = Math.max(0, requiredQuantity - (progress.inventory[id] ?? 0));
-  const recycleValue = catalog.recycleValuesById.get(id);
+function selectLabel({ id, sellValue = 0 }: Item, context: KeepContext): KeepLabel | undefined {
+  const override = context.progress.overrides[id];
+  if (override) return override.label;
+  if (getRemainingDemand(id, context) > 0) return 'keep';
+  if (!context.catalog.isDemandKnown) return undefined;
+  const recycleValue = context.catalog.recycleValuesById.get(id) ?? 0;
+  return recycleValue * 100 > sellValue * SCRAP_THRESHOLD_PERCENT ? 'scrap' : 'sell';
+}
 
-  let label: KeepLabel | undefined;
-  if (override) {
-    label = override.label;
-  } else if (remainingDemand > 0) {
-    label = 'keep';
-  } else if (catalog.isDemandKnown) {
-    label =
-      (recycleValue ?? 0) * 100 > (sellValue ?? 0) * SCRAP_THRESHOLD_PERCENT ? 'scrap' : 'sell';
-  }
-
+/** Returns the label of `item` with the figures that explain it. */
+export function decideKeepLabel(item: Item, context: KeepContext): KeepDecision {
+  const { catalog, progress, scopedDemand } = context;
+  const label = selectLabel(item, context);
+  const isOverride = progress.overrides[item.id] !== undefined;
+  const requiredQuantity = scopedDemand.get(item.id)?.requiredQuantity ?? 0;
   return {
     label,
-    isOverride: override !== undefined,
-    isSurplusOnly: !override && label !== 'keep' && requiredQuantity > 0,
+    isOverride,
+    isSurplusOnly: !isOverride && label !== 'keep' && requiredQuantity > 0,
     demandScope: progress.demandScope,
     requiredQuantity,
-    remainingDemand,
-    sellValue,
-    recycleValue,
+    remainingDemand: getRemainingDemand(item.id, context),
+    sellValue: item.sellValue,
+    recycleValue: catalog.recycleValuesById.get(item.id),
   };
 }
 
@@ -58,7 +59,7 @@ export function decideKeepLabel(
 export function groupItemsByLabel(context: KeepContext): Record<KeepLabel, Item[]> {
   const itemsByLabel: Record<KeepLabel, Item[]> = { keep: [], sell: [], scrap: [] };
   for (const item of context.catalog.items) {
-    const { label } = decideKeepLabel(item, context);
+    const label = selectLabel(item, context);
     if (label) itemsByLabel[label].push(item);
   }
   return itemsByLabel;

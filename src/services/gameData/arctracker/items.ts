@@ -15,51 +15,46 @@ const IN_RAID_BENCH = 'in_raid';
 
 const RARITIES_BY_NAME = new Map(RARITIES.map((rarity) => [String(rarity), rarity]));
 
-const wireItemSchema = z.compile(
-  z.object({
-    id: recordIdSchema,
-    name: wireNameSchema,
-    description: wireTextSchema.nullish(),
-    type: z.string(),
-    rarity: z.string().nullish(),
-    value: z.number().nonnegative().nullish(),
-    weightKg: z.number().nonnegative().nullish(),
-    stackSize: z.number().nullish(),
-    imageFilename: z.string().nullish(),
-    addedIn: z.string().nullish(),
-    effects: z
-      .record(
-        z.string(),
-        z.object({ value: z.union([z.string(), z.number()]).nullish() }).nullable(),
-      )
-      .nullish(),
-    recipe: quantityMapSchema.nullish(),
-    craftQuantity: z.int().positive().nullish(),
-    craftBench: z.union([z.string(), z.array(z.string())]).nullish(),
-    stationLevelRequired: z.number().nullish(),
-    blueprintLocked: z.boolean().nullish(),
-    upgrades: z.array(z.object({ to: z.string(), cost: quantityMapSchema })).nullish(),
-    research: z
-      .array(
-        z.object({
-          station: z.string(),
-          level: z.number(),
-          points: z.number(),
-          cost: quantityMapSchema,
-        }),
-      )
-      .nullish(),
-    researchPoints: z.array(z.object({ points: z.number() })).nullish(),
-    recyclesInto: quantityMapSchema.nullish(),
-    salvagesInto: quantityMapSchema.nullish(),
-    repairCost: quantityMapSchema.nullish(),
-    foundIn: z.string().nullish(),
-    questItem: z.boolean().nullish(),
-    mechanics: z
-      .object({ classification: z.object({ theme: z.array(z.string()).nullish() }).nullish() })
-      .nullish(),
-  }),
-);
+const wireItemSchema = z.object({
+  id: recordIdSchema,
+  name: wireNameSchema,
+  description: wireTextSchema.nullish(),
+  type: z.string(),
+  rarity: z.string().nullish(),
+  value: z.number().nonnegative().nullish(),
+  weightKg: z.number().nonnegative().nullish(),
+  stackSize: z.number().nullish(),
+  imageFilename: z.string().nullish(),
+  addedIn: z.string().nullish(),
+  effects: z
+    .record(z.string(), z.object({ value: z.union([z.string(), z.number()]).nullish() }).nullable())
+    .nullish(),
+  recipe: quantityMapSchema.nullish(),
+  craftQuantity: z.int().positive().nullish(),
+  craftBench: z.union([z.string(), z.array(z.string())]).nullish(),
+  stationLevelRequired: z.number().nullish(),
+  blueprintLocked: z.boolean().nullish(),
+  upgrades: z.array(z.object({ to: z.string(), cost: quantityMapSchema })).nullish(),
+  research: z
+    .array(
+      z.object({
+        station: z.string(),
+        level: z.number(),
+        points: z.number(),
+        cost: quantityMapSchema,
+      }),
+    )
+    .nullish(),
+  researchPoints: z.array(z.object({ points: z.number() })).nullish(),
+  recyclesInto: quantityMapSchema.nullish(),
+  salvagesInto: quantityMapSchema.nullish(),
+  repairCost: quantityMapSchema.nullish(),
+  foundIn: z.string().nullish(),
+  questItem: z.boolean().nullish(),
+  mechanics: z
+    .object({ classification: z.object({ theme: z.array(z.string()).nullish() }).nullish() })
+    .nullish(),
+});
 
 type WireItem = z.infer<typeof wireItemSchema>;
 
@@ -136,7 +131,7 @@ export async function fetchItems(client: JsonClient): Promise<FetchedDataset<Ite
   const dataset = parseRecords(
     'items',
     await fetchWireItems(client),
-    wireItemSchema,
+    z.compile(wireItemSchema),
     (wireItem) => {
       if (wireItem.addedIn) versions.add(wireItem.addedIn);
       return mapItem(wireItem);

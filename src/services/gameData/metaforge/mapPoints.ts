@@ -20,7 +20,7 @@ const MAX_DUPLICATE_DISTANCE_PX = 200;
 
 const envelopeSchema = z.object({ allData: z.array(z.unknown()) });
 
-const wireMarkerSchema = z.compile(z.object({
+const wireMarkerSchema = z.object({
   id: recordIdSchema,
   lng: z.number(),
   lat: z.number(),
@@ -30,7 +30,7 @@ const wireMarkerSchema = z.compile(z.object({
   zlayers: z.number().nullish(),
   behindLockedDoor: z.boolean().nullish(),
   eventConditionMask: z.number().nullish(),
-}));
+});
 
 /** Thousands of markers share each frequent label. */
 const getKindForLabel = memoize(snakeCase);
@@ -59,7 +59,8 @@ function mapMarker(marker: z.infer<typeof wireMarkerSchema>, facts: MapFacts): M
     x: Math.round(a * lng + b * lat + c),
     y: Math.round(d * lng + e * lat + f),
     ...markerClass,
-    label: instanceName && getKindForLabel(instanceName) !== markerClass.kind ? instanceName : undefined,
+    label:
+      instanceName && getKindForLabel(instanceName) !== markerClass.kind ? instanceName : undefined,
     floorId: facts.floors.find(({ zlayersMask }) => zlayersMask === zlayers)?.id,
     isUnderground: zlayers === facts.undergroundZlayersMask || undefined,
     isBehindLockedDoor: marker.behindLockedDoor || undefined,
@@ -90,7 +91,7 @@ export async function fetchMapPoints(
   const { records, invalidRecordIds = [] } = parseRecords(
     datasetName,
     allData,
-    wireMarkerSchema,
+    z.compile(wireMarkerSchema),
     (marker) => mapMarker(marker, facts),
   );
   return {
