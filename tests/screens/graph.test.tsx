@@ -28,7 +28,7 @@ it('recentres on an item chosen from an overflow list', async () => {
   await openGraph('scrap_metal');
   await pressRole('button', /^Scrap Metal: Comes from, \d+ more/);
 
-  await pressElement(screen.getAllByText(/^Recycling · ×/)[0]);
+  await pressElement(screen.getAllByText(/^×\d/)[0]);
 
   expect(
     screen.getByRole('button', { name: /^Scrap Metal: .+ recycles into \d+ Scrap Metal/ }),
