@@ -812,6 +812,8 @@ export const de = {
       weaponCase: 'Waffenkoffer',
       zipline: 'Seilrutsche',
     },
+    pointCount_one: '{{count, number}} Ort',
+    pointCount_other: '{{count, number}} Orte',
   },
   notes: {
     title: 'Feldnotizen',

@@ -802,6 +802,8 @@ export const en = {
       weaponCase: 'Weapon case',
       zipline: 'Zipline',
     },
+    pointCount_one: '{{count, number}} spot',
+    pointCount_other: '{{count, number}} spots',
   },
   notes: {
     title: 'Field notes',

@@ -848,6 +848,9 @@ export const es = {
       weaponCase: 'Maletín de armas',
       zipline: 'Tirolina',
     },
+    pointCount_one: '{{count, number}} punto',
+    pointCount_many: '{{count, number}} puntos',
+    pointCount_other: '{{count, number}} puntos',
   },
   notes: {
     title: 'Notas de campo',

@@ -863,6 +863,9 @@ export const fr = {
       weaponCase: 'Mallette d’armes',
       zipline: 'Tyrolienne',
     },
+    pointCount_one: '{{count, number}} point',
+    pointCount_many: '{{count, number}} points',
+    pointCount_other: '{{count, number}} points',
   },
   notes: {
     title: 'Notes de terrain',

@@ -758,6 +758,7 @@ export const ja = {
       weaponCase: '武器ケース',
       zipline: 'ジップライン',
     },
+    pointCount_other: '{{count, number}}か所',
   },
   notes: {
     title: '探索メモ',

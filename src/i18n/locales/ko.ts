@@ -749,6 +749,7 @@ export const ko = {
       weaponCase: '무기 케이스',
       zipline: '집라인',
     },
+    pointCount_other: '{{count, number}}곳',
   },
   notes: {
     title: '현장 메모',

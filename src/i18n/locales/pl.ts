@@ -880,6 +880,10 @@ export const pl = {
       weaponCase: 'Skrzynia z bronią',
       zipline: 'Tyrolka',
     },
+    pointCount_one: '{{count, number}} miejsce',
+    pointCount_few: '{{count, number}} miejsca',
+    pointCount_many: '{{count, number}} miejsc',
+    pointCount_other: '{{count, number}} miejsca',
   },
   notes: {
     title: 'Notatki z terenu',

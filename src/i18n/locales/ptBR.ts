@@ -841,6 +841,9 @@ export const ptBR = {
       weaponCase: 'Maleta de armas',
       zipline: 'Tirolesa',
     },
+    pointCount_one: '{{count, number}} ponto',
+    pointCount_many: '{{count, number}} pontos',
+    pointCount_other: '{{count, number}} pontos',
   },
   notes: {
     title: 'Notas de campo',

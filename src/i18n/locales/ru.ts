@@ -877,6 +877,10 @@ export const ru = {
       weaponCase: 'Оружейный кейс',
       zipline: 'Зиплайн',
     },
+    pointCount_one: '{{count, number}} точка',
+    pointCount_few: '{{count, number}} точки',
+    pointCount_many: '{{count, number}} точек',
+    pointCount_other: '{{count, number}} точки',
   },
   notes: {
     title: 'Полевые заметки',

@@ -695,6 +695,7 @@ export const zhCN = {
       weaponCase: '武器箱',
       zipline: '滑索',
     },
+    pointCount_other: '{{count, number}}个地点',
   },
   notes: {
     title: '战地笔记',
