@@ -1,3 +1,5 @@
+import { screen } from '@testing-library/react-native';
+
 import { queryKeepRow, searchKeepTab } from '../support/keepList';
 import { pressElement, pressRole, renderApp } from '../support/renderApp';
 
@@ -36,7 +38,7 @@ it('check 4: lists an item under Scrap when recycling beats selling', async () =
 it('check 5: moves an item from Scrap to Sell when its override is Sell', async () => {
   await renderApp({ path: '/keep' });
   await searchKeepTab('Scrap', 'Broken Radio');
-  await pressElement(queryKeepRow('broken_radio'));
+  await pressElement(screen.getByText('Broken Radio'));
 
   await pressRole('tab', 'Sell');
   await pressRole('button', 'Back');
