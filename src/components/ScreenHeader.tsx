@@ -3,11 +3,13 @@ import { type ReactNode, useContext } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { BackButton } from './BackButton';
-import { Text } from './ui/Text';
+import { estimateTextWidth } from '@/utils/estimateTextWidth';
 
-/** A longer title uses a smaller type size, so that it fits between the buttons on a narrow phone. */
-const MAX_LARGE_TITLE_LENGTH = 16;
+import { BackButton } from './BackButton';
+import { FittedText } from './ui/FittedText';
+
+/** A wider title uses a smaller type size, so that it fits between the buttons on a narrow phone. */
+const MAX_LARGE_TITLE_WIDTH_EM = 10;
 
 export type ScreenHeaderProps = {
   /** Without a title the header has no hairline. */
@@ -30,15 +32,15 @@ export function ScreenHeader({ title, headerLeft, headerRight }: ScreenHeaderPro
         <View className="min-w-11">{headerLeft ?? (!isTabScreen && <BackButton />)}</View>
         <View className="flex-1">
           {title !== undefined && (
-            <Text
+            <FittedText
               role="heading"
-              variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+              variant={estimateTextWidth(title) > MAX_LARGE_TITLE_WIDTH_EM ? 'heading' : 'title'}
               numberOfLines={2}
               maxFontSizeMultiplier={1.15}
               className="text-center"
             >
               {title}
-            </Text>
+            </FittedText>
           )}
         </View>
         <View className="min-w-11 flex-row justify-end">{headerRight}</View>

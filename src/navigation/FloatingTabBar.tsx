@@ -12,6 +12,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { COLORS, SPACING } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
 import type { TabParams } from '@/types/navigation';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 
 const TAB_ICONS: Record<keyof TabParams, IconName> = {
   Home: 'view-grid-outline',
@@ -23,11 +24,12 @@ const TAB_ICONS: Record<keyof TabParams, IconName> = {
 
 export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useLocale();
+  const isNarrow = useIsNarrow();
   const setTabBarHeight = useContext(BottomTabBarHeightCallbackContext);
   return (
     <View
       onLayout={({ nativeEvent }) => setTabBarHeight?.(nativeEvent.layout.height)}
-      className="absolute inset-x-4 bottom-0"
+      className={`absolute bottom-0 ${isNarrow ? 'inset-x-2' : 'inset-x-4'}`}
       style={{ paddingBottom: Math.max(insets.bottom, SPACING.blockGap) }}
     >
       <View
@@ -37,7 +39,7 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
         <View role="tablist" className="flex-row">
           <SlidingIndicator
             selectedIndex={state.index}
-            segmentCount={state.routes.length}
+            segmentWeights={state.routes.map(() => 1)}
             borderRadius={28}
           />
           {state.routes.map((route, index) => {
@@ -53,7 +55,13 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
                 className="h-14 flex-1 items-center justify-center gap-0.5"
               >
                 <Icon name={TAB_ICONS[name]} color={color} size={24} />
-                <Text variant="micro" color={color} numberOfLines={1} allowFontScaling={false}>
+                <Text
+                  variant="micro"
+                  color={color}
+                  numberOfLines={1}
+                  allowFontScaling={false}
+                  className="tracking-[-0.2px]"
+                >
                   {t(`common.tabs.${name}`)}
                 </Text>
               </Touchable>

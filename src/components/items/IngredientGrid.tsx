@@ -7,8 +7,8 @@ import type { Ingredient } from '@/types/item';
 
 import { ItemIcon } from './ItemIcon';
 import { QuantityText } from './QuantityText';
+import { FittedText } from '../ui/FittedText';
 import { IconTile } from '../ui/IconTile';
-import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 function IngredientCell({ itemId, quantity }: Ingredient): ReactNode {
@@ -26,7 +26,7 @@ function IngredientCell({ itemId, quantity }: Ingredient): ReactNode {
         <ItemIcon item={item} />
       )}
       <View className="flex-1">
-        <Text variant="label">{name}</Text>
+        <FittedText variant="label">{name}</FittedText>
         <QuantityText quantity={quantity} variant="secondary" />
       </View>
     </Touchable>

@@ -13,6 +13,7 @@ import { ItemIcon } from './ItemIcon';
 import { KeepHints } from '../keep/KeepHints';
 import { KeepLabelChip } from '../keep/KeepLabelChip';
 import { KeepReason } from '../keep/KeepReason';
+import { FittedText } from '../ui/FittedText';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
@@ -46,8 +47,8 @@ export function ItemRow({ item, isReasonVisible = false, detail }: ItemRowProps)
       <View className="flex-row items-center gap-3">
         <ItemIcon item={item} size={52} />
         <View className="flex-1 gap-0.5">
-          <Text variant="row">{localizeText(item.name)}</Text>
-          <Text variant="secondary">
+          <FittedText variant="row">{localizeText(item.name)}</FittedText>
+          <FittedText variant="secondary">
             {item.rarity && (
               <Text variant="secondary" color={item.rarity}>
                 {t(`terms.rarities.${item.rarity}`)}
@@ -55,14 +56,14 @@ export function ItemRow({ item, isReasonVisible = false, detail }: ItemRowProps)
             )}
             {item.rarity && ' · '}
             {detail ?? translateTerm('terms.categories', item.category)}
-          </Text>
+          </FittedText>
           {isNarrow && (
             <View className="mt-0.5 flex-row items-center justify-between gap-2">
               {labelAndValue}
             </View>
           )}
         </View>
-        {!isNarrow && <View className="items-end gap-1">{labelAndValue}</View>}
+        {!isNarrow && <View className="max-w-[120px] items-end gap-1">{labelAndValue}</View>}
       </View>
       {(isReasonVisible || hasConflict) && (
         <View className="gap-0.5 border-t border-foreground/5 px-1 pt-2">

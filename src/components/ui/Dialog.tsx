@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 
+import { FittedText } from './FittedText';
 import { Text } from './Text';
 
 export type DialogProps = { isOpen: boolean; title: string; message?: string; onClose(): void };
@@ -30,9 +31,9 @@ export function Dialog({
         >
           <View className="w-full max-w-[420px] gap-3 self-center rounded-card border border-foreground/10 bg-surface p-5">
             <View className="gap-2 pb-1">
-              <Text variant="title" role="heading">
+              <FittedText variant="title" role="heading">
                 {title}
-              </Text>
+              </FittedText>
               {message !== undefined && <Text color="muted">{message}</Text>}
             </View>
             {children}

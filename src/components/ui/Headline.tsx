@@ -1,30 +1,21 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
-import { estimateWordWidth } from '@/utils/estimateWordWidth';
+import { FittedText } from './FittedText';
+import type { TextVariant } from './Text';
 
-import { Text, type TextVariant } from './Text';
-
-/** The screen margins plus the picture beside the headline. */
-const RESERVED_WIDTH = 156;
-
-const SIZES: { variant: TextVariant; fontSize: number; maxTextLength: number }[] = [
-  { variant: 'display', fontSize: 26, maxTextLength: 32 },
-  { variant: 'title', fontSize: 22, maxTextLength: 44 },
+const SIZES: { variant: TextVariant; maxTextLength: number }[] = [
+  { variant: 'display', maxTextLength: 32 },
+  { variant: 'title', maxTextLength: 44 },
 ];
 
 type HeadlineProps = { text: string };
 
-/** The name on a detail screen, in the largest size at which its longest word fits on a line. */
+/** The name on a detail screen. A longer name uses a smaller type size. */
 export function Headline({ text }: HeadlineProps): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
-  const maxFontSize = (width - RESERVED_WIDTH) / (estimateWordWidth(text) * fontScale);
-  const size = SIZES.find(
-    ({ fontSize, maxTextLength }) => fontSize <= maxFontSize && text.length <= maxTextLength,
-  );
+  const size = SIZES.find(({ maxTextLength }) => text.length <= maxTextLength);
   return (
-    <Text role="heading" variant={size?.variant ?? 'heading'}>
+    <FittedText role="heading" variant={size?.variant ?? 'heading'}>
       {text}
-    </Text>
+    </FittedText>
   );
 }

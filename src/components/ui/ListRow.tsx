@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { FittedText } from './FittedText';
 import { Icon } from './Icon';
-import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 type ListRowProps = {
@@ -33,9 +33,9 @@ export function ListRow({
     <>
       {leading}
       <View className="flex-1">
-        <Text variant="row">{title}</Text>
+        <FittedText variant="row">{title}</FittedText>
         {typeof subtitle === 'string'
-          ? subtitle !== '' && <Text variant="secondary">{subtitle}</Text>
+          ? subtitle !== '' && <FittedText variant="secondary">{subtitle}</FittedText>
           : subtitle}
       </View>
       {trailing}

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { ColorName } from '@/constants/theme';
+import { estimateTextWidth } from '@/utils/estimateTextWidth';
 
 import { SlidingIndicator } from './SlidingIndicator';
-import { Text } from './Text';
+import { Text, TEXT_VARIANTS } from './Text';
 import { Touchable } from './Touchable';
 
 type Segment<Value> = { value: Value; label: string; detail?: string; detailColor?: ColorName };
@@ -15,8 +16,10 @@ type SegmentedControlProps<Value> = {
   onChange(value: NoInfer<Value>): void;
 };
 
-/** Segments are equally wide, so beyond this length of longest label × segment count the text shrinks. */
-const MAX_REGULAR_CHARACTER_COUNT = 30;
+/** The screen margins plus the padding of an enclosing card. */
+const RESERVED_WIDTH = 64;
+/** The space beside a label for its `detail` or its padding. */
+const LABEL_MARGIN_EM = 2.5;
 
 export function SegmentedControl<Value extends string | number>({
   segments,
@@ -24,14 +27,25 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   const selectedIndex = segments.findIndex((segment) => segment.value === value);
-  const characterCount = Math.max(...segments.map(({ label }) => label.length)) * segments.length;
-  const variant = characterCount > MAX_REGULAR_CHARACTER_COUNT ? 'caption' : 'label';
+  const { width } = useWindowDimensions();
+  const widestEm = Math.max(
+    ...segments.map(
+      ({ label, detail }) => estimateTextWidth(label) + (detail ? LABEL_MARGIN_EM : 0),
+    ),
+  );
+  // If equal segments would wrap a label, the text is smaller and each segment is sized by its label.
+  const isCompact =
+    widestEm * TEXT_VARIANTS.label.fontSize * segments.length > width - RESERVED_WIDTH;
+  const variant = isCompact ? 'caption' : 'label';
+  const getWeight = ({ label }: Segment<Value>): number =>
+    isCompact ? estimateTextWidth(label) + LABEL_MARGIN_EM : 1;
+
   return (
     <View role="tablist" className="flex-row rounded-control bg-foreground/10 px-1">
       <View className="absolute inset-1">
         <SlidingIndicator
           selectedIndex={selectedIndex}
-          segmentCount={segments.length}
+          segmentWeights={segments.map(getWeight)}
           borderRadius={12}
         />
       </View>
@@ -42,7 +56,8 @@ export function SegmentedControl<Value extends string | number>({
           aria-label={segment.detail ? `${segment.label} ${segment.detail}` : segment.label}
           aria-selected={segment.value === value}
           onPress={() => onChange(segment.value)}
-          className="min-h-11 flex-1 justify-center py-1.5"
+          className="min-h-11 justify-center py-1.5"
+          style={{ flex: getWeight(segment) }}
         >
           <Text variant={variant} maxFontSizeMultiplier={1.15} className="text-center">
             {segment.label}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { useLocale } from '@/hooks/useLocale';
 
+import { FittedText } from './FittedText';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -13,9 +14,9 @@ export function SheetHeader({ title, subtitle, onClose }: SheetHeaderProps): Rea
   return (
     <View className="-mr-2 flex-row items-center gap-2">
       <View className="flex-1">
-        <Text variant="title" role="heading">
+        <FittedText variant="title" role="heading">
           {title}
-        </Text>
+        </FittedText>
         {subtitle !== undefined && <Text variant="secondary">{subtitle}</Text>}
       </View>
       <IconButton

@@ -1,20 +1,27 @@
+import sum from 'lodash/sum';
 import type { ReactNode } from 'react';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { TIMING_CONFIG } from '@/constants/motion';
 import { applyOpacity } from '@/constants/theme';
 
-type SlidingIndicatorProps = { selectedIndex: number; segmentCount: number; borderRadius: number };
+type SlidingIndicatorProps = {
+  selectedIndex: number;
+  segmentWeights: number[];
+  borderRadius: number;
+};
 
-/** Highlights one of the equally wide segments of its parent, and slides when the selection changes. */
+/** Highlights the selected segment of its parent. Segment widths are proportional to `segmentWeights`. */
 export function SlidingIndicator({
   selectedIndex,
-  segmentCount,
+  segmentWeights,
   borderRadius,
 }: SlidingIndicatorProps): ReactNode {
-  const widthPercent = 100 / segmentCount;
+  const percentPerWeight = 100 / sum(segmentWeights);
+  const leftPercent = sum(segmentWeights.slice(0, selectedIndex)) * percentPerWeight;
+  const widthPercent = (segmentWeights[selectedIndex] ?? 0) * percentPerWeight;
   const positionStyle = useAnimatedStyle(() => ({
-    left: withTiming(`${selectedIndex * widthPercent}%`, TIMING_CONFIG),
+    left: withTiming(`${leftPercent}%`, TIMING_CONFIG),
   }));
   return (
     <Animated.View

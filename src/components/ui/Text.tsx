@@ -3,35 +3,45 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 
 import { type ColorName, COLORS } from '@/constants/theme';
 
-const VARIANTS = {
-  hero: { classes: 'font-bold text-[32px] leading-[38px]', color: 'foreground' },
+export const MAX_FONT_SCALE = 1.5;
+
+export const TEXT_VARIANTS = {
+  hero: { fontSize: 32, classes: 'font-bold leading-[38px]', color: 'foreground' },
   display: {
-    classes: 'font-bold text-[26px] leading-[30px] tracking-[-0.5px]',
+    fontSize: 26,
+    classes: 'font-bold leading-[30px] tracking-[-0.5px]',
     color: 'foreground',
   },
-  title: { classes: 'font-bold text-[22px] leading-[27px] tracking-[-0.3px]', color: 'foreground' },
-  heading: { classes: 'font-bold text-[18px] leading-[23px]', color: 'foreground' },
+  title: {
+    fontSize: 22,
+    classes: 'font-bold leading-[27px] tracking-[-0.3px]',
+    color: 'foreground',
+  },
+  heading: { fontSize: 18, classes: 'font-bold leading-[23px]', color: 'foreground' },
   row: {
-    classes: 'font-semibold text-[16px] leading-[20px] tracking-[-0.1px]',
+    fontSize: 16,
+    classes: 'font-semibold leading-[20px] tracking-[-0.1px]',
     color: 'foreground',
   },
-  body: { classes: 'font-regular text-[15px] leading-[22px]', color: 'foreground' },
-  label: { classes: 'font-semibold text-[14px] leading-[18px]', color: 'foreground' },
+  body: { fontSize: 15, classes: 'font-regular leading-[22px]', color: 'foreground' },
+  label: { fontSize: 14, classes: 'font-semibold leading-[18px]', color: 'foreground' },
   secondary: {
-    classes: 'font-medium text-[13px] leading-[18px] tracking-[-0.1px]',
+    fontSize: 13,
+    classes: 'font-medium leading-[18px] tracking-[-0.1px]',
     color: 'muted',
   },
-  caption: { classes: 'font-semibold text-[12px] leading-[16px]', color: 'foreground' },
-  micro: { classes: 'font-semibold text-[11px] leading-[13px]', color: 'foreground' },
+  caption: { fontSize: 12, classes: 'font-semibold leading-[16px]', color: 'foreground' },
+  micro: { fontSize: 11, classes: 'font-semibold leading-[13px]', color: 'foreground' },
   section: {
-    classes: 'font-semibold text-[12px] uppercase leading-[16px] tracking-[0.8px]',
+    fontSize: 12,
+    classes: 'font-semibold uppercase leading-[16px] tracking-[0.8px]',
     color: 'muted',
   },
-} satisfies Record<string, { classes: string; color: ColorName }>;
+} satisfies Record<string, { fontSize: number; classes: string; color: ColorName }>;
 
-export type TextVariant = keyof typeof VARIANTS;
+export type TextVariant = keyof typeof TEXT_VARIANTS;
 
-type TextProps = NativeTextProps & {
+export type TextProps = NativeTextProps & {
   variant?: TextVariant;
   color?: ColorName;
   /** Uses tabular figures, so that the width does not change with the digits. */
@@ -46,13 +56,13 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactNode {
-  const { classes, color: defaultColor } = VARIANTS[variant];
+  const { fontSize, classes, color: defaultColor } = TEXT_VARIANTS[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={1.5}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       className={`${classes} ${className}`}
       style={[
-        { color: COLORS[color ?? defaultColor] },
+        { fontSize, color: COLORS[color ?? defaultColor] },
         isNumeric && { fontVariant: ['tabular-nums'] },
         style,
       ]}

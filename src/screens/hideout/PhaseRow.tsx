@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { TrackGoalButton } from '@/components/goals/TrackGoalButton';
+import { FittedText } from '@/components/ui/FittedText';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -69,9 +70,9 @@ export function PhaseRow({
           className="min-h-14 flex-1 flex-row items-center gap-2 py-2.5 pr-1"
         >
           <View className="flex-1">
-            <Text variant="row" color={isDone ? 'muted' : 'foreground'}>
+            <FittedText variant="row" color={isDone ? 'muted' : 'foreground'}>
               {localizeText(phase.name)}
-            </Text>
+            </FittedText>
             <Text variant="secondary">
               {joinDetails(
                 t('hideout.projects.phase', { phase: phase.phase }),

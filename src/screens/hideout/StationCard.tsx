@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
+import { FittedText } from '@/components/ui/FittedText';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
-import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { getStationPlan } from '@/domain/hideout/stationPlan';
 import { useKeepSelector } from '@/hooks/useKeepDecisions';
@@ -49,9 +49,9 @@ export function StationCard({ station, isExpanded, onToggle }: StationCardProps)
         {picture}
         <View className="flex-1 gap-0.5">
           <View className="flex-row items-center gap-1.5">
-            <Text variant="row" className="flex-1">
+            <FittedText variant="row" className="flex-1">
               {name}
-            </Text>
+            </FittedText>
             <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="muted" size={20} />
           </View>
           {/* Reserves the height of a chip, so that the steppers do not move when one appears. */}

@@ -5,6 +5,7 @@ import { GoalProgress } from '@/components/goals/GoalProgress';
 import { ItemIcon } from '@/components/items/ItemIcon';
 import { Badge } from '@/components/ui/Badge';
 import { CornerGlow } from '@/components/ui/CornerGlow';
+import { FittedText } from '@/components/ui/FittedText';
 import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
@@ -49,7 +50,7 @@ function GoalOverview({
           <Text variant="section" color="primary">
             {t('home.closestGoal')}
           </Text>
-          <Text variant="title">{goalName}</Text>
+          <FittedText variant="title">{goalName}</FittedText>
         </View>
         {missingItems.slice(0, pictureCount).map(({ itemId, missingQuantity }) => (
           <View key={itemId} aria-hidden>

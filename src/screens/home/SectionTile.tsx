@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { FittedText } from '@/components/ui/FittedText';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -28,9 +29,9 @@ export function SectionTile({ section, summary }: SectionTileProps): ReactNode {
       className="min-w-[104px] grow basis-[30%] rounded-row bg-surface py-2.5 pl-3 pr-1.5"
     >
       <Icon name={section.icon} color={section.color} size={24} />
-      <Text variant="label" maxFontSizeMultiplier={1.1} className="mt-1">
+      <FittedText variant="label" maxFontSizeMultiplier={1.1} className="mt-1">
         {title}
-      </Text>
+      </FittedText>
       <Text variant="secondary" maxFontSizeMultiplier={1.1}>
         {summary}
       </Text>

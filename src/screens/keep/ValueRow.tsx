@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { KeepHints } from '@/components/keep/KeepHints';
+import { KeepLabelChip } from '@/components/keep/KeepLabelChip';
 import { KeepReason } from '@/components/keep/KeepReason';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
@@ -26,8 +27,13 @@ export function ValueRow({ item, coveredShortfalls }: ValueRowProps): ReactNode 
         className="gap-2 p-2.5"
       >
         <View className="flex-row items-center gap-1">
-          <KeepItemSummary item={item} isLabelVisible={isSurplusOnly}>
+          <KeepItemSummary item={item}>
             <KeepReason item={item} />
+            {isSurplusOnly && (
+              <View className="items-start pt-1">
+                <KeepLabelChip item={item} />
+              </View>
+            )}
           </KeepItemSummary>
           <Icon name="chevron-right" color="muted" size={20} />
         </View>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { FittedText } from '@/components/ui/FittedText';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { countRequiredObjectives } from '@/domain/quests/objectiveProgress';
@@ -43,7 +44,7 @@ export function QuestRow({ quest }: QuestRowProps): ReactNode {
       className="min-h-[62px] flex-row items-center gap-3 px-4 py-3"
     >
       <View className="flex-1">
-        <Text variant="row">{localizeText(quest.name)}</Text>
+        <FittedText variant="row">{localizeText(quest.name)}</FittedText>
         <Text variant="secondary">{formatSubtitle()}</Text>
       </View>
       <QuestStatusChip status={status} />

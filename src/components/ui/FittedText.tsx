@@ -1,0 +1,37 @@
+import clamp from 'lodash/clamp';
+import isString from 'lodash/isString';
+import { Children, type ReactNode, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { estimateWordWidth } from '@/utils/estimateWordWidth';
+
+import { MAX_FONT_SCALE, Text, TEXT_VARIANTS, type TextProps } from './Text';
+
+const MIN_FONT_SIZE = 11;
+/** Allows for a word with wider glyphs than the estimate assumes. */
+const WIDTH_TOLERANCE_EM = 0.3;
+
+type FittedTextProps = Omit<TextProps, 'style' | 'onLayout'>;
+
+/**
+ * Text whose font shrinks until its longest word fits on a line, instead of breaking inside the word.
+ * Its width must not depend on its content: stretch it in a column, or give it `flex-1` in a row.
+ */
+export function FittedText({ variant = 'body', ...props }: FittedTextProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const [width, setWidth] = useState(Infinity);
+
+  const appliedScale = Math.min(fontScale, props.maxFontSizeMultiplier ?? MAX_FONT_SCALE);
+  const text = Children.toArray(props.children).filter(isString).join('');
+  const wordWidthEm = estimateWordWidth(text) + WIDTH_TOLERANCE_EM;
+  const fittingSize = Math.floor(width / (wordWidthEm * appliedScale));
+  return (
+    <Text
+      variant={variant}
+      style={{ fontSize: clamp(fittingSize, MIN_FONT_SIZE, TEXT_VARIANTS[variant].fontSize) }}
+      // A screen that another one covers can report a zero width.
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
+      {...props}
+    />
+  );
+}
