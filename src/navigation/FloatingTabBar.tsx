@@ -10,9 +10,9 @@ import { SlidingIndicator } from '@/components/ui/SlidingIndicator';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { COLORS, SPACING } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useLocale } from '@/hooks/useLocale';
 import type { TabParams } from '@/types/navigation';
-import { useIsNarrow } from '@/hooks/useIsNarrow';
 
 const TAB_ICONS: Record<keyof TabParams, IconName> = {
   Home: 'view-grid-outline',
@@ -34,7 +34,7 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
     >
       <View
         className="rounded-full border border-foreground/5 bg-raised p-1"
-        style={{ boxShadow: `0 40px 24px 40px ${COLORS.background}` }}
+        style={{ boxShadow: `0 48px 24px 40px ${COLORS.background}` }}
       >
         <View role="tablist" className="flex-row">
           <SlidingIndicator

@@ -63,7 +63,7 @@ export function ItemRow({ item, isReasonVisible = false, detail }: ItemRowProps)
             </View>
           )}
         </View>
-        {!isNarrow && <View className="max-w-[120px] items-end gap-1">{labelAndValue}</View>}
+        {!isNarrow && <View className="items-end gap-1">{labelAndValue}</View>}
       </View>
       {(isReasonVisible || hasConflict) && (
         <View className="gap-0.5 border-t border-foreground/5 px-1 pt-2">

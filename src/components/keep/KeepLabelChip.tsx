@@ -17,7 +17,7 @@ export function KeepLabelChip({ item }: KeepLabelChipProps): ReactNode {
     <Chip
       {...KEEP_LABEL_STYLES[decision.label ?? 'unknown']}
       label={formatKeepLabel(decision, locale)}
-      className="max-w-[140px] shrink"
+      className="max-w-[140px]"
     />
   );
 }

@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { applyOpacity, type ColorName } from '@/constants/theme';
 
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+
+/** In a shorter window the illustration is half the size, so that the action stays in view. */
+const MIN_REGULAR_HEIGHT = 700;
 
 export type EmptyStateProps = {
   icon: IconName;
@@ -22,16 +25,18 @@ export function EmptyState({
   message,
   action,
 }: EmptyStateProps): ReactNode {
+  const isShort = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  const ringClasses = `rounded-full ${isShort ? 'p-1.5' : 'p-4'}`;
   const ringStyle = { backgroundColor: applyOpacity(color, 0.05) };
   return (
-    <View className="items-center gap-2 px-5 py-8">
-      <View className="mb-2 rounded-full p-4" style={ringStyle}>
-        <View className="rounded-full p-3.5" style={ringStyle}>
+    <View className={`items-center gap-2 px-5 ${isShort ? 'py-2' : 'py-8'}`}>
+      <View className={`mb-2 ${ringClasses}`} style={ringStyle}>
+        <View className={ringClasses} style={ringStyle}>
           <View
-            className="h-[100px] w-[100px] items-center justify-center rounded-full"
+            className={`items-center justify-center rounded-full ${isShort ? 'h-14 w-14' : 'h-24 w-24'}`}
             style={ringStyle}
           >
-            <Icon name={icon} color={color} size={48} />
+            <Icon name={icon} color={color} size={isShort ? 30 : 48} />
           </View>
         </View>
       </View>

@@ -16,8 +16,9 @@ export function BuildLevelBanner({ station, level }: BuildLevelBannerProps): Rea
   const titleKey = level.coinCost === undefined ? 'hideout.build.ready' : 'hideout.level';
 
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2 bg-primary/10 px-4 py-2.5">
-      <View className="items-start">
+    <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2 bg-primary/10 px-4 py-2.5">
+      {/* Takes the spare width, so the button stretches only after it wraps. */}
+      <View className="grow-[100] items-start">
         <Text variant="label" color="primary">
           {t(titleKey, { level: level.level })}
         </Text>

@@ -35,7 +35,7 @@ export function BuildLevelButton({ station, level }: BuildLevelButtonProps): Rea
       label={t('hideout.build.action')}
       accessibilityLabel={t('hideout.build.actionFor', { name })}
       onPress={handleBuild}
-      className="max-w-full"
+      className="max-w-full grow"
     />
   );
 }

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { FittedText } from '@/components/ui/FittedText';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Section } from '@/components/ui/Section';
-import { Text } from '@/components/ui/Text';
 import type { HideoutPlan } from '@/domain/hideout/hideoutPlan';
 import { useLocale } from '@/hooks/useLocale';
 
@@ -32,9 +32,9 @@ export function BuildableLevelsSection({
               className="flex-row flex-wrap items-center justify-end gap-x-3 gap-y-2 px-4 py-2.5"
             >
               <StationPicture station={station} size={40} />
-              <Text variant="row" className="min-w-[110px] flex-1">
+              <FittedText variant="row" className="min-w-[110px] flex-1">
                 {formatLevelName(station, level.level, locale)}
-              </Text>
+              </FittedText>
               <BuildLevelButton station={station} level={level} />
             </View>
           ))}

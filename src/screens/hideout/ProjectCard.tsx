@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { GOAL_STYLES } from '@/components/goals/goalStyles';
 import { Chip } from '@/components/ui/Chip';
 import { ExpandableText } from '@/components/ui/ExpandableText';
+import { FittedText } from '@/components/ui/FittedText';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { SwitchRow } from '@/components/ui/SwitchRow';
@@ -75,9 +76,9 @@ export function ProjectCard({ project, isLinked }: ProjectCardProps): ReactNode 
               size={48}
             />
             <View className="flex-1 gap-0.5">
-              <Text variant="heading" role="heading">
+              <FittedText variant="heading" role="heading">
                 {name}
-              </Text>
+              </FittedText>
               {renderStatus()}
             </View>
           </View>

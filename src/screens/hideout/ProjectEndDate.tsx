@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Text } from '@/components/ui/Text';
 import { MINUTE_MS } from '@/constants/time';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useLocale } from '@/hooks/useLocale';
 import { useNow } from '@/hooks/useNow';
 import type { Project } from '@/types/hideout';
@@ -14,18 +15,21 @@ type ProjectEndDateProps = Pick<Project, 'endsAt'>;
 
 export function ProjectEndDate({ endsAt }: ProjectEndDateProps): ReactNode {
   const { t, formatDate, formatTime } = useLocale();
+  const isNarrow = useIsNarrow();
   const nowMs = useNow(MINUTE_MS);
   if (!endsAt) return <Text variant="secondary">{t('hideout.projects.noEndDate')}</Text>;
 
   const dayCount = differenceInCalendarDays(endsAt, nowMs);
+  const parts =
+    dayCount > 0
+      ? [
+          t('hideout.projects.endsOn', { date: formatDate(endsAt) }),
+          t('hideout.projects.daysLeft', { count: dayCount }),
+        ]
+      : [t('hideout.projects.endsToday', { time: formatTime(endsAt) })];
   return (
     <Text variant="secondary" color={dayCount <= WARNING_DAY_COUNT ? 'warning' : 'muted'}>
-      {dayCount > 0
-        ? joinDetails(
-            t('hideout.projects.endsOn', { date: formatDate(endsAt) }),
-            t('hideout.projects.daysLeft', { count: dayCount }),
-          )
-        : t('hideout.projects.endsToday', { time: formatTime(endsAt) })}
+      {isNarrow ? parts.join('\n') : joinDetails(...parts)}
     </Text>
   );
 }

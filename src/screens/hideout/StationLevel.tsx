@@ -12,7 +12,7 @@ import type { StationPlan } from '@/domain/hideout/stationPlan';
 import { useLocale } from '@/hooks/useLocale';
 import type { HideoutLevel, HideoutStation } from '@/types/hideout';
 
-import { BuildLevelBanner } from './BuildLevelBanner';
+import { BuildLevelButton } from './BuildLevelButton';
 import { CostList } from './CostList';
 import { formatLevelName } from './formatLevelName';
 import { UnlocksRow } from './UnlocksRow';
@@ -87,8 +87,8 @@ export function StationLevel({
         />
       )}
       {plan.buildableLevel?.level === level && (
-        <View className="mx-2 my-1.5 overflow-hidden rounded-row">
-          <BuildLevelBanner station={station} level={plan.buildableLevel} />
+        <View className="mx-4 my-2">
+          <BuildLevelButton station={station} level={plan.buildableLevel} />
         </View>
       )}
       <UnlocksRow title={levelName} unlocks={unlocks} />

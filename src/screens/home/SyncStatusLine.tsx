@@ -26,7 +26,7 @@ export function SyncStatusLine(): ReactNode {
         color={isCurrent ? 'primary' : 'muted'}
         size={14}
       />
-      <Text variant="secondary" className="shrink text-center">
+      <Text variant="secondary" className="shrink">
         {joinDetails(syncText, patch && t('sync.patch', { patch }))}
       </Text>
     </View>

@@ -5,8 +5,8 @@ import { ItemIcon } from '@/components/items/ItemIcon';
 import { QuantityText } from '@/components/items/QuantityText';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
+import { FittedText } from '@/components/ui/FittedText';
 import { StepperField } from '@/components/ui/StepperField';
-import { Text } from '@/components/ui/Text';
 import { MAX_QUANTITY } from '@/constants/limits';
 import { computeCraftCost } from '@/domain/goals/craftCost';
 import { setGoalTracked } from '@/domain/goals/trackedGoals';
@@ -22,9 +22,9 @@ function CostRow({ itemId, quantity }: Ingredient): ReactNode {
   return (
     <View accessible className="flex-row items-center gap-3">
       <ItemIcon item={item} size={32} />
-      <Text variant="label" className="flex-1">
+      <FittedText variant="label" className="flex-1">
         {name}
-      </Text>
+      </FittedText>
       <QuantityText quantity={quantity} variant="label" />
     </View>
   );

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { ItemIcon } from '@/components/items/ItemIcon';
+import { FittedText } from '@/components/ui/FittedText';
 import { Icon } from '@/components/ui/Icon';
 import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
@@ -67,9 +68,9 @@ export function ObjectiveRow({ questId, objective, isEditable }: ObjectiveRowPro
           />
         </View>
         <View className="flex-1">
-          <Text variant="label" color={isFinished ? 'muted' : 'foreground'}>
+          <FittedText variant="label" color={isFinished ? 'muted' : 'foreground'}>
             {text}
-          </Text>
+          </FittedText>
           {details !== '' && <Text variant="secondary">{details}</Text>}
         </View>
       </Touchable>

@@ -14,6 +14,7 @@ import {
   listUnlockedDescendants,
   type QuestStatus,
 } from '@/domain/quests/questStatus';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useLocale } from '@/hooks/useLocale';
 import { useToast } from '@/hooks/useToast';
 import { updateProgress, useProgressStore } from '@/stores/progressStore';
@@ -29,6 +30,7 @@ type QuestActionsProps = { quest: Quest; status: QuestStatus };
 export function QuestActions({ quest, status }: QuestActionsProps): ReactNode {
   const { t, localizeText } = useLocale();
   const { showUndo } = useToast();
+  const isNarrow = useIsNarrow();
   const context = useQuestContext();
   const [openDialog, setOpenDialog] = useState<'prerequisites' | 'reopen'>();
   const hasRequiredItem = useProgressStore((progress) =>
@@ -98,7 +100,7 @@ export function QuestActions({ quest, status }: QuestActionsProps): ReactNode {
   return (
     <>
       {buttonsByStatus[status].map((button) => (
-        <Button key={button.label} className="flex-1" {...button} />
+        <Button key={button.label} className={isNarrow ? 'shrink grow' : 'flex-1'} {...button} />
       ))}
       {openDialog === 'prerequisites' && (
         <ConfirmDialog

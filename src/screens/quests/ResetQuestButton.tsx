@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { resetQuest } from '@/domain/quests/questActions';
@@ -14,6 +15,7 @@ export function ResetQuestButton({ quest }: ResetQuestButtonProps): ReactNode {
   const { showUndo } = useToast();
 
   function handleReset(): void {
+    Keyboard.dismiss();
     const undoChange = updateProgress((progress) => resetQuest(progress, quest.id));
     showUndo(t('quests.resetToast', { name: localizeText(quest.name) }), undoChange);
   }
