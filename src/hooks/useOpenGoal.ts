@@ -3,7 +3,7 @@ import type { TrackedGoal } from '@/types/progress';
 import { useOpenScreen } from './useOpenScreen';
 
 /** Returns a function that opens the screen of the game record that a goal refers to. */
-export function useOpenGoal(): (goal: TrackedGoal) => void {
+export function useOpenGoal(): (goal: Pick<TrackedGoal, 'kind' | 'refId'>) => void {
   const openScreen = useOpenScreen();
   return ({ kind, refId }) => {
     if (kind === 'quest') openScreen('QuestDetail', { questId: refId });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { queryKeepRow, searchKeepTab } from '../support/keepList';
-import { pressRole, renderApp } from '../support/renderApp';
+import { pressElement, pressRole, renderApp } from '../support/renderApp';
 
 const progress = {
   demandScope: 'tracked',
@@ -55,4 +55,12 @@ it('offers to choose a goal when nothing is tracked', async () => {
   await pressRole('button', 'Choose a goal');
 
   expect(screen.getByRole('heading', { name: 'No tracked goals' })).toBeOnTheScreen();
+});
+
+it('opens the goal that a row names', async () => {
+  await renderApp({ path: '/keep', progress });
+
+  await pressElement(screen.getAllByRole('link', { name: 'Armory 1' })[0]);
+
+  expect(screen.getByTestId('station-level-armory-1')).toBeOnTheScreen();
 });

@@ -27,7 +27,7 @@ export function GameDataRow(): ReactNode {
             label={t('settings.syncNow')}
             variant="secondary"
             size="small"
-            isLoading={isFetching}
+            isDisabled={isFetching}
             onPress={() => datasetSync.syncDatasets(LAUNCH_DATASETS)}
             className="my-2.5 max-w-[50%]"
           />
