@@ -967,7 +967,7 @@ export const de = {
     general: 'Allgemein',
     language: 'Sprache',
     gameData: 'Spieldaten',
-    syncNow: 'Synchronisieren',
+    syncNow: 'Jetzt laden',
     neverSynced: 'Noch nie vollständig synchronisiert',
     sourceStatus: {
       ok: 'Aktuell',
