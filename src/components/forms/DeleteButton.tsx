@@ -5,7 +5,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { IconButton } from '../ui/IconButton';
 
-type DeleteButtonProps = {
+export type DeleteButtonProps = {
   accessibilityLabel: string;
   dialogTitle: string;
   dialogMessage: string;

@@ -4,11 +4,9 @@ import { type ReactNode, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { shallow } from 'zustand/shallow';
 
-import { DeleteButton } from '@/components/forms/DeleteButton';
+import { FormScreen } from '@/components/forms/FormScreen';
 import type { FormScrollViewHandle } from '@/components/forms/FormScrollView';
 import { UnsavedChangesDialog } from '@/components/forms/UnsavedChangesDialog';
-import { Screen } from '@/components/Screen';
-import { Button } from '@/components/ui/Button';
 import {
   type ExpeditionFormErrors,
   type ExpeditionFormValues,
@@ -74,28 +72,18 @@ export function ExpeditionEditor({
     guard.leaveScreen();
   }
 
+  const deletion = {
+    accessibilityLabel: t('expeditions.deletion.action'),
+    dialogTitle: t('expeditions.deletion.title'),
+    dialogMessage: t('expeditions.deletion.message'),
+    onDelete: handleDelete,
+  };
   return (
-    <Screen
+    <FormScreen
       title={isNew ? t('expeditions.log') : t('expeditions.edit')}
-      headerRight={
-        !isNew && (
-          <DeleteButton
-            accessibilityLabel={t('expeditions.deletion.action')}
-            dialogTitle={t('expeditions.deletion.title')}
-            dialogMessage={t('expeditions.deletion.message')}
-            onDelete={handleDelete}
-          />
-        )
-      }
-      footer={
-        <Button
-          label={t('common.save')}
-          icon="check"
-          isLoading={isSaving}
-          onPress={submitForm}
-          className="flex-1"
-        />
-      }
+      deletion={isNew ? undefined : deletion}
+      isSaving={isSaving}
+      onSave={submitForm}
     >
       <ExpeditionFields
         formRef={formRef}
@@ -105,6 +93,6 @@ export function ExpeditionEditor({
         onChange={changeValues}
       />
       <UnsavedChangesDialog guard={guard} onDiscard={guard.leaveScreen} />
-    </Screen>
+    </FormScreen>
   );
 }

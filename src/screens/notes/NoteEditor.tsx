@@ -1,10 +1,9 @@
 import { type ReactNode, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { DeleteButton } from '@/components/forms/DeleteButton';
+import { FormScreen } from '@/components/forms/FormScreen';
 import type { FormScrollViewHandle } from '@/components/forms/FormScrollView';
 import { UnsavedChangesDialog } from '@/components/forms/UnsavedChangesDialog';
-import { Screen } from '@/components/Screen';
 import { Button } from '@/components/ui/Button';
 import { isValidBody, validateTitle } from '@/domain/notes/noteRules';
 import { useLocale } from '@/hooks/useLocale';
@@ -60,28 +59,18 @@ export function NoteEditor({ noteId, initialLink }: NoteEditorProps): ReactNode 
     deleteNote(noteId);
   }
 
+  const deletion = {
+    accessibilityLabel: t('notes.deletion.action'),
+    dialogTitle: t('notes.deletion.title'),
+    dialogMessage: t('notes.deletion.message'),
+    onDelete: handleDelete,
+  };
   return (
-    <Screen
+    <FormScreen
       title={isNew ? t('notes.newNote') : t('notes.editNote')}
-      headerRight={
-        !isNew && (
-          <DeleteButton
-            accessibilityLabel={t('notes.deletion.action')}
-            dialogTitle={t('notes.deletion.title')}
-            dialogMessage={t('notes.deletion.message')}
-            onDelete={handleDelete}
-          />
-        )
-      }
-      footer={
-        <Button
-          label={t('common.save')}
-          icon="check"
-          isLoading={isSaving}
-          onPress={submitForm}
-          className="flex-1"
-        />
-      }
+      deletion={isNew ? undefined : deletion}
+      isSaving={isSaving}
+      onSave={submitForm}
     >
       <NoteFields
         formRef={formRef}
@@ -94,6 +83,6 @@ export function NoteEditor({ noteId, initialLink }: NoteEditorProps): ReactNode 
       <UnsavedChangesDialog guard={guard} onDiscard={closeWithoutDraft}>
         <Button label={t('notes.draft.keep')} variant="secondary" onPress={guard.leaveScreen} />
       </UnsavedChangesDialog>
-    </Screen>
+    </FormScreen>
   );
 }
