@@ -5,6 +5,7 @@ import type { Expedition } from '@/types/expedition';
 
 import { createCollectionValues, createExpedition } from '../../tests/support/journal';
 import type { ListScenes, Scene } from '../support/scene';
+import { tapButton } from '../support/tapButton';
 
 const MAP_IDS = {
   sample: ['cinder_flats', 'sunken_metro', 'frostline_quarry', 'glasswood'],
@@ -27,13 +28,13 @@ const REMOVED_MAP_VALUES = {
 async function submitInvalidForm(page: Page, t: TFunction) {
   await page.getByRole('textbox', { name: t('expeditions.form.lootValue') }).fill('12.5');
   await page.getByTestId('date-field').tap();
-  await page.getByRole('button', { name: t('expeditions.calendar.nextMonth') }).tap();
+  await tapButton(page, t('expeditions.calendar.nextMonth'));
   await page
     .getByRole('radiogroup', { name: t('expeditions.form.date') })
     .getByRole('radio')
     .first()
     .tap();
-  await page.getByRole('button', { name: t('common.save'), exact: true }).tap();
+  await tapButton(page, t('common.save'));
 }
 
 export const listExpeditionScenes: ListScenes = (dataSource) => {

@@ -6,6 +6,7 @@ import type { GunLoadout } from '@/types/weapon';
 import { createProgress } from '../../tests/support/builders';
 import type { ListScenes, Scene } from '../support/scene';
 import { scrollToHeading } from '../support/scrollToHeading';
+import { tapButton } from '../support/tapButton';
 
 const FIXTURES = {
   sample: {
@@ -55,7 +56,7 @@ const AMPLIFIED_SCENES: Scene[] = [
 ];
 
 function openPicker(page: Page, t: TFunction) {
-  return page.getByRole('button', { name: t('guns.changeWeapon') }).tap();
+  return tapButton(page, t('guns.changeWeapon'));
 }
 
 async function searchWeapons(page: Page, t: TFunction, query: string) {
@@ -91,7 +92,7 @@ export const listGunScenes: ListScenes = (dataSource) => {
     createScene('guns', rifle),
     createScene('guns-four-slots', fourSlots),
     createScene('guns-tracked', rifle, async (page, t) => {
-      await page.getByRole('button', { name: t('guns.parts.track') }).tap();
+      await tapButton(page, t('guns.parts.track'));
       await scrollToHeading(page, t('guns.parts.title'));
     }),
     createScene('guns-attachments', rifle, (page) => page.getByTestId('gun-slot-muzzle').tap()),
@@ -102,9 +103,7 @@ export const listGunScenes: ListScenes = (dataSource) => {
   return [
     ...dataScenes,
     createScene('guns-picker-no-results', rifle, (page, t) => searchWeapons(page, t, 'zzzz')),
-    createScene('guns-saved-builds', rifle, (page, t) =>
-      page.getByRole('button', { name: t('builds.title') }).tap(),
-    ),
+    createScene('guns-saved-builds', rifle, (page, t) => tapButton(page, t('builds.title'))),
     createScene('guns-removed-attachments', removedAttachments),
     createScene('guns-removed-weapon', removedWeapon),
     { ...createScene('guns-discard-dialog', rifle), path: '/guns?weaponId=bellringer_i' },

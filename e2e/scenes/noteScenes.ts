@@ -1,8 +1,7 @@
-import type { Page } from '@playwright/test';
-
 import { createCollectionValues, createNote } from '../../tests/support/journal';
 import type { DataSource } from '../support/fixtures';
 import type { ListScenes, Scene } from '../support/scene';
+import { tapButton } from '../support/tapButton';
 
 const LINK_IDS = {
   sample: { map: 'harrow_docks', item: 'gear_assembly', enemy: 'lancer' },
@@ -60,10 +59,6 @@ function createPlayerValues(dataSource: DataSource) {
     ...createCollectionValues('notes', notes),
     referenceNames: { 'item:old_lantern': { englishName: 'Old Lantern', homonymIds: [] } },
   };
-}
-
-function tapButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).tap();
 }
 
 export const listNoteScenes: ListScenes = (dataSource) => {

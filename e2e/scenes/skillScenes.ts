@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { ListScenes, Scene } from '../support/scene';
+import { tapButton } from '../support/tapButton';
 
 const LONG_PRESS_MS = 1000;
 
@@ -65,10 +66,6 @@ function createPlayerValues(...builds: ReturnType<typeof createSavedBuild>[]) {
   };
 }
 
-function clickButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 export const listSkillScenes: ListScenes = (dataSource) => {
   const { ranks, otherRanks, secondRowId, topRowId } = FIXTURES[dataSource];
   const path = '/skills';
@@ -109,7 +106,7 @@ export const listSkillScenes: ListScenes = (dataSource) => {
     {
       name: 'skills-bonus',
       path,
-      prepare: (page, t) => clickButton(page, t('skills.bonus.buttonLabel', { points: 0 })),
+      prepare: (page, t) => tapButton(page, t('skills.bonus.buttonLabel', { points: 0 })),
     },
     {
       name: 'skills-patched',
@@ -121,21 +118,24 @@ export const listSkillScenes: ListScenes = (dataSource) => {
       name: 'skills-builds',
       path,
       playerValues,
-      prepare: (page, t) => clickButton(page, t('builds.title')),
+      prepare: (page, t) => tapButton(page, t('builds.title')),
     },
     {
       name: 'skills-builds-empty',
       path,
-      prepare: (page, t) => clickButton(page, t('builds.title')),
+      prepare: (page, t) => tapButton(page, t('builds.title')),
     },
     {
       name: 'skills-build-name-error',
       path,
       playerValues,
       async prepare(page, t) {
-        await clickButton(page, t('builds.title'));
-        await clickButton(page, t('builds.saveAsNew'));
-        await clickButton(page, t('common.save'));
+        await tapButton(page, t('builds.title'));
+        await tapButton(page, t('builds.saveAsNew'));
+        await page
+          .getByRole('dialog')
+          .getByRole('button', { name: t('common.save') })
+          .tap();
       },
     },
   ];

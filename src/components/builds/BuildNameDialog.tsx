@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import { MAX_BUILD_NAME_LENGTH, parseBuildName } from '@/domain/builds/buildName';
 import { useLocale } from '@/hooks/useLocale';
+import { countCharacters } from '@/utils/textLength';
 
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { TextField } from '../ui/TextField';
@@ -45,7 +46,10 @@ export function BuildNameDialog({
     >
       <TextField
         label={t('builds.nameLabel')}
-        detail={t('common.progress', { current: text.trim().length, total: MAX_BUILD_NAME_LENGTH })}
+        detail={t('forms.characterCount', {
+          current: countCharacters(text.trim()),
+          max: MAX_BUILD_NAME_LENGTH,
+        })}
         error={
           visibleError && t(`builds.nameErrors.${visibleError}`, { max: MAX_BUILD_NAME_LENGTH })
         }

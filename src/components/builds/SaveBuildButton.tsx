@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useLocale } from '@/hooks/useLocale';
 import type { BuildStore } from '@/stores/createBuildStore';
 import { playSelectionHaptic } from '@/utils/haptics';
@@ -22,10 +23,11 @@ export function SaveBuildButton<Content>({
   className,
 }: SaveBuildButtonProps<Content>): ReactNode {
   const { t } = useLocale();
+  const isNarrow = useIsNarrow();
   const { activeBuild, hasUnsavedChanges } = useBuildLibrary(buildStore);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const isSaved = activeBuild !== undefined && !hasUnsavedChanges;
-  const saveLabel = size === 'small' ? t('common.save') : t('builds.save');
+  const saveLabel = size === 'small' || isNarrow ? t('common.save') : t('builds.save');
 
   function saveBuild(): void {
     playSelectionHaptic();

@@ -9,3 +9,9 @@ it.each([
 ])('parses %j as %j', (text, expectedResult) => {
   expect(parseBuildName(text, ['Tank'])).toEqual(expectedResult);
 });
+
+it('counts a surrogate pair as one character', () => {
+  const name = '🔥'.repeat(40);
+
+  expect(parseBuildName(name, [])).toEqual({ name });
+});

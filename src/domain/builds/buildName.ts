@@ -1,3 +1,5 @@
+import { isWithinLength } from '@/utils/textLength';
+
 export const MAX_BUILD_NAME_LENGTH = 40;
 
 type BuildNameResult =
@@ -8,7 +10,7 @@ type BuildNameResult =
 export function parseBuildName(text: string, otherNames: readonly string[]): BuildNameResult {
   const name = text.trim().replace(/\s+/g, ' ');
   if (name === '') return { error: 'empty' };
-  if (name.length > MAX_BUILD_NAME_LENGTH) return { error: 'tooLong' };
+  if (!isWithinLength(name, MAX_BUILD_NAME_LENGTH)) return { error: 'tooLong' };
   if (otherNames.some((otherName) => otherName.toLowerCase() === name.toLowerCase())) {
     return { error: 'duplicate' };
   }

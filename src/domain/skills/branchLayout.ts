@@ -7,7 +7,7 @@ import type { SkillNode } from '@/types/skill';
 export const NODE_SIZE = 46;
 /** Two lines of text. */
 const LABEL_HEIGHT = 26;
-const ROW_GAP = 6;
+const ROW_GAP = 8;
 const ROW_HEIGHT = NODE_SIZE + LABEL_HEIGHT + ROW_GAP;
 const TOP_PADDING = 12;
 

@@ -1,6 +1,7 @@
 import { addMonths } from 'date-fns/addMonths';
 import { isSameDay } from 'date-fns/isSameDay';
 import { isSameMonth } from 'date-fns/isSameMonth';
+import upperFirst from 'lodash/upperFirst';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
@@ -26,7 +27,7 @@ export function Calendar({ selectedMs, nowMs, onSelectDay }: CalendarProps): Rea
           onPress={() => setMonthMs(addMonths(monthMs, -1).getTime())}
         />
         <Text variant="row" aria-live="polite" className="flex-1 text-center">
-          {formatDate(monthMs, { month: 'long', year: 'numeric' })}
+          {upperFirst(formatDate(monthMs, { month: 'long', year: 'numeric' }))}
         </Text>
         <IconButton
           icon="chevron-right"

@@ -1,5 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameYear } from 'date-fns/isSameYear';
+import upperFirst from 'lodash/upperFirst';
 
 import type { Locale } from '@/i18n/locale';
 
@@ -8,10 +9,11 @@ export function formatDay({ t, formatDate }: Locale, dayMs: number, nowMs: numbe
   const dayCount = differenceInCalendarDays(nowMs, dayMs);
   if (dayCount === 0) return t('expeditions.today');
   if (dayCount === 1) return t('expeditions.yesterday');
-  return formatDate(dayMs, {
+  const dateText = formatDate(dayMs, {
     weekday: 'long',
     day: 'numeric',
     month: 'short',
     ...(!isSameYear(dayMs, nowMs) && { year: 'numeric' }),
   });
+  return upperFirst(dateText);
 }

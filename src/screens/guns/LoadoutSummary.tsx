@@ -6,7 +6,6 @@ import { Text } from '@/components/ui/Text';
 import { countAttachments, resolveLoadout } from '@/domain/guns/loadout';
 import { useLocale } from '@/hooks/useLocale';
 import type { GunLoadout } from '@/types/weapon';
-import { joinDetails } from '@/utils/joinDetails';
 
 import { useGunCatalog } from './useGunCatalog';
 import { usePartName } from './usePartName';
@@ -20,9 +19,10 @@ export function LoadoutSummary({ loadout }: LoadoutSummaryProps): ReactNode {
   const count = countAttachments(loadout);
   return (
     <>
-      <Text variant="secondary">
-        {joinDetails(weaponName, count > 0 && t('guns.attachmentCount', { count }))}
+      <Text variant="secondary" color="foreground">
+        {weaponName}
       </Text>
+      {count > 0 && <Text variant="secondary">{t('guns.attachmentCount', { count })}</Text>}
       {!weapon && <RemovedChip />}
       {weapon && fittedAttachments.length < count && (
         <Chip

@@ -32,7 +32,9 @@ export function PartRow({ part }: PartRowProps): ReactNode {
           <Text variant="secondary" className="shrink">
             {joinDetails(
               isOwned ? t('guns.parts.owned') : sourceText,
-              goal && t('itemDetail.craftGoal.tracked', { quantity: goal.quantity }),
+              goal &&
+                goal.quantity > 1 &&
+                t('itemDetail.craftGoal.tracked', { quantity: goal.quantity }),
             )}
           </Text>
           {isOwned && <KeepLabelChip item={part} />}

@@ -44,6 +44,7 @@ export function LinkPickerSheet({ isOpen, onClose, onSelect }: LinkPickerSheetPr
           title={localizeText(name)}
           subtitle={t(`notes.link.types.${link.linkType}`)}
           leading={<NoteLinkIcon link={link} />}
+          hasChevron={false}
           onPress={() => selectLink(link)}
         />
       )}

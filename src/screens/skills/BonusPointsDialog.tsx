@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
-import { Stepper } from '@/components/ui/Stepper';
+import { StepperField } from '@/components/ui/StepperField';
 import { Text } from '@/components/ui/Text';
 import { countSpentBonusPoints } from '@/domain/skills/skillAllocation';
 import { useLocale } from '@/hooks/useLocale';
@@ -31,18 +30,13 @@ export function BonusPointsDialog({
       message={t('skills.bonus.message', { max: tree.maxBonusPoints, base: tree.basePointCap })}
       onClose={onClose}
     >
-      <View className="flex-row items-center gap-3">
-        <Text variant="row" className="flex-1">
-          {t('skills.bonus.label')}
-        </Text>
-        <Stepper
-          name={t('skills.bonus.label')}
-          value={build.bonusPoints}
-          min={spentBonusPoints}
-          max={tree.maxBonusPoints}
-          onChange={onChange}
-        />
-      </View>
+      <StepperField
+        label={t('skills.bonus.label')}
+        value={build.bonusPoints}
+        min={spentBonusPoints}
+        max={tree.maxBonusPoints}
+        onChange={onChange}
+      />
       {spentBonusPoints > 0 && (
         <Text variant="secondary">{t('skills.bonus.spent', { count: spentBonusPoints })}</Text>
       )}

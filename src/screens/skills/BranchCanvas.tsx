@@ -60,6 +60,8 @@ export function BranchCanvas({
           <GateMarker key={gate.y} {...gate} branchPoints={branchPoints} color={color} />
         ))}
       </PanZoomView>
+      {/* Separates panned content from the branch tabs without shrinking the viewport. */}
+      <View className="pointer-events-none absolute inset-x-0 top-0 h-1.5 bg-background" />
       {/* A screen reader cannot pan, so this button is how it reaches the clipped nodes. */}
       {isOverflowing && (
         <IconButton

@@ -10,8 +10,8 @@ import type { SkillNode, SkillRanks } from '@/types/skill';
 
 const GLOW_RADIUS = 38;
 const CORNER_RADIUS = 8;
-/** The distance from a prerequisite's centre up to the horizontal segment of its edges. */
-const JUNCTION_OFFSET = NODE_SIZE / 2 + 7;
+/** From a prerequisite's centre up to the horizontal segment of its edges, below a two-line label. */
+const JUNCTION_OFFSET = NODE_SIZE / 2 + 4;
 
 /** The edges between two rows share one horizontal segment, so they merge instead of crossing. */
 function buildEdgePath({ from, to }: BranchLayout['edges'][number]): string {

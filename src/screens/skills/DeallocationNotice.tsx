@@ -14,9 +14,9 @@ export function DeallocationNotice({ deallocation }: DeallocationNoticeProps): R
   const { t } = useLocale();
   const { nodeCount, refundedPoints, undoChange } = deallocation;
   return (
-    <View className="flex-row items-center gap-3">
+    <View className="flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1">
       <IconTile icon="backup-restore" color="planner" />
-      <View className="flex-1">
+      <View className="grow basis-36">
         <Text variant="row">{t('skills.freed', { count: nodeCount })}</Text>
         <Text variant="secondary">{t('skills.refunded', { count: refundedPoints })}</Text>
       </View>

@@ -16,7 +16,12 @@ export function InvalidSkillRow({ nodeId, node, refundedPoints }: InvalidSkill):
     <View accessible className="flex-row items-center gap-3">
       <IconTile icon={node?.icon ?? 'help'} color="muted" size={44} />
       <View className="flex-1 gap-1">
-        <Text variant="row">{node ? localizeText(node.name) : lastKnownName}</Text>
+        <View className="flex-row items-center gap-3">
+          <Text variant="row" className="flex-1">
+            {node ? localizeText(node.name) : lastKnownName}
+          </Text>
+          <Text variant="secondary">{t('skills.points', { count: refundedPoints })}</Text>
+        </View>
 
         {node ? (
           <Chip
@@ -29,7 +34,6 @@ export function InvalidSkillRow({ nodeId, node, refundedPoints }: InvalidSkill):
           <RemovedChip />
         )}
       </View>
-      <Text variant="secondary">{t('skills.points', { count: refundedPoints })}</Text>
     </View>
   );
 }
