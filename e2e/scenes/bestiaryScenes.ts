@@ -41,7 +41,8 @@ export const listBestiaryScenes: ListScenes = (dataSource) => {
         const downloadButton = page.getByRole('button', {
           name: t('farming.missingMaps.download'),
         });
-        await downloadButton.tap();
+        // The browser reports no Wi-Fi to the production entry, so the maps are not prefetched.
+        if (dataSource === 'recorded') await downloadButton.tap();
         await downloadButton.waitFor({ state: 'hidden' });
         await scrollToHeading(page, t('common.showOnMap'));
       },

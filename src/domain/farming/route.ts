@@ -6,8 +6,9 @@ import without from 'lodash/without';
 import type { MapPoint } from '@/types/map';
 
 import type { MapSources } from './mapRanking';
-import { isSameFloor, listCandidateStops, type RouteStop } from './routeStops';
+import { listCandidateStops, type RouteStop } from './routeStops';
 import type { SourcePoints } from './sourcePoints';
+import { isSameFloor } from '../maps/floors';
 import { getDistance } from '../maps/geometry';
 
 /** Every order of the stops is measured, so the cost grows with the factorial of this value. */

@@ -7,6 +7,7 @@ import type { Point } from '@/types/geometry';
 import type { MapPoint } from '@/types/map';
 
 import type { MapSources } from './mapRanking';
+import { isSameFloor } from '../maps/floors';
 import { getDistance } from '../maps/geometry';
 
 /** The radius that one stop covers. Neighbouring areas are about 400 map pixels apart. */
@@ -23,10 +24,6 @@ export type RouteStop = {
 };
 
 type Location = Point & { floorId?: string };
-
-export function isSameFloor(left: Location, right: Location): boolean {
-  return !left.floorId || !right.floorId || left.floorId === right.floorId;
-}
 
 function isNearby(left: Location, right: Location, radius: number): boolean {
   // The first comparison rejects most points without computing a distance.

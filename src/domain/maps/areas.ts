@@ -2,7 +2,7 @@ import minBy from 'lodash/minBy';
 
 import type { GameMap, MapArea, MapPoint } from '@/types/map';
 
-import { isOnFloor } from './floors';
+import { isSameFloor } from './floors';
 import { getDistance } from './geometry';
 
 /** Areas have a centre but no outline, so a point belongs to the nearest one within this distance. */
@@ -10,9 +10,7 @@ const MAX_AREA_DISTANCE_PX = 700;
 
 export function findArea(map: GameMap, point: MapPoint): MapArea | undefined {
   const areas = map.areas.filter(
-    (area) =>
-      (point.floorId === undefined || isOnFloor(area, point.floorId)) &&
-      getDistance(area, point) <= MAX_AREA_DISTANCE_PX,
+    (area) => isSameFloor(area, point) && getDistance(area, point) <= MAX_AREA_DISTANCE_PX,
   );
   return minBy(areas, (area) => getDistance(area, point));
 }

@@ -3,27 +3,11 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { ExpandableText } from '@/components/ui/ExpandableText';
-import { Icon, type IconName } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
-import type { ColorName } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
 import type { Enemy } from '@/types/enemy';
 
 import { EnemyHero } from './EnemyHero';
-
-type FactProps = { icon: IconName; color: ColorName; value: string; label: string };
-
-function Fact({ icon, color, value, label }: FactProps): ReactNode {
-  return (
-    <View accessible className="max-w-full">
-      <View className="flex-row items-center gap-1.5">
-        <Icon name={icon} color={color} size={16} />
-        <Text variant="row">{value}</Text>
-      </View>
-      <Text variant="secondary">{label}</Text>
-    </View>
-  );
-}
+import { EnemyStat } from './EnemyStat';
 
 type EnemyOverviewCardProps = { enemy: Enemy };
 
@@ -36,7 +20,7 @@ export function EnemyOverviewCard({ enemy }: EnemyOverviewCardProps): ReactNode 
       {(armor || estimatedHealth !== undefined) && (
         <View className="flex-row flex-wrap gap-x-7 gap-y-2 px-4 pt-3">
           {armor && (
-            <Fact
+            <EnemyStat
               icon="shield"
               color="info"
               value={t(`bestiary.armorLevels.${armor}`)}
@@ -44,7 +28,7 @@ export function EnemyOverviewCard({ enemy }: EnemyOverviewCardProps): ReactNode 
             />
           )}
           {estimatedHealth !== undefined && (
-            <Fact
+            <EnemyStat
               icon="heart"
               color="error"
               value={t('bestiary.approximateValue', { value: estimatedHealth })}

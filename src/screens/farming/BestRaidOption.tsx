@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ItemIcon } from '@/components/items/ItemIcon';
-import { MapPreview } from '@/components/maps/MapPreview';
+import { MapThumbnail } from '@/components/MapThumbnail';
 import { Badge } from '@/components/ui/Badge';
 import { ChipButton } from '@/components/ui/ChipButton';
 import { Icon } from '@/components/ui/Icon';
@@ -15,7 +15,6 @@ import { useOpenScreen } from '@/hooks/useOpenScreen';
 import { joinDetails } from '@/utils/joinDetails';
 
 import { formatRaidReasons } from './farmingText';
-import { getCenterStrip } from './getCenterStrip';
 
 const PREVIEW_ITEM_COUNT = 5;
 const PREVIEW_QUEST_COUNT = 2;
@@ -30,7 +29,7 @@ export function BestRaidOption({ option, onPress }: BestRaidOptionProps): ReactN
     <View className="gap-2 pb-3">
       <Touchable testID="best-raid-option" onPress={() => onPress()}>
         <View>
-          <MapPreview map={map} bounds={getCenterStrip(map)} className="h-32" />
+          <MapThumbnail map={map} className="h-32" />
           <SurfaceFade height={84} />
         </View>
         <View className="-mt-7 flex-row items-center gap-2 pl-4 pr-3">

@@ -2,7 +2,7 @@ import { type ReactNode, useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import { Screen } from '@/components/Screen';
-import { SearchField } from '@/components/ui/SearchField';
+import { CollapsibleSearchField } from '@/components/ui/CollapsibleSearchField';
 import { SearchToggleButton } from '@/components/ui/SearchToggleButton';
 import { useCollapsibleSearch } from '@/hooks/useCollapsibleSearch';
 import { useLocale } from '@/hooks/useLocale';
@@ -26,12 +26,7 @@ export function FarmingScreen(): ReactNode {
     >
       {search.isOpen && (
         <View className="px-4 pb-1 pt-3">
-          <SearchField
-            autoFocus
-            value={search.query}
-            onChangeText={search.setQuery}
-            placeholder={t('farming.searchPlaceholder')}
-          />
+          <CollapsibleSearchField search={search} placeholder={t('farming.searchPlaceholder')} />
         </View>
       )}
       <FarmingList query={appliedQuery} onClearQuery={() => search.setQuery('')} />

@@ -11,7 +11,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { useOpenScreen } from '@/hooks/useOpenScreen';
 
 import { formatMapReasons } from './farmingText';
-import { MapThumbnail } from './MapThumbnail';
+import { RankedMapThumbnail } from './RankedMapThumbnail';
 
 type MapSourcesRowProps = { sources: MapSources; rank: number };
 
@@ -28,7 +28,7 @@ export function MapSourcesRow({ sources, rank }: MapSourcesRowProps): ReactNode 
       <ListRow
         title={locale.localizeText(map.name)}
         subtitle={formatMapReasons(sources, locale)}
-        leading={<MapThumbnail map={map} rank={rank} />}
+        leading={<RankedMapThumbnail map={map} rank={rank} />}
         onPress={() => openScreen('MapView', { mapId: map.id, questId, enemyId })}
       />
       <View className="flex-row flex-wrap px-3 pb-1.5">

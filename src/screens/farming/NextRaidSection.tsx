@@ -18,7 +18,7 @@ import { useOpenScreen } from '@/hooks/useOpenScreen';
 
 import { BestRaidOption } from './BestRaidOption';
 import { formatRaidReasons } from './farmingText';
-import { MapThumbnail } from './MapThumbnail';
+import { RankedMapThumbnail } from './RankedMapThumbnail';
 import { RaidOptionSheet } from './RaidOptionSheet';
 
 type NextRaidSectionProps = { neededItems: readonly NeededItem[]; index: FarmingIndex };
@@ -44,7 +44,7 @@ export function NextRaidSection({ neededItems, index }: NextRaidSectionProps): R
         key={map.id}
         title={locale.localizeText(map.name)}
         subtitle={formatRaidReasons(option, locale)}
-        leading={<MapThumbnail map={map} rank={rankIndex + 1} />}
+        leading={<RankedMapThumbnail map={map} rank={rankIndex + 1} />}
         onPress={openSheet}
       />
     );

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { ScreenList } from '@/components/ScreenList';
 import { NoResultsState } from '@/components/ui/NoResultsState';
-import { SearchField } from '@/components/ui/SearchField';
+import { CollapsibleSearchField } from '@/components/ui/CollapsibleSearchField';
 import type { ResolvedOffer } from '@/domain/traders/offerIndex';
 import type { CollapsibleSearch } from '@/hooks/useCollapsibleSearch';
 import { useLocale } from '@/hooks/useLocale';
@@ -37,12 +37,7 @@ export function OfferSearch({
   return (
     <>
       <View className="px-4 py-3">
-        <SearchField
-          autoFocus
-          value={search.query}
-          onChangeText={search.setQuery}
-          placeholder={t('traders.searchPlaceholder')}
-        />
+        <CollapsibleSearchField search={search} placeholder={t('traders.searchPlaceholder')} />
       </View>
       <ScreenList
         data={sortBy(matches, ({ kind }) => kind === 'sell')}

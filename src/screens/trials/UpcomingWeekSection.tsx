@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { Card } from '@/components/ui/Card';
-import { IconTile } from '@/components/ui/IconTile';
 import { ListGroup } from '@/components/ui/ListGroup';
+import { NoticeCard } from '@/components/ui/NoticeCard';
 import { Section } from '@/components/ui/Section';
-import { Text } from '@/components/ui/Text';
 import type { TrialWeek } from '@/domain/trials/trialSchedule';
 import { useLocale } from '@/hooks/useLocale';
 
@@ -18,12 +16,7 @@ export function UpcomingWeekSection({ title, week }: UpcomingWeekSectionProps): 
   if (!week) {
     return (
       <Section title={title}>
-        <Card className="flex-row items-center gap-3 p-3">
-          <IconTile icon="calendar-question" color="muted" />
-          <Text variant="secondary" className="flex-1">
-            {t('trials.nextWeekUnknown')}
-          </Text>
-        </Card>
+        <NoticeCard icon="calendar-question" message={t('trials.nextWeekUnknown')} />
       </Section>
     );
   }
