@@ -1,3 +1,4 @@
+import { openSearch } from '../support/openSearch';
 import type { ListScenes, Scene } from '../support/scene';
 import { scrollToHeading } from '../support/scrollToHeading';
 
@@ -6,9 +7,21 @@ const FIXTURES = {
   recorded: { enemyId: 'bastion', bossId: 'queen', dropId: 'arc_alloy' },
 };
 
-const SOURCE_SCENES: Record<keyof typeof FIXTURES, Scene> = {
-  sample: { name: 'bestiary-loading', path: '/bestiary?source=delay', isLoading: true },
-  recorded: { name: 'enemy-without-data', path: '/bestiary/frigate' },
+const SOURCE_SCENES: Record<keyof typeof FIXTURES, Scene[]> = {
+  sample: [
+    { name: 'bestiary-loading', path: '/bestiary?source=delay', isLoading: true },
+    {
+      name: 'bestiary-no-results',
+      path: '/bestiary',
+      prepare: (page, t) => openSearch(page, t, 'zzzz'),
+    },
+    {
+      name: 'enemy-missing-maps',
+      path: '/bestiary/gnat?network=cellular',
+      prepare: (page, t) => scrollToHeading(page, t('common.showOnMap')),
+    },
+  ],
+  recorded: [{ name: 'enemy-without-data', path: '/bestiary/frigate' }],
 };
 
 export const listBestiaryScenes: ListScenes = (dataSource) => {
@@ -20,14 +33,6 @@ export const listBestiaryScenes: ListScenes = (dataSource) => {
       path: '/bestiary',
       prepare: (page, t) => page.getByRole('tab', { name: t('bestiary.tabs.bosses') }).tap(),
     },
-    {
-      name: 'bestiary-no-results',
-      path: '/bestiary',
-      async prepare(page, t) {
-        await page.getByRole('button', { name: t('common.search'), exact: true }).tap();
-        await page.getByRole('searchbox').fill('zzzz');
-      },
-    },
     { name: 'enemy', path: `/bestiary/${enemyId}` },
     {
       name: 'enemy-loot',
@@ -36,13 +41,12 @@ export const listBestiaryScenes: ListScenes = (dataSource) => {
     },
     {
       name: 'enemy-maps',
-      path: `/bestiary/${bossId}`,
+      path: `/bestiary/${bossId}?network=cellular`,
       async prepare(page, t) {
         const downloadButton = page.getByRole('button', {
           name: t('farming.missingMaps.download'),
         });
-        // The browser reports no Wi-Fi to the production entry, so the maps are not prefetched.
-        if (dataSource === 'recorded') await downloadButton.tap();
+        await downloadButton.tap();
         await downloadButton.waitFor({ state: 'hidden' });
         await scrollToHeading(page, t('common.showOnMap'));
       },
@@ -52,6 +56,6 @@ export const listBestiaryScenes: ListScenes = (dataSource) => {
       path: `/items/${dropId}`,
       prepare: (page, t) => scrollToHeading(page, t('bestiary.droppedBy')),
     },
-    SOURCE_SCENES[dataSource],
+    ...SOURCE_SCENES[dataSource],
   ];
 };

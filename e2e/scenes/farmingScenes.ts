@@ -1,4 +1,5 @@
 import { createProgress } from '../../tests/support/builders';
+import { openSearch } from '../support/openSearch';
 import type { ListScenes, Scene } from '../support/scene';
 import { scrollToHeading } from '../support/scrollToHeading';
 
@@ -29,13 +30,26 @@ const FIXTURES = {
   },
 };
 
-const SOURCE_SCENES: Record<keyof typeof FIXTURES, Scene> = {
-  sample: {
-    name: 'farming-guide-offline',
-    path: '/farming',
-    prepare: (page) => page.goto('/farming/scrap_metal?network=offline'),
-  },
-  recorded: { name: 'farming-guide-no-source', path: '/farming/marano_market_business_card' },
+const SOURCE_SCENES: Record<keyof typeof FIXTURES, Scene[]> = {
+  sample: [
+    {
+      name: 'farming-nothing-needed',
+      path: '/farming',
+      playerValues: { progress: createProgress({ demandScope: 'tracked' }) },
+    },
+    {
+      name: 'farming-search',
+      path: '/farming',
+      prepare: (page, t) => openSearch(page, t, 'rotor'),
+    },
+    { name: 'farming-guide-missing-maps', path: '/farming/gnat_rotor?network=cellular' },
+    {
+      name: 'farming-guide-offline',
+      path: '/farming?network=cellular',
+      prepare: (page) => page.goto('/farming/scrap_metal?network=offline'),
+    },
+  ],
+  recorded: [{ name: 'farming-guide-no-source', path: '/farming/marano_market_business_card' }],
 };
 
 export const listFarmingScenes: ListScenes = (dataSource) => {
@@ -51,11 +65,6 @@ export const listFarmingScenes: ListScenes = (dataSource) => {
       playerValues,
       prepare: (page) => page.getByTestId('best-raid-option').tap(),
     },
-    {
-      name: 'farming-nothing-needed',
-      path: '/farming',
-      playerValues: { progress: createProgress({ demandScope: 'tracked' }) },
-    },
     { name: 'farming-guide', path: `/farming/${materialId}`, playerValues, prepare: waitForRoute },
     {
       name: 'farming-guide-maps',
@@ -68,6 +77,6 @@ export const listFarmingScenes: ListScenes = (dataSource) => {
     { name: 'farming-guide-plant', path: `/farming/${plantId}`, prepare: waitForRoute },
     { name: 'farming-guide-drop', path: `/farming/${dropId}` },
     { name: 'farming-guide-quest-item', path: `/farming/${questItemId}`, prepare: waitForRoute },
-    SOURCE_SCENES[dataSource],
+    ...SOURCE_SCENES[dataSource],
   ];
 };

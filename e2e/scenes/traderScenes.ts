@@ -1,7 +1,5 @@
-import type { Page } from '@playwright/test';
-import type { TFunction } from 'i18next';
-
 import { createProgress } from '../../tests/support/builders';
+import { openSearch } from '../support/openSearch';
 import type { ListScenes, Scene } from '../support/scene';
 import { scrollToHeading } from '../support/scrollToHeading';
 
@@ -32,13 +30,20 @@ const FIXTURES = {
 
 const TIME_AFTER_ROTATION = '2026-11-05T19:00:00Z';
 
-async function searchOffers(page: Page, t: TFunction, query: string) {
-  await page.getByRole('button', { name: t('common.search'), exact: true }).tap();
-  await page.getByRole('searchbox').fill(query);
-}
-
 const SOURCE_SCENES: Record<keyof typeof FIXTURES, Scene[]> = {
-  sample: [{ name: 'traders-loading', path: '/traders?source=delay', isLoading: true }],
+  sample: [
+    { name: 'traders-loading', path: '/traders?source=delay', isLoading: true },
+    {
+      name: 'traders-empty-list',
+      path: '/traders?traderId=vesper',
+      prepare: (page, t) => page.getByRole('tab', { name: t('traders.kinds.sell') }).tap(),
+    },
+    {
+      name: 'traders-no-results',
+      path: '/traders',
+      prepare: (page, t) => openSearch(page, t, 'zzzz'),
+    },
+  ],
   recorded: [
     {
       name: 'traders-stale-rotation',
@@ -68,11 +73,6 @@ export const listTraderScenes: ListScenes = (dataSource) => {
     },
     { name: 'traders-rotating', path: rotatingTraderPath },
     {
-      name: 'traders-empty-list',
-      path: rotatingTraderPath,
-      prepare: (page, t) => page.getByRole('tab', { name: t('traders.kinds.sell') }).tap(),
-    },
-    {
       name: 'traders-value-barter',
       path: `${rotatingTraderPath}&offerId=${fixture.valueBarterId}`,
       playerValues,
@@ -84,12 +84,7 @@ export const listTraderScenes: ListScenes = (dataSource) => {
     {
       name: 'traders-search',
       path: '/traders',
-      prepare: (page, t) => searchOffers(page, t, fixture.query),
-    },
-    {
-      name: 'traders-no-results',
-      path: '/traders',
-      prepare: (page, t) => searchOffers(page, t, 'zzzz'),
+      prepare: (page, t) => openSearch(page, t, fixture.query),
     },
     {
       name: 'traders-item-sold-by',

@@ -8,11 +8,11 @@ const SHARED_SCENES: Scene[] = [
     path: '/trials',
     prepare: (page) => page.getByTestId('upcoming-trial').last().scrollIntoViewIfNeeded(),
   },
-  { name: 'leaderboard', path: '/leaderboard' },
 ];
 
 const SOURCE_SCENES: Record<DataSource, Scene[]> = {
   sample: [
+    { name: 'leaderboard', path: '/leaderboard' },
     { name: 'leaderboard-missing', path: '/leaderboard?leaderboard=missing' },
     { name: 'leaderboard-loading', path: '/leaderboard?source=delay', isLoading: true },
   ],

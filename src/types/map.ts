@@ -57,7 +57,7 @@ export type MapPoint = Point & {
 
 export type MapFilter = { hiddenTypes: MapPointType[]; hiddenKinds: string[] };
 
-/** Points that are shown instead of the filtered ones, whatever their layer, condition or floor. */
+/** Points that are shown instead of the filtered ones, whatever their layer or condition. */
 export type PointGroup = { title: string; points: readonly MapPoint[]; isRoute?: boolean };
 
 export type MapSelection =

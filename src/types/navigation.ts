@@ -24,6 +24,7 @@ export type RootStackParams = {
     pointId?: string;
     areaName?: string;
     questId?: string;
+    itemId?: string;
     enemyId?: string;
     /** Comma-separated ids of the points of a farming route, in order. */
     routePointIds?: string;

@@ -26,6 +26,7 @@ describe.each(['unknown_id', 'constructor', '__proto__'])('with the id %s', (id)
     `${MAP_PATH}?pointId=:id`,
     `${MAP_PATH}?areaName=:id`,
     `${MAP_PATH}?questId=:id`,
+    `${MAP_PATH}?itemId=:id`,
     `${MAP_PATH}?enemyId=:id`,
     `${MAP_PATH}?routePointIds=:id`,
     '/bestiary/:id',

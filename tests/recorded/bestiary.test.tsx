@@ -65,7 +65,7 @@ it('shows no percentage for the loot of the Bastion', async () => {
   expect(screen.getByRole('button', { name: /Bastion Cell/ })).not.toHaveTextContent(/%/);
 });
 
-it('says that the Hydra has no loot listed', async () => {
+it('shows a notice for the empty loot table of the Hydra', async () => {
   await renderApp({ path: '/bestiary/hydra', services: { gameData } });
 
   expect(screen.getByText('No loot is listed for this enemy yet.')).toBeOnTheScreen();

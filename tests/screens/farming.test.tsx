@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 
 import { SourceError } from '@/services/gameData/sourceError';
 import type { PlayerProgress } from '@/types/progress';
@@ -6,7 +6,7 @@ import type { PlayerProgress } from '@/types/progress';
 import { fakeGameData } from '../../dev/fakeGameData';
 import { setScenario } from '../../dev/scenario';
 import { createItem } from '../support/builders';
-import { finishFlight, getMapSheet } from '../support/mapScreen';
+import { finishCameraAnimation, getMapSheet } from '../support/mapScreen';
 import {
   layOutCanvas,
   pressElement,
@@ -97,9 +97,18 @@ describe('a guide', () => {
 
     await pressRole('button', /1 quest spot/);
     await layOutCanvas();
-    await finishFlight();
+    await finishCameraAnimation();
 
     expect(getMapSheet().getByRole('heading', { name: 'Cooking the Books' })).toBeOnTheScreen();
+  });
+
+  it('opens a ranked map on the gathering points of a plant', async () => {
+    await renderApp({ path: '/farming/yarrow' });
+    const mapRow = within(screen.getAllByTestId(/^map-sources-/)[0]!);
+
+    await pressElement(mapRow.getByRole('button'));
+
+    expect(getMapSheet().getByRole('heading', { name: 'Yarrow' })).toBeOnTheScreen();
   });
 
   it('shows the route after a failed download is retried', async () => {
@@ -133,7 +142,7 @@ describe('a guide', () => {
   describe('for an item without a source', () => {
     const fetchItems = async () => ({ records: [createItem('relic')] });
 
-    it('says so', async () => {
+    it('shows the empty state', async () => {
       await renderApp({
         path: '/farming/relic',
         services: { gameData: { ...fakeGameData, fetchItems } },
@@ -142,7 +151,7 @@ describe('a guide', () => {
       expect(screen.getByRole('heading', { name: 'No known source' })).toBeOnTheScreen();
     });
 
-    it('does not say so while the enemies are missing', async () => {
+    it('shows no empty state while the enemies are not loaded', async () => {
       const fetchEnemies = () => Promise.reject(new SourceError('serverError', 'HTTP 500'));
 
       await renderApp({

@@ -5,7 +5,7 @@ import { fakeGameData } from '../../dev/fakeGameData';
 import { setScenario } from '../../dev/scenario';
 import { createGameMap, createMapArea, createMapPoint } from '../support/mapBuilders';
 import {
-  finishFlight,
+  finishCameraAnimation,
   getMapSheet,
   getViewCenter,
   listMarkerLabels,
@@ -107,7 +107,7 @@ describe('map filters', () => {
     ]);
   });
 
-  it('remembers a hidden kind after a restart', async () => {
+  it('persists a hidden kind across a restart', async () => {
     const { storage } = await renderTestMap();
     await pressRole('button', 'Filter markers');
     await pressRole('checkbox', 'Weapon case');
@@ -137,12 +137,17 @@ describe('map filters', () => {
 });
 
 describe('map markers', () => {
-  it('shows area names only after zooming in', async () => {
+  it('shows no area names at the initial scale', async () => {
     await renderTestMap();
+
     expect(screen.queryByText('Pump House')).toBeNull();
+  });
+
+  it('shows area names after zooming in', async () => {
+    await renderTestMap();
 
     await pressRole('button', 'Zoom in');
-    await finishFlight();
+    await finishCameraAnimation();
 
     expect(screen.getByText('Pump House')).toBeOnTheScreen();
   });
@@ -169,7 +174,7 @@ describe('map markers', () => {
   it('lists the points of a cluster that the largest scale does not separate', async () => {
     await renderTestMap();
     await pressRole('button', 'Loot · 2 spots');
-    await finishFlight();
+    await finishCameraAnimation();
 
     await pressRole('button', 'Loot · 2 spots');
 
@@ -208,6 +213,7 @@ describe('map links', () => {
     ['pointId=cellar', { x: 2500, y: 5500 }],
     ['areaName=Pump%20House', { x: 4000, y: 4000 }],
     ['questId=first_light', { x: 5000, y: 3300 }],
+    ['itemId=yarrow', { x: 2500, y: 2500 }],
     ['enemyId=gnat', { x: 3200, y: 4800 }],
   ])('centres on %s', async (query, expectedCenter) => {
     await renderTestMap(`?${query}`);
@@ -230,7 +236,7 @@ describe('map links', () => {
   });
 
   it.each(['enemyId=warden', 'pointId=__proto__', 'questId=constructor', 'routePointIds=a,b'])(
-    'says that the map has no point for %s',
+    'reports that the map has no point for %s',
     async (query) => {
       await renderTestMap(`?${query}`);
 

@@ -74,7 +74,7 @@ it('previews next week', async () => {
   expect(screen.getByTestId('upcoming-trial')).toHaveTextContent(/Find Gold Bars/);
 });
 
-it('says so when next week is not announced', async () => {
+it('shows a notice when next week is not announced', async () => {
   await renderTrials([TRIAL]);
 
   expect(screen.getByText('Next week’s trials haven’t been announced yet.')).toBeOnTheScreen();

@@ -4,10 +4,10 @@ import { getAnimatedStyle } from 'react-native-reanimated';
 
 import { advanceTime, layOutCanvas, pressElement, renderApp, settleApp } from './renderApp';
 
-const FLIGHT_SETTLE_MS = 600;
+const CAMERA_SETTLE_MS = 600;
 
-export async function finishFlight() {
-  await advanceTime(FLIGHT_SETTLE_MS);
+export async function finishCameraAnimation() {
+  await advanceTime(CAMERA_SETTLE_MS);
   await settleApp();
 }
 
@@ -16,7 +16,7 @@ export async function renderMap(path: string, options: Parameters<typeof renderA
   const app = await renderApp({ path, ...options });
   const { width, height } = Dimensions.get('window');
   await layOutCanvas(width, height);
-  await finishFlight();
+  await finishCameraAnimation();
   return app;
 }
 
@@ -28,7 +28,7 @@ export async function typeMapQuery(query: string) {
 export async function openFirstSearchResult(query: string) {
   await typeMapQuery(query);
   await pressElement(within(screen.getAllByTestId('map-search-result')[0]).getByRole('button'));
-  await finishFlight();
+  await finishCameraAnimation();
 }
 
 /** Returns the map position at the centre of the window, in whole map pixels. */

@@ -20,6 +20,7 @@ export function MapSourcesRow({ sources, rank }: MapSourcesRowProps): ReactNode 
   const locale = useLocale();
   const openScreen = useOpenScreen();
   const { map, questId } = sources;
+  const itemId = sources.itemPoints[0]?.itemId;
   const enemyIds = uniq(sources.enemyPoints.map((point) => point.enemyId));
   const enemyId = enemyIds.length === 1 ? enemyIds[0] : undefined;
   const areaNames = uniq(sources.areas.map(({ name }) => name));
@@ -29,7 +30,7 @@ export function MapSourcesRow({ sources, rank }: MapSourcesRowProps): ReactNode 
         title={locale.localizeText(map.name)}
         subtitle={formatMapReasons(sources, locale)}
         leading={<RankedMapThumbnail map={map} rank={rank} />}
-        onPress={() => openScreen('MapView', { mapId: map.id, questId, enemyId })}
+        onPress={() => openScreen('MapView', { mapId: map.id, questId, itemId, enemyId })}
       />
       <View className="flex-row flex-wrap px-3 pb-1.5">
         {areaNames.map((areaName) => (

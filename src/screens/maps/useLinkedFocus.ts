@@ -1,11 +1,13 @@
 import { useMemo } from 'react';
 
 import { resolveRouteStops } from '@/domain/maps/pointGroups';
+import { useCatalog } from '@/hooks/useCatalog';
 import { useDataset } from '@/hooks/useDataset';
 import { useLocale } from '@/hooks/useLocale';
 import type { Locale } from '@/i18n/locale';
 import { DATASETS } from '@/services/sync/datasets';
 import type { Enemy } from '@/types/enemy';
+import type { Item } from '@/types/item';
 import type { GameMap, MapFocus, MapPoint } from '@/types/map';
 import type { RootStackParams } from '@/types/navigation';
 import type { Quest } from '@/types/quest';
@@ -16,12 +18,13 @@ type LinkTargets = {
   map: GameMap;
   points: readonly MapPoint[] | undefined;
   quest: Quest | undefined;
+  item: Item | undefined;
   enemy: Enemy | undefined;
 };
 
 function resolveFocus(
-  { areaName, pointId, routePointIds, questId, enemyId }: MapViewParams,
-  { map, points, quest, enemy }: LinkTargets,
+  { areaName, pointId, routePointIds, questId, itemId, enemyId }: MapViewParams,
+  { map, points, quest, item, enemy }: LinkTargets,
   { t, localizeText }: Locale,
 ): MapFocus {
   const area = map.areas.find(({ name }) => name === areaName);
@@ -35,15 +38,19 @@ function resolveFocus(
     return { selection, group: { title: t('maps.focus.route'), points: stops, isRoute: true } };
   }
   if (quest) {
-    const spots = points.filter(({ questSlug }) => questSlug && questSlug === quest.slug);
-    return { selection, group: { title: localizeText(quest.name), points: spots } };
+    const questPoints = points.filter(({ questSlug }) => questSlug && questSlug === quest.slug);
+    return { selection, group: { title: localizeText(quest.name), points: questPoints } };
+  }
+  if (item) {
+    const itemPoints = points.filter((candidate) => candidate.itemId === item.id);
+    return { selection, group: { title: localizeText(item.name), points: itemPoints } };
   }
   if (enemy) {
-    const spots = points.filter((candidate) => candidate.enemyId === enemy.id);
-    return { selection, group: { title: localizeText(enemy.name), points: spots } };
+    const enemyPoints = points.filter((candidate) => candidate.enemyId === enemy.id);
+    return { selection, group: { title: localizeText(enemy.name), points: enemyPoints } };
   }
   const isTargetMissing =
-    !point && Boolean(areaName ?? pointId ?? questId ?? enemyId ?? routePointIds);
+    !point && Boolean(areaName ?? pointId ?? questId ?? itemId ?? enemyId ?? routePointIds);
   return isTargetMissing
     ? { group: { title: t('common.notFound.title'), points: [] } }
     : { selection };
@@ -57,9 +64,10 @@ export function useLinkedFocus(
 ): MapFocus {
   const locale = useLocale();
   const quest = useDataset(DATASETS.quests).find(({ id }) => id === params.questId);
+  const item = useCatalog().itemsById.get(params.itemId ?? '');
   const enemy = useDataset(DATASETS.enemies).find(({ id }) => id === params.enemyId);
   return useMemo(
-    () => resolveFocus(params, { map, points, quest, enemy }, locale),
-    [params, map, points, quest, enemy, locale],
+    () => resolveFocus(params, { map, points, quest, item, enemy }, locale),
+    [params, map, points, quest, item, enemy, locale],
   );
 }

@@ -10,7 +10,7 @@ import type { GameMap } from '@/types/map';
 /** Scales are in screen points per map pixel. */
 const MAX_SCALE = 2.1;
 const DETAIL_SCALE = 0.75;
-const FLIGHT_DURATION_MS = 400;
+const ANIMATION_DURATION_MS = 400;
 
 type Padding = { top: number; bottom: number; horizontal: number };
 
@@ -59,7 +59,7 @@ export function useMapCamera(map: GameMap): MapCamera {
     if (locations.length === 0) return;
     const bounds = getEnclosingBounds(locations);
     const center = getBoundsCenter(bounds);
-    const durationMs = FLIGHT_DURATION_MS;
+    const durationMs = ANIMATION_DURATION_MS;
     if (locations.length === 1) {
       moveToPoint(center, Math.max(scale.get(), DETAIL_SCALE), { durationMs });
     } else {
@@ -72,7 +72,7 @@ export function useMapCamera(map: GameMap): MapCamera {
     if (scale.get() >= MAX_SCALE) return false;
     const bounds = getEnclosingBounds(points);
     const targetScale = Math.max(computeFit(bounds, OVERVIEW_PADDING).scale, scale.get() * 2);
-    moveToPoint(getBoundsCenter(bounds), targetScale, { durationMs: FLIGHT_DURATION_MS });
+    moveToPoint(getBoundsCenter(bounds), targetScale, { durationMs: ANIMATION_DURATION_MS });
     return true;
   }
 

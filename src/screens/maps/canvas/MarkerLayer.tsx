@@ -1,12 +1,12 @@
-import unionBy from 'lodash/unionBy';
 import { type ReactNode, useMemo } from 'react';
 
 import { isOnFloor } from '@/domain/maps/floors';
+import { listMarkedPoints } from '@/domain/maps/focus';
 import { createMarkerQuery } from '@/domain/maps/markerLayout';
 import { useMapPointText } from '@/hooks/useMapPointText';
 import type { PanZoom } from '@/hooks/usePanZoom';
 import type { Bounds } from '@/types/geometry';
-import type { GameMap, MapPoint, PointGroup } from '@/types/map';
+import type { GameMap, MapPoint } from '@/types/map';
 
 import type { MapFocusState } from '../useMapFocus';
 import { AreaLabel } from './AreaLabel';
@@ -16,14 +16,6 @@ import { RouteLayer } from './RouteLayer';
 
 /** Area names appear from this multiple of the scale of the first view. */
 const LABEL_ZOOM_FACTOR = 1.25;
-
-/** A group replaces every layer but the extracts. A route has its own markers. */
-function listMarkedPoints(points: readonly MapPoint[], group?: PointGroup): readonly MapPoint[] {
-  if (!group || group.points.length === 0) return points;
-  if (group.isRoute) return [];
-  const extracts = points.filter(({ type }) => type === 'extract');
-  return unionBy(group.points, extracts, 'id');
-}
 
 type MarkerLayerProps = {
   map: GameMap;
@@ -46,7 +38,7 @@ export function MarkerLayer({
   const queryMarkers = useMemo(
     () =>
       createMarkerQuery({
-        points: listMarkedPoints(points, group),
+        points: listMarkedPoints(points, group, floorId),
         areas: map.areas.filter((area) => isOnFloor(area, floorId)),
         playableBounds: map.bounds,
         minLabelScale: minScale * LABEL_ZOOM_FACTOR,

@@ -28,6 +28,6 @@ export function useViewportCell(panZoom: PanZoom): ViewportCell | undefined {
     },
   );
 
-  // A flight crosses many cells, and React skips the deferred values that it has no time for.
+  // A camera animation crosses many cells; deferring lets React skip the intermediate ones.
   return useDeferredValue(cell);
 }

@@ -15,7 +15,7 @@ export type SearchEntry = {
   points: readonly MapPoint[];
   focus: MapFocus;
   /** True for a contributor's free text, which ranks below proper names. */
-  isRemark?: boolean;
+  isFreeText?: boolean;
 };
 
 function createAreaEntry(area: MapArea, index: number): SearchEntry {
@@ -52,7 +52,7 @@ function listSubjectEntries(subject: SimilarPoints, text: MapPointText): SearchE
     .filter(({ key }) => !subjectNames.includes(key))
     .map((labelled) => ({
       ...createPointEntry(labelled, labelled.firstPoint.label ?? title),
-      isRemark: !hasProperName(firstPoint),
+      isFreeText: !hasProperName(firstPoint),
     }));
   return [createPointEntry(subject, title, englishTitle), ...labelEntries];
 }
@@ -78,5 +78,5 @@ export function useMapSearch(
     ];
   }, [isSearching, map, points, text]);
   const results = useSearch(entries, query, getSearchNames);
-  return isSearching ? sortBy(results, ({ isRemark = false }) => isRemark) : undefined;
+  return isSearching ? sortBy(results, ({ isFreeText = false }) => isFreeText) : undefined;
 }

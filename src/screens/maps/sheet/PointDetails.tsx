@@ -37,7 +37,7 @@ export function PointDetails({
   const { getPointTitle } = useMapPointText();
   const describePoint = usePointDescription(map);
   const title = getPointTitle(point);
-  const hasRemark = normalizeText(point.label ?? title) !== normalizeText(title);
+  const hasDistinctLabel = normalizeText(point.label ?? title) !== normalizeText(title);
   const conditionNames = (point.conditions ?? []).map((name) =>
     translateTerm('maps.conditions', name),
   );
@@ -51,7 +51,7 @@ export function PointDetails({
         subtitle={describePoint(point, title)}
         onClose={onClose}
       />
-      {hasRemark && <Text className="px-1">{point.label}</Text>}
+      {hasDistinctLabel && <Text className="px-1">{point.label}</Text>}
       {point.isBehindLockedDoor && (
         <Chip
           icon="lock"
