@@ -5,6 +5,7 @@ import Svg, { Polyline } from 'react-native-svg';
 import { COLORS } from '@/constants/theme';
 import { getFloor } from '@/domain/maps/floors';
 import { getBoundsCenter, getEnclosingBounds, getFittingScale } from '@/domain/maps/geometry';
+import { getPreviewBounds } from '@/domain/maps/preview';
 import { listTilePyramid, selectTileZoom } from '@/domain/maps/tiles';
 import type { Bounds, Point, Size } from '@/types/geometry';
 import type { GameMap, MapPoint } from '@/types/map';
@@ -18,7 +19,7 @@ const MAX_SCALE = 0.8;
 export type MapPreviewContentProps = {
   map: GameMap;
   size: Size;
-  /** Centred and fully visible. The default encloses `stops`, or else is the playable area. */
+  /** Fully visible. The default encloses `stops`, or else is the playable area. */
   bounds?: Bounds;
   /** Numbered from 1 and joined by a line. The floor of the first stop is shown. */
   stops?: readonly (Point & Partial<MapPoint>)[];
@@ -35,10 +36,9 @@ export function MapPreviewContent({
   const padding = hasRoute ? ROUTE_STOP_SIZE : 0;
   const innerSize = { width: size.width - 2 * padding, height: size.height - 2 * padding };
   const scale = Math.min(getFittingScale(fittedBounds, innerSize), MAX_SCALE);
-  const center = getBoundsCenter(fittedBounds);
-  const minX = center.x - size.width / 2 / scale;
-  const minY = center.y - size.height / 2 / scale;
-  const visibleBounds: Bounds = [minX, minY, minX + size.width / scale, minY + size.height / scale];
+  const viewSize = { width: size.width / scale, height: size.height / scale };
+  const visibleBounds = getPreviewBounds(getBoundsCenter(fittedBounds), viewSize, map.size);
+  const [minX, minY] = visibleBounds;
 
   const floor = getFloor(map, stops[0]?.floorId);
   const tiles = listTilePyramid(map, floor, selectTileZoom(floor, scale), visibleBounds);
@@ -51,7 +51,7 @@ export function MapPreviewContent({
 
   return (
     <View className="flex-1 items-center justify-center">
-      <Icon name="map-outline" size={40} color="selected" />
+      {!hasRoute && <Icon name="map-outline" size={40} color="selected" />}
       <View
         className="absolute"
         style={{ left: Math.round(-minX * scale), top: Math.round(-minY * scale) }}

@@ -4,26 +4,15 @@ import { findPrimarySource, type ItemSourceIndex, type SourceKind } from './farm
 import type { NeededItem } from './nextRaid';
 
 export type FarmingRow = { key: string } & (
-  | { kind: 'item'; item: Item; missingQuantity: number }
+  | { kind: 'item'; item: Item }
   | { kind: 'header'; group: 'neededItems' | 'otherItems'; itemCount: number }
 );
 
 const RAID_SOURCE_KINDS = new Set<SourceKind | undefined>(['quest', 'lootZone', 'enemy']);
 
 /** Returns a row for each of `items`, in order. */
-export function buildItemRows(
-  items: readonly Item[],
-  neededItems: readonly NeededItem[],
-): FarmingRow[] {
-  const missingQuantities = new Map(
-    neededItems.map((entry) => [entry.item, entry.missingQuantity]),
-  );
-  return items.map((item) => ({
-    key: item.id,
-    kind: 'item',
-    item,
-    missingQuantity: missingQuantities.get(item) ?? 0,
-  }));
+export function buildItemRows(items: readonly Item[]): FarmingRow[] {
+  return items.map((item) => ({ key: item.id, kind: 'item', item }));
 }
 
 /** Returns `neededItems`, then the rest of `items` that are found in raids, each under a header. */
@@ -36,7 +25,7 @@ export function buildGroupedRows(
     if (groupItems.length === 0) return [];
     return [
       { key: `header:${group}`, kind: 'header', group, itemCount: groupItems.length },
-      ...buildItemRows(groupItems, neededItems),
+      ...buildItemRows(groupItems),
     ];
   }
 

@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { ItemIcon } from '@/components/items/ItemIcon';
-import { Chip } from '@/components/ui/Chip';
+import { DemandChip } from '@/components/keep/DemandChip';
 import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useItemSourceIndex } from '@/hooks/useItemSourceIndex';
 import { useLocale } from '@/hooks/useLocale';
 import { useOpenScreen } from '@/hooks/useOpenScreen';
@@ -12,34 +15,27 @@ import { formatPrimarySource } from './farmingText';
 
 type FarmingItemRowProps = {
   item: Item;
-  missingQuantity: number;
   /** The subtitle of an item that has no source in the data. */
   fallbackSubtitle?: string;
 };
 
 /** A `ListRow` that names the main source of an item and opens its guide. */
-export function FarmingItemRow({
-  item,
-  missingQuantity: quantity,
-  fallbackSubtitle,
-}: FarmingItemRowProps): ReactNode {
+export function FarmingItemRow({ item, fallbackSubtitle }: FarmingItemRowProps): ReactNode {
   const locale = useLocale();
   const openScreen = useOpenScreen();
-  const sourceIndex = useItemSourceIndex();
+  const isNarrow = useIsNarrow();
+  const sourceText = formatPrimarySource(item, useItemSourceIndex(), locale) ?? fallbackSubtitle;
   return (
     <ListRow
       title={locale.localizeText(item.name)}
-      subtitle={formatPrimarySource(item, sourceIndex, locale) ?? fallbackSubtitle}
-      leading={<ItemIcon item={item} />}
-      trailing={
-        quantity > 0 && (
-          <Chip
-            color="warning"
-            label={locale.t('farming.neededQuantity', { quantity })}
-            className="max-w-[96px]"
-          />
-        )
+      subtitle={
+        <View className="items-start gap-1">
+          {sourceText !== undefined && <Text variant="secondary">{sourceText}</Text>}
+          {isNarrow && <DemandChip item={item} />}
+        </View>
       }
+      leading={<ItemIcon item={item} />}
+      trailing={!isNarrow && <DemandChip item={item} />}
       onPress={() => openScreen('FarmingGuide', { itemId: item.id })}
     />
   );

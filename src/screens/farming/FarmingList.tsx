@@ -37,7 +37,7 @@ export function FarmingList({ query, onClearQuery }: FarmingListProps): ReactNod
       <View testID="farming-row" className="rounded-row bg-surface">
         <FarmingItemRow
           item={row.item}
-          missingQuantity={row.missingQuantity}
+
           fallbackSubtitle={areSourcesLoaded ? t('farming.sources.unknown') : undefined}
         />
       </View>
@@ -46,11 +46,7 @@ export function FarmingList({ query, onClearQuery }: FarmingListProps): ReactNod
 
   return (
     <ScreenList
-      data={
-        isSearching
-          ? buildItemRows(items, neededItems)
-          : buildGroupedRows(items, neededItems, index)
-      }
+      data={isSearching ? buildItemRows(items) : buildGroupedRows(items, neededItems, index)}
       keyExtractor={({ key }) => key}
       getItemType={({ kind }) => kind}
       renderItem={({ item: row }) => renderRow(row)}

@@ -33,11 +33,7 @@ export function RaidOptionSheet({ option, ...sheetProps }: RaidOptionSheetProps)
       rows={[...option.quests, ...option.neededItems]}
       getRowKey={(row) => ('item' in row ? `item:${row.item.id}` : `quest:${row.id}`)}
       renderRow={(row) =>
-        'item' in row ? (
-          <FarmingItemRow item={row.item} missingQuantity={row.missingQuantity} />
-        ) : (
-          <QuestLinkRow quest={row} />
-        )
+        'item' in row ? <FarmingItemRow item={row.item} /> : <QuestLinkRow quest={row} />
       }
     />
   );

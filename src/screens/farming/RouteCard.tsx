@@ -9,6 +9,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import type { MapSources } from '@/domain/farming/mapRanking';
 import { planRoute } from '@/domain/farming/route';
 import type { SourcePoints } from '@/domain/farming/sourcePoints';
+import { getRouteAspectRatio } from '@/domain/maps/preview';
 import { useLocale } from '@/hooks/useLocale';
 import { useOpenScreen } from '@/hooks/useOpenScreen';
 
@@ -30,8 +31,12 @@ export function RouteCard({ sources, sourcePoints }: RouteCardProps): ReactNode 
   const openRoute = (): void => openScreen('MapView', routeParams);
   return (
     <ListGroup>
-      <Touchable aria-label={t('common.showOnMap')} onPress={openRoute}>
-        <MapPreview map={map} stops={points} className="aspect-square" />
+      <Touchable
+        aria-label={t('common.showOnMap')}
+        onPress={openRoute}
+        style={{ aspectRatio: getRouteAspectRatio(points, map.size) }}
+      >
+        <MapPreview map={map} stops={points} className="flex-1" />
       </Touchable>
       {stops.map((stop, stopIndex) => (
         <RouteStopRow

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { TraderPortrait } from '@/components/TraderPortrait';
+import { DemandChip } from '@/components/keep/DemandChip';
 import { OfferItemIcon } from '@/components/traders/OfferItemIcon';
 import { OfferPrice } from '@/components/traders/OfferPrice';
 import { StaleOfferChip } from '@/components/traders/StaleOfferChip';
@@ -15,7 +16,6 @@ import { useLocale } from '@/hooks/useLocale';
 import { formatOfferComparisons, formatOfferItem, formatOfferLimits } from '@/i18n/offerText';
 
 import { BarterCostPreview } from './BarterCostPreview';
-import { DemandChip } from './DemandChip';
 import { DetailPhrases } from './DetailPhrases';
 
 type OfferCardProps = {

@@ -6,6 +6,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import type { ResolvedOffer } from '@/domain/traders/offerIndex';
 import { findCurrencyItem, getDefaultOfferKind } from '@/domain/traders/offerLists';
 import type { ExpirySync } from '@/hooks/useExpirySync';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useLocale } from '@/hooks/useLocale';
 import { OFFER_KINDS, type OfferKind, type Trader } from '@/types/trader';
 
@@ -30,11 +31,14 @@ export function TraderOffers({
   onOpenOffer,
 }: TraderOffersProps): ReactNode {
   const { t, formatNumber } = useLocale();
+  const isNarrow = useIsNarrow();
   const offers = useTraderOffers(trader, linkedOffer);
   const [selectedKind, setSelectedKind] = useState<OfferKind>();
   const defaultKind = getDefaultOfferKind(offers);
   const kind = selectedKind ?? linkedOffer?.kind ?? defaultKind;
-  const listedOffers = offers.filter((offer) => offer.kind === kind);
+  const listOffers = (listKind: OfferKind): ResolvedOffer[] =>
+    offers.filter((offer) => offer.kind === listKind);
+  const listedOffers = listOffers(kind);
   const currencyItem = findCurrencyItem(listedOffers);
 
   const header = (
@@ -46,7 +50,7 @@ export function TraderOffers({
         segments={OFFER_KINDS.map((value) => ({
           value,
           label: t(`traders.kinds.${value}`),
-          detail: formatNumber(offers.filter((offer) => offer.kind === value).length),
+          detail: isNarrow ? undefined : formatNumber(listOffers(value).length),
           detailColor: value === kind ? 'primary' : 'muted',
         }))}
         value={kind}

@@ -34,6 +34,7 @@ export function TrialLinks({ mentions }: TrialLinksProps): ReactNode {
           key={`${mention.kind}/${mention.id}`}
           {...LINK_STYLES[mention.kind]}
           role="link"
+          isCompact
           label={localizeText(mention.name)}
           onPress={() => openMention(mention)}
         />

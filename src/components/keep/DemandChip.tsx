@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { KEEP_LABEL_STYLES } from '@/components/keep/keepLabelStyles';
 import { Chip } from '@/components/ui/Chip';
 import { useKeepDecision } from '@/hooks/useKeepDecisions';
 import { useLocale } from '@/hooks/useLocale';
 import type { Item } from '@/types/item';
+
+import { KEEP_LABEL_STYLES } from './keepLabelStyles';
 
 type DemandChipProps = { item: Item };
 
@@ -14,6 +15,9 @@ export function DemandChip({ item }: DemandChipProps): ReactNode {
   const { remainingDemand } = useKeepDecision(item);
   if (remainingDemand === 0) return null;
   return (
-    <Chip {...KEEP_LABEL_STYLES.keep} label={t('traders.needed', { quantity: remainingDemand })} />
+    <Chip
+      {...KEEP_LABEL_STYLES.keep}
+      label={t('farming.neededQuantity', { quantity: remainingDemand })}
+    />
   );
 }
