@@ -27,6 +27,7 @@ const mapFactsSchema = z.object({
   undergroundZlayersMask: z.int().optional(),
   /** True when `mapAreas.json` gives the top-left corner of each label instead of its centre. */
   hasTopLeftAreaPositions: z.boolean().optional(),
+  hasEmbeddedLabels: z.boolean().optional(),
   /** The bit index in MetaForge's `eventConditionMask`, by English condition name. */
   conditionBits: z.record(z.string(), z.int()),
 });

@@ -25,6 +25,8 @@ export type GameMap = {
   size: Size;
   /** The side of a full tile. Tiles in the last column and row are cropped to the image. */
   tileSizePx: number;
+  /** True when the tiles contain the names of the areas. */
+  hasEmbeddedLabels?: boolean;
   /** Top floor first. */
   floors: MapFloor[];
   /** English names of the map conditions, such as `Night Raid`. */

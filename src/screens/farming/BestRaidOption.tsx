@@ -48,6 +48,7 @@ export function BestRaidOption({ option, onPress }: BestRaidOptionProps): ReactN
             <ChipButton
               key={id}
               role="link"
+              isCompact
               icon="flag-variant"
               iconColor="primary"
               label={locale.localizeText(name)}

@@ -18,8 +18,8 @@ import { useOpenScreen } from '@/hooks/useOpenScreen';
 
 import { BestRaidOption } from './BestRaidOption';
 import { formatRaidReasons } from './farmingText';
-import { RankedMapThumbnail } from './RankedMapThumbnail';
 import { RaidOptionSheet } from './RaidOptionSheet';
+import { RankedMapThumbnail } from './RankedMapThumbnail';
 
 type NextRaidSectionProps = { neededItems: readonly NeededItem[]; index: FarmingIndex };
 

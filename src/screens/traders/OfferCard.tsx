@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { TraderPortrait } from '@/components/TraderPortrait';
 import { DemandChip } from '@/components/keep/DemandChip';
+import { TraderPortrait } from '@/components/TraderPortrait';
 import { OfferItemIcon } from '@/components/traders/OfferItemIcon';
 import { OfferPrice } from '@/components/traders/OfferPrice';
 import { StaleOfferChip } from '@/components/traders/StaleOfferChip';

@@ -3,8 +3,8 @@ import { type ReactNode, useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import { ScreenList } from '@/components/ScreenList';
-import { NoResultsState } from '@/components/ui/NoResultsState';
 import { CollapsibleSearchField } from '@/components/ui/CollapsibleSearchField';
+import { NoResultsState } from '@/components/ui/NoResultsState';
 import type { ResolvedOffer } from '@/domain/traders/offerIndex';
 import type { CollapsibleSearch } from '@/hooks/useCollapsibleSearch';
 import { useLocale } from '@/hooks/useLocale';

@@ -16,6 +16,8 @@ import { RouteLayer } from './RouteLayer';
 
 /** Area names appear from this multiple of the scale of the first view. */
 const LABEL_ZOOM_FACTOR = 1.25;
+/** From this scale on, the area names within the tiles are legible and replace the labels. */
+const MIN_EMBEDDED_LABEL_SCALE = 0.25;
 
 type MarkerLayerProps = {
   map: GameMap;
@@ -46,6 +48,7 @@ export function MarkerLayer({
     [points, group, map, floorId, minScale],
   );
   const { clusters, extracts, areas } = queryMarkers(viewport.bounds, viewport.scale);
+  const hasLabels = !map.hasEmbeddedLabels || viewport.scale < MIN_EMBEDDED_LABEL_SCALE;
   const selectedPoint = selection?.kind === 'point' ? selection.point : undefined;
 
   function renderPoint(point: MapPoint, isSelected = false): ReactNode {
@@ -64,9 +67,8 @@ export function MarkerLayer({
 
   return (
     <>
-      {areas.map((area) => (
-        <AreaLabel key={`${area.name}/${area.x}`} area={area} scale={scale} />
-      ))}
+      {hasLabels &&
+        areas.map((area) => <AreaLabel key={`${area.name}/${area.x}`} area={area} scale={scale} />)}
       {clusters.map((cluster) =>
         cluster.points.length === 1 ? (
           renderPoint(cluster.seed)

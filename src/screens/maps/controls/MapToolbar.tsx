@@ -31,13 +31,16 @@ export function MapToolbar({
   onChangeCondition,
   onZoom,
 }: MapToolbarProps): ReactNode {
-  const { t, localizeText, translateTerm } = useLocale();
+  const { t, compareText, localizeText, translateTerm } = useLocale();
   const bottom = useBottomInset();
   const hasHiddenKinds = useMapFilterStore((filter) => filter.hiddenKinds.length > 0);
   const [openSheetName, setOpenSheetName] = useState<'filter' | 'condition' | 'notes'>();
   const closeSheet = (): void => setOpenSheetName(undefined);
   const getConditionName = (name: string | undefined): string =>
     name ? translateTerm('maps.conditions', name) : t('maps.filter.ordinaryRaid');
+  const conditions = [...map.conditions].sort((left, right) =>
+    compareText(getConditionName(left), getConditionName(right)),
+  );
 
   return (
     <>
@@ -93,7 +96,7 @@ export function MapToolbar({
         title={t('maps.filter.condition')}
         isOpen={openSheetName === 'condition'}
         onClose={closeSheet}
-        options={[undefined, ...map.conditions].map((value) => ({
+        options={[undefined, ...conditions].map((value) => ({
           value,
           label: getConditionName(value),
         }))}

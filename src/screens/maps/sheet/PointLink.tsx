@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { ItemListRow } from '@/components/items/ItemListRow';
+import { ItemIcon } from '@/components/items/ItemIcon';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { useLocale } from '@/hooks/useLocale';
@@ -11,9 +11,9 @@ import type { MapPoint } from '@/types/map';
 
 type PointLinkProps = { point: MapPoint };
 
-/** A row that opens the enemy, quest or item of `point`, if it has one. */
+/** A row that opens the enemy, quest or item of `point`, if it has one. The sheet's title names it. */
 export function PointLink({ point }: PointLinkProps): ReactNode {
-  const { t, localizeText } = useLocale();
+  const { t } = useLocale();
   const openScreen = useOpenScreen();
   const { enemy, quest, item } = useMapPointText().getLinkedRecords(point);
   if (!enemy && !quest && !item) return null;
@@ -21,21 +21,25 @@ export function PointLink({ point }: PointLinkProps): ReactNode {
     <View className="mt-1 rounded-row bg-foreground/5">
       {enemy && (
         <ListRow
-          title={localizeText(enemy.name)}
-          subtitle={t('maps.links.enemy')}
+          title={t('maps.links.enemy')}
           leading={<Icon name="book-open-variant" color="error" />}
           onPress={() => openScreen('EnemyDetail', { enemyId: enemy.id })}
         />
       )}
       {quest && (
         <ListRow
-          title={localizeText(quest.name)}
-          subtitle={t('maps.links.quest')}
+          title={t('maps.links.quest')}
           leading={<Icon name="format-list-checks" color="info" />}
           onPress={() => openScreen('QuestDetail', { questId: quest.id })}
         />
       )}
-      {item && <ItemListRow item={item} subtitle={t('maps.links.item')} />}
+      {item && (
+        <ListRow
+          title={t('maps.links.item')}
+          leading={<ItemIcon item={item} size={32} />}
+          onPress={() => openScreen('ItemDetail', { itemId: item.id })}
+        />
+      )}
     </View>
   );
 }

@@ -34,6 +34,7 @@ function createGameMap(facts: MapFacts): GameMap {
     areas: facts.hasTopLeftAreaPositions ? areas.map(centerArea) : areas,
     size: { width: facts.sizePx, height: facts.sizePx },
     tileSizePx: facts.tileSizePx,
+    hasEmbeddedLabels: facts.hasEmbeddedLabels,
     floors: facts.floors.map(({ id, tileUrlTemplate }) => ({
       id,
       tileUrlTemplates: listTileUrlTemplates(tileUrlTemplate, facts.maxZoom),
