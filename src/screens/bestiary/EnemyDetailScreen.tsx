@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { LinkedNotes } from '@/components/notes/LinkedNotes';
 import { NotFoundState } from '@/components/NotFoundState';
@@ -25,10 +25,11 @@ import { WeakPointsSection } from './WeakPointsSection';
 
 export function EnemyDetailScreen({ route }: StackScreenProps<'EnemyDetail'>): ReactNode {
   const { enemyId } = route.params;
-  const { t } = useLocale();
+  const { t, localizeText } = useLocale();
   const openScreen = useOpenScreen();
   const enemy = useDataset(DATASETS.enemies).find(({ id }) => id === enemyId);
   const lastKnownName = useLastKnownName('enemy', enemyId);
+  const [isHeroVisible, setIsHeroVisible] = useState(true);
 
   if (!enemy) {
     return (
@@ -38,9 +39,10 @@ export function EnemyDetailScreen({ route }: StackScreenProps<'EnemyDetail'>): R
     );
   }
 
+  const kindTitle = enemy.strategy ? t('bestiary.bossTitle') : t('bestiary.enemyTitle');
   return (
     <Screen
-      title={enemy.strategy ? t('bestiary.bossTitle') : t('bestiary.enemyTitle')}
+      title={isHeroVisible ? kindTitle : localizeText(enemy.name)}
       optionalDatasets={[DATASETS.enemies, DATASETS.weapons, ...KEEP_RULE_DATASETS]}
       headerRight={
         <IconButton
@@ -50,8 +52,10 @@ export function EnemyDetailScreen({ route }: StackScreenProps<'EnemyDetail'>): R
         />
       }
     >
-      <ScreenScrollView>
-        <EnemyOverviewCard enemy={enemy} />
+      <ScreenScrollView
+        hero={<EnemyOverviewCard enemy={enemy} />}
+        onHeroVisibilityChange={setIsHeroVisible}
+      >
         <WeakPointsSection weakPoints={enemy.weakPoints} />
         <ModifiersSection modifiers={enemy.modifiers} />
         {enemy.strategy && (

@@ -26,9 +26,9 @@ import { useFarmingIndex } from './useFarmingIndex';
 import { DroppedBySection } from '../itemDetail/DroppedBySection';
 import { SoldBySection } from '../itemDetail/SoldBySection';
 
-type FarmingGuideProps = { item: Item };
+type FarmingGuideProps = { item: Item; onHeroVisibilityChange(isVisible: boolean): void };
 
-export function FarmingGuide({ item }: FarmingGuideProps): ReactNode {
+export function FarmingGuide({ item, onHeroVisibilityChange }: FarmingGuideProps): ReactNode {
   const { t } = useLocale();
   const openScreen = useOpenScreen();
   const index = useFarmingIndex();
@@ -40,8 +40,10 @@ export function FarmingGuide({ item }: FarmingGuideProps): ReactNode {
   const hasSource = bestSources !== undefined || findPrimarySource(item, index) !== undefined;
 
   return (
-    <ScreenScrollView>
-      <GuideItemCard item={item} lootZones={lootZones} />
+    <ScreenScrollView
+      hero={<GuideItemCard item={item} lootZones={lootZones} />}
+      onHeroVisibilityChange={onHeroVisibilityChange}
+    >
       <ExpandableListSection
         title={t('farming.quests')}
         rows={index.questsByItemId.get(item.id) ?? []}

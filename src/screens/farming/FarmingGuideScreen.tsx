@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { NotFoundState } from '@/components/NotFoundState';
 import { Screen } from '@/components/Screen';
@@ -14,17 +14,22 @@ import { FARMING_DATASETS } from './useFarmingIndex';
 
 export function FarmingGuideScreen({ route }: StackScreenProps<'FarmingGuide'>): ReactNode {
   const { itemId } = route.params;
-  const { t } = useLocale();
+  const { t, localizeText } = useLocale();
   const item = useCatalog().itemsById.get(itemId);
   const lastKnownName = useLastKnownName('item', itemId);
+  const [isHeroVisible, setIsHeroVisible] = useState(true);
   return (
     <Screen
-      title={t('farming.guideTitle')}
+      title={item && !isHeroVisible ? localizeText(item.name) : t('farming.guideTitle')}
       requiredDatasets={[DATASETS.items, DATASETS.maps]}
       optionalDatasets={FARMING_DATASETS}
       skeleton={<DetailSkeleton />}
     >
-      {item ? <FarmingGuide item={item} /> : <NotFoundState lastKnownName={lastKnownName} />}
+      {item ? (
+        <FarmingGuide item={item} onHeroVisibilityChange={setIsHeroVisible} />
+      ) : (
+        <NotFoundState lastKnownName={lastKnownName} />
+      )}
     </Screen>
   );
 }
