@@ -65,10 +65,13 @@ export function MarkerLayer({
     );
   }
 
+  const extractMarkers = extracts.map((extract) => renderPoint(extract));
   return (
     <>
       {hasLabels &&
         areas.map((area) => <AreaLabel key={`${area.name}/${area.x}`} area={area} scale={scale} />)}
+      {/* Extracts are drawn below the points of a group, and above any other point. */}
+      {group && extractMarkers}
       {clusters.map((cluster) =>
         cluster.points.length === 1 ? (
           renderPoint(cluster.seed)
@@ -81,7 +84,7 @@ export function MarkerLayer({
           />
         ),
       )}
-      {extracts.map((extract) => renderPoint(extract))}
+      {!group && extractMarkers}
       {group?.isRoute && <RouteLayer stops={group.points} scale={scale} onPress={selectPoint} />}
       {selectedPoint && renderPoint(selectedPoint, true)}
     </>
