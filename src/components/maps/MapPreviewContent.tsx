@@ -15,6 +15,7 @@ import { TileImage } from './TileImage';
 import { Icon } from '../ui/Icon';
 
 const MAX_SCALE = 0.8;
+const MAX_ICON_SIZE = 40;
 
 export type MapPreviewContentProps = {
   map: GameMap;
@@ -51,7 +52,9 @@ export function MapPreviewContent({
 
   return (
     <View className="flex-1 items-center justify-center">
-      {!hasRoute && <Icon name="map-outline" size={40} color="selected" />}
+      {!hasRoute && (
+        <Icon name="map-outline" size={Math.min(MAX_ICON_SIZE, size.height / 2)} color="selected" />
+      )}
       <View
         className="absolute"
         style={{ left: Math.round(-minX * scale), top: Math.round(-minY * scale) }}

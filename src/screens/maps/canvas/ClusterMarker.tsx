@@ -34,7 +34,7 @@ export function ClusterMarker({
     <MapAnchor position={seed} scale={scale}>
       <Touchable
         testID="map-marker-cluster"
-        aria-label={joinDetails(t(`maps.layers.${seed.type}`), t('maps.spotCount', { count }))}
+        aria-label={joinDetails(t(`maps.layers.${seed.type}`), t('maps.pointCount', { count }))}
         accessibilityHint={t('maps.zoomIn')}
         onPress={() => onPress([...points, ...coveredPoints])}
         className="h-11 w-11 items-center justify-center"

@@ -22,7 +22,7 @@ export function SearchResultRow({ map, entry, onPress }: SearchResultRowProps): 
   function getSubtitle(): string {
     if (!point) return t('maps.area');
     if (count === 1) return describePoint(point, entry.title);
-    return joinDetails(t(`maps.types.${point.type}`), t('maps.spotCount', { count }));
+    return joinDetails(t(`maps.types.${point.type}`), t('maps.pointCount', { count }));
   }
 
   return (

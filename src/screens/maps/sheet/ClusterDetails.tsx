@@ -33,7 +33,7 @@ export function ClusterDetails({
       <DetailsHeader
         icon="map-marker-multiple"
         color="foreground"
-        title={t('maps.spotCount', { count: points.length })}
+        title={t('maps.pointCount', { count: points.length })}
         subtitle={points[0] && findArea(map, points[0])?.name}
         onClose={onClose}
       />
@@ -42,7 +42,7 @@ export function ClusterDetails({
           <ListRow
             key={key}
             title={getPointTitle(firstPoint)}
-            subtitle={t('maps.spotCount', { count: members.length })}
+            subtitle={t('maps.pointCount', { count: members.length })}
             leading={<IconTile {...getPointStyle(firstPoint)} />}
             onPress={() => onSelectPoint(firstPoint)}
           />

@@ -57,7 +57,7 @@ export function GroupDetails({
       <DetailsHeader
         {...(isRoute ? ROUTE_STYLE : getPointStyle(firstPoint))}
         title={title}
-        subtitle={isRoute ? t('maps.stopCount', { count }) : t('maps.spotCount', { count })}
+        subtitle={isRoute ? t('maps.stopCount', { count }) : t('maps.pointCount', { count })}
         onClose={onClose}
       />
       {count <= MAX_LISTED_POINT_COUNT && (
