@@ -31,8 +31,16 @@ const FIXTURES = {
   },
 };
 
+/** The canvas renders at a low priority, so it can appear later than the controls. */
+function waitForMarkers(page: Page) {
+  return page
+    .getByTestId(/^map-marker-/)
+    .first()
+    .waitFor();
+}
+
 const SAMPLE_SCENES: Scene[] = [
-  { name: 'map-overview', path: '/maps/cinder_flats' },
+  { name: 'map-overview', path: '/maps/cinder_flats', prepare: waitForMarkers },
   {
     name: 'map-no-results',
     path: '/maps/cinder_flats',
@@ -43,14 +51,18 @@ const SAMPLE_SCENES: Scene[] = [
     path: '/maps/cinder_flats',
     prepare: (page, t) => page.getByRole('button', { name: t('maps.notes') }).click(),
   },
-  { name: 'map-area', path: '/maps/cinder_flats?areaName=Slag Works' },
-  { name: 'map-enemy-absent', path: '/maps/cinder_flats?enemyId=warden' },
+  { name: 'map-area', path: '/maps/cinder_flats?areaName=Slag Works', prepare: waitForMarkers },
+  { name: 'map-enemy-absent', path: '/maps/cinder_flats?enemyId=warden', prepare: waitForMarkers },
   { name: 'map-loading', path: '/maps/harrow_docks?source=delay', isLoading: true },
   { name: 'map-failed', path: '/maps/glasswood?source=http500' },
   {
     name: 'map-offline',
     path: '/maps/cinder_flats',
-    prepare: (page) => page.goto('/maps/cinder_flats?network=offline'),
+    async prepare(page) {
+      await waitForMarkers(page);
+      await page.goto('/maps/cinder_flats?network=offline');
+      await waitForMarkers(page);
+    },
   },
 ];
 
@@ -58,10 +70,11 @@ const SAMPLE_SCENES: Scene[] = [
 const CALIBRATION_SCENES: Scene[] = Object.entries(mapAreas).flatMap(([mapId, areas]) => {
   const { name } = areas.find(({ lootZones }) => lootZones.includes('Commercial'))!;
   return [
-    { name: `map-overview-${mapId}`, path: `/maps/${mapId}` },
+    { name: `map-overview-${mapId}`, path: `/maps/${mapId}`, prepare: waitForMarkers },
     {
       name: `map-detail-${mapId}`,
       path: `/maps/${mapId}?areaName=${encodeURIComponent(name)}`,
+      prepare: waitForMarkers,
     },
   ];
 });
@@ -117,9 +130,13 @@ export const listMapScenes: ListScenes = (dataSource) => {
       path: fixture.twoFloorPath,
       prepare: (page, t) => page.getByRole('radio', { name: t('maps.floors.bottom') }).click(),
     },
-    { name: 'map-quest', path: `${path}?questId=${questId}` },
-    { name: 'map-enemy', path: `${path}?enemyId=${fixture.enemyId}` },
-    { name: 'map-route', path: `${path}?routePointIds=${fixture.routePointIds}` },
+    { name: 'map-quest', path: `${path}?questId=${questId}`, prepare: waitForMarkers },
+    { name: 'map-enemy', path: `${path}?enemyId=${fixture.enemyId}`, prepare: waitForMarkers },
+    {
+      name: 'map-route',
+      path: `${path}?routePointIds=${fixture.routePointIds}`,
+      prepare: waitForMarkers,
+    },
     ...(dataSource === 'sample' ? SAMPLE_SCENES : CALIBRATION_SCENES),
   ];
 };

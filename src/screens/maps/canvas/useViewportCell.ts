@@ -29,5 +29,7 @@ export function useViewportCell(panZoom: PanZoom): ViewportCell | undefined {
   );
 
   // A camera animation crosses many cells; deferring lets React skip the intermediate ones.
-  return useDeferredValue(cell);
+  const deferredCell = useDeferredValue(cell);
+  // The first cell is not deferred, or an opening animation would leave the canvas blank.
+  return deferredCell ?? cell;
 }
