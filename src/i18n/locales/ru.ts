@@ -574,7 +574,7 @@ export const ru = {
       bestiary: 'Бестиарий',
       skills: 'Навыки',
       hideout: 'Мастерская',
-      guns: 'Оружейная',
+      guns: 'Оружие',
       expeditions: 'Экспедиции',
       trials: 'Испытания',
       leaderboard: 'Рейтинг',
