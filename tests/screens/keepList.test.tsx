@@ -33,6 +33,16 @@ it('drops a covered row once the tab is reopened', async () => {
   expect(queryKeepRow('bench_vise')).toBeNull();
 });
 
+it('drops a row whose label changed on another screen', async () => {
+  await renderApp({ path: '/keep', progress });
+  await pressElement(screen.getByText('Bench Vise'));
+
+  await pressRole('tab', 'Sell');
+  await pressRole('button', 'Back');
+
+  expect(queryKeepRow('bench_vise')).not.toBeOnTheScreen();
+});
+
 it('lists a covered item under Sell with the surplus label', async () => {
   await renderApp({ path: '/keep', progress: { inventory: { bench_vise: 4 } } });
 

@@ -26,6 +26,7 @@ it.each([
   ['  gear   rusted', 'Rusted Gear'],
   ['rustd gear', 'Rusted Gear'],
   ['rusetd gaer', 'Rusted Gear'],
+  ['eusted gear', 'Rusted Gear'],
   ['rustedgear', 'Rusted Gear'],
   ['ｒｕｓｔｅｄ　ｇｅａｒ', 'Rusted Gear'],
   ['anvil i', 'Anvil I'],

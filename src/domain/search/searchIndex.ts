@@ -20,7 +20,7 @@ const typoMatcher = new UFuzzy({
   intraSplit: null,
   intraChars: '.',
   intraRules: () => ({
-    intraSlice: [1, Infinity],
+    intraSlice: [0, Infinity],
     intraIns: 1,
     intraSub: 1,
     intraTrn: 1,

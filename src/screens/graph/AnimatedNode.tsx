@@ -1,24 +1,30 @@
-import { type PropsWithChildren, type ReactNode, useLayoutEffect } from 'react';
+import { type ReactNode, useLayoutEffect } from 'react';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
+import type { GraphNode } from '@/domain/graph/dependencyGraph';
 import type { PositionedNode } from '@/domain/graph/graphLayout';
 import { BADGE_OVERHANG, getNodeMetrics } from '@/domain/graph/nodeMetrics';
 import type { Point } from '@/types/geometry';
 
+import { GraphNodeButton } from './GraphNodeButton';
+
 const SPRING_CONFIG = { mass: 1, stiffness: 210, damping: 22 };
 
-type AnimatedNodeProps = PropsWithChildren<{
+type AnimatedNodeProps = {
   positionedNode: PositionedNode;
   origin: Point;
   isExiting: boolean;
-}>;
+  isNeeded: boolean;
+  onPress(node: GraphNode): void;
+};
 
 /** Springs out from `origin` on mount, glides to each new position, and shrinks away when exiting. */
 export function AnimatedNode({
   positionedNode: { node, center },
   origin,
   isExiting,
-  children,
+  isNeeded,
+  onPress,
 }: AnimatedNodeProps): ReactNode {
   const { tileSize, width } = getNodeMetrics(node.column);
   const tileCenterY = BADGE_OVERHANG + tileSize / 2;
@@ -39,6 +45,13 @@ export function AnimatedNode({
     };
   });
 
+  function handlePress(): void {
+    // The glide starts on the UI thread at once, and the next layout then corrects its target.
+    if (node.kind === 'item')
+      tile.set(withSpring({ ...origin, size: getNodeMetrics(0).tileSize }, SPRING_CONFIG));
+    onPress(node);
+  }
+
   return (
     <Animated.View
       aria-hidden={isExiting}
@@ -54,7 +67,7 @@ export function AnimatedNode({
         animatedStyle,
       ]}
     >
-      {children}
+      <GraphNodeButton node={node} isNeeded={isNeeded} onPress={handlePress} />
     </Animated.View>
   );
 }

@@ -59,7 +59,7 @@ function ItemTile({ node, isNeeded }: { node: ItemNode; isNeeded: boolean }): Re
   );
 }
 
-type GraphNodeButtonProps = { node: GraphNode; isNeeded: boolean; onPress(node: GraphNode): void };
+type GraphNodeButtonProps = { node: GraphNode; isNeeded: boolean; onPress(): void };
 
 export function GraphNodeButton({ node, isNeeded, onPress }: GraphNodeButtonProps): ReactNode {
   const locale = useLocale();
@@ -74,7 +74,7 @@ export function GraphNodeButton({ node, isNeeded, onPress }: GraphNodeButtonProp
     <Touchable
       testID={`graph-${node.kind}-node`}
       aria-label={formatAccessibilityLabel(node, locale)}
-      onPress={() => onPress(node)}
+      onPress={onPress}
       className="items-center"
       style={{ paddingTop: BADGE_OVERHANG, gap: LABEL_GAP }}
     >

@@ -9,7 +9,6 @@ import type { GraphLayout } from '@/domain/graph/graphLayout';
 import { AnimatedNode } from './AnimatedNode';
 import { GraphBackdrop } from './GraphBackdrop';
 import { GraphEdges } from './GraphEdges';
-import { GraphNodeButton } from './GraphNodeButton';
 import { useExitingNodes } from './useExitingNodes';
 
 export type GraphSceneProps = {
@@ -45,13 +44,9 @@ export function GraphScene({
           positionedNode={positionedNode}
           origin={origin}
           isExiting={index < exitingNodes.length}
-        >
-          <GraphNodeButton
-            node={positionedNode.node}
-            isNeeded={neededItemIds.has(positionedNode.node.id)}
-            onPress={onPressNode}
-          />
-        </AnimatedNode>
+          isNeeded={neededItemIds.has(positionedNode.node.id)}
+          onPress={onPressNode}
+        />
       ))}
     </>
   );

@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
 
 const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
@@ -17,6 +17,9 @@ export function useCenterHistory(initialItemId: string): CenterHistory {
 
   return {
     centerId: visitedIds.at(-1) ?? initialItemId,
-    pushCenter: (itemId) => setVisitedIds((ids) => [...ids, itemId]),
+    pushCenter: (itemId) =>
+      startTransition(() =>
+        setVisitedIds((ids) => (ids.at(-1) === itemId ? ids : [...ids, itemId])),
+      ),
   };
 }

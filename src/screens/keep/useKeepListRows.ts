@@ -25,8 +25,8 @@ export function useKeepListRows(
   // Deferred, so that a stash tap paints its own row before the list is rebuilt.
   const context = useDeferredValue(useKeepContext());
   const itemsByLabel = useDeferredValue(useItemsByLabel());
+  const isFocused = useDeferredValue(useIsFocused());
   const matches = useItemSearch(query);
-  const isFocused = useIsFocused();
   const keepItems = useRetainedItems(
     itemsByLabel.keep,
     [label, query, context.progress.demandScope, isFocused].join(),
