@@ -24,7 +24,7 @@ export type Scene = {
 export type ListScenes = (dataSource: DataSource) => Scene[];
 
 /** Stores `playerValues` before the first launch in `page`; a reload keeps later changes. */
-export async function seedPlayerValues(page: Page, playerValues: Record<string, unknown>) {
+async function seedPlayerValues(page: Page, playerValues: Record<string, unknown>) {
   await page.addInitScript((values) => {
     if (sessionStorage.getItem('isSeeded')) return;
     sessionStorage.setItem('isSeeded', 'true');

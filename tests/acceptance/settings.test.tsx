@@ -11,7 +11,7 @@ it('check 11: removes the ad when the purchase completes', async () => {
   await renderApp();
   expect(queryAdBanner()).toBeVisible();
 
-  await pressRole('button', 'Settings');
+  await pressRole('button', /^Settings,/);
   await pressRole('button', 'Buy for $2.99');
   await pressRole('button', 'Back');
 
@@ -22,7 +22,7 @@ it('check 11: removes the ad again on Restore after a reinstall', async () => {
   await renderApp({ scenario: { ownership: 'restorable' } });
   expect(queryAdBanner()).toBeVisible();
 
-  await pressRole('button', 'Settings');
+  await pressRole('button', /^Settings,/);
   await pressRole('button', 'Restore');
   await pressRole('button', 'Back');
 

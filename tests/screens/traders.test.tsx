@@ -4,6 +4,7 @@ import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/constants/time';
 import { SourceError } from '@/services/gameData/sourceError';
 
 import { fakeGameData } from '../../dev/fakeGameData';
+import { SAMPLE_TRADERS } from '../../dev/sample/traders';
 import { createMemoryStorage } from '../support/memoryStorage';
 import {
   advanceTime,
@@ -281,4 +282,15 @@ describe('rotation', () => {
 
     expect(screen.getByRole('button', { name: /Trader/ })).toHaveTextContent(/May be outdated/);
   });
+});
+
+it('opens the trader of a search result', async () => {
+  await renderApp({ path: '/traders?traderId=vesper' });
+  await pressRole('button', 'Search');
+  await typeText('Search all traders', SAMPLE_TRADERS[0].offers[0].rewardItems[0].englishName);
+  await pressElement(screen.getAllByTestId(/^offer-/)[0]);
+
+  await pressRole('link', SAMPLE_TRADERS[0].name);
+
+  expect(screen.getByRole('tab', { name: SAMPLE_TRADERS[0].name })).toBeSelected();
 });

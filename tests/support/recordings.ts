@@ -4,7 +4,7 @@ import path from 'node:path';
 /** The time at which the recorded trials and offers are current. */
 export const RECORDING_TIME = '2026-11-03T06:00:00Z';
 
-export const RECORDINGS_DIRECTORY = path.resolve(
+const RECORDINGS_DIRECTORY = path.resolve(
   process.env.RECORDINGS_DIRECTORY ?? '../shared/recordings',
 );
 

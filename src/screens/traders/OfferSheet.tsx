@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { OfferPrice } from '@/components/traders/OfferPrice';
 import { StaleOfferChip } from '@/components/traders/StaleOfferChip';
+import { ChipButton } from '@/components/ui/ChipButton';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { SECOND_MS } from '@/constants/time';
@@ -17,10 +18,16 @@ import { formatOfferComparisons, formatOfferLimits } from '@/i18n/offerText';
 import { OfferCostSection } from './OfferCostSection';
 import { OfferItemRow } from './OfferItemRow';
 
-type OfferSheetProps = { offer: ResolvedOffer; isOpen: boolean; onClose(): void };
+type OfferSheetProps = {
+  offer: ResolvedOffer;
+  isOpen: boolean;
+  onClose(): void;
+  /** When given, the sheet links to the offer's trader. */
+  onOpenTrader?(traderId: string): void;
+};
 
 /** Both sides of an offer, with a link to each item. */
-export function OfferSheet({ offer, ...sheetProps }: OfferSheetProps): ReactNode {
+export function OfferSheet({ offer, onOpenTrader, ...sheetProps }: OfferSheetProps): ReactNode {
   const locale = useLocale();
   const { t } = locale;
   const comparisons = listOfferComparisons(offer, useCatalog());
@@ -31,6 +38,17 @@ export function OfferSheet({ offer, ...sheetProps }: OfferSheetProps): ReactNode
       title={t(`traders.actions.${offer.kind}`, { trader: offer.trader.name })}
       subtitle={formatOfferLimits(offer, locale) || undefined}
     >
+      {onOpenTrader && (
+        <View className="flex-row">
+          <ChipButton
+            role="link"
+            icon="storefront-outline"
+            iconColor="info"
+            label={offer.trader.name}
+            onPress={() => onOpenTrader(offer.trader.id)}
+          />
+        </View>
+      )}
       {isStale && <StaleOfferChip />}
       <Section title={t(offer.kind === 'sell' ? 'traders.barter.cost' : 'traders.barter.reward')}>
         <View className="-mx-3">

@@ -42,8 +42,15 @@ export function TradersScreen({ route }: StackScreenProps<'Traders'>): ReactNode
 
   function openOffer(offer: ResolvedOffer): void {
     const { item } = offer.tradedItem;
-    if (item && offer.kind !== 'barter') openScreen('ItemDetail', { itemId: item.id });
+    if (item && offer.kind !== 'barter' && !search.isOpen)
+      openScreen('ItemDetail', { itemId: item.id });
     else setSheetState({ offer, isOpen: true });
+  }
+
+  function openTrader(id: string): void {
+    setSheetState({ ...sheet, isOpen: false });
+    search.toggleSearch();
+    setTraderId(id);
   }
 
   if (!trader) {
@@ -88,6 +95,7 @@ export function TradersScreen({ route }: StackScreenProps<'Traders'>): ReactNode
       {sheet.offer && (
         <OfferSheet
           offer={sheet.offer}
+          onOpenTrader={search.isOpen ? openTrader : undefined}
           isOpen={sheet.isOpen}
           onClose={() => setSheetState({ ...sheet, isOpen: false })}
         />

@@ -16,7 +16,7 @@ export function useTrialsSummary(): string {
 
   switch (schedule.status) {
     case 'active':
-      return t('trials.progress', {
+      return t('common.progress', {
         current: countCompletedTrials(progress, schedule.currentWeek),
         total: schedule.currentWeek.trials.length,
       });
