@@ -35,6 +35,8 @@ function createProject(displayName, platform, options) {
 
 module.exports = {
   testTimeout: 120_000,
+  // A worker retains memory from each suite that renders the app, and would exhaust Node's heap.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     createProject('ios', 'ios', {
       testMatch: ['**/*.test.ts?(x)'],
