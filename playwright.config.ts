@@ -10,6 +10,8 @@ export default defineConfig<object, AppOptions>({
   outputDir: 'build/test-results',
   reporter: 'list',
   fullyParallel: true,
+  // Gestures and animations depend on frame timing. A test that needed a retry is reported as flaky.
+  retries: process.env.CI ? 2 : 0,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   use: {

@@ -57,6 +57,8 @@ test('shows the labels of ten items in 10 taps', async ({ page, player }) => {
 
 test('shows the shortfall of Gunsmith 3 from level 2 in 4 taps', async ({ page, player }) => {
   await player.tapElement(getButton(page, /^Hideout,/));
+  await getButton(page, 'Gear Bench').hover();
+  await page.mouse.wheel(0, 2000);
   await player.tapElement(getButton(page, 'Increase Gunsmith built level'));
   await player.tapElement(getButton(page, 'Increase Gunsmith built level'));
   await player.tapElement(getButton(page, 'Gunsmith'));

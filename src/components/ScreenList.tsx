@@ -4,6 +4,8 @@ import { View } from 'react-native';
 
 import { useScreenScrollProps } from '@/hooks/useScreenScrollProps';
 
+import { ListCell, ListRefContext } from './ListCell';
+
 const DISABLED_POSITION_MAINTENANCE = { disabled: true };
 /** A keystroke renders every mounted row again, so the full buffer waits for the first scroll. */
 const DRAW_DISTANCES = { initial: 40, scrolled: 250 };
@@ -33,14 +35,17 @@ export function ScreenList<Row>({
   }, [scrollResetKey]);
 
   return (
-    <FlashList
-      ref={listRef}
-      drawDistance={drawDistance}
-      onScroll={() => setDrawDistance(DRAW_DISTANCES.scrolled)}
-      ItemSeparatorComponent={RowSeparator}
-      maintainVisibleContentPosition={DISABLED_POSITION_MAINTENANCE}
-      {...scrollProps}
-      {...listProps}
-    />
+    <ListRefContext value={listRef}>
+      <FlashList
+        CellRendererComponent={ListCell}
+        ref={listRef}
+        drawDistance={drawDistance}
+        onScroll={() => setDrawDistance(DRAW_DISTANCES.scrolled)}
+        ItemSeparatorComponent={RowSeparator}
+        maintainVisibleContentPosition={DISABLED_POSITION_MAINTENANCE}
+        {...scrollProps}
+        {...listProps}
+      />
+    </ListRefContext>
   );
 }
