@@ -114,3 +114,11 @@ describe('a tracked quest that disappears', () => {
     expect(useProgressStore.getState()).toEqual(progress);
   });
 });
+
+it('opens an enemy that an objective names', async () => {
+  await renderApp({ path: '/quests/ss9', services: { gameData: createRecordedGameData() } });
+
+  await pressRole('link', 'Hornet');
+
+  expect(screen.getByRole('heading', { name: 'Hornet' })).toBeOnTheScreen();
+});

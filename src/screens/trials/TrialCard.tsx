@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { MentionLinks } from '@/components/MentionLinks';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -7,20 +8,19 @@ import { Touchable } from '@/components/ui/Touchable';
 import { getTrialCount } from '@/domain/trials/trialProgress';
 import type { TrialWeek } from '@/domain/trials/trialSchedule';
 import { useLocale } from '@/hooks/useLocale';
+import { useMentions } from '@/hooks/useMentions';
 import { saveTrialCount, useTrialStore } from '@/stores/trialStore';
 import type { Trial } from '@/types/trial';
 import { playSelectionHaptic, playSuccessHaptic } from '@/utils/haptics';
 
 import { TrialCounter } from './TrialCounter';
-import { TrialLinks } from './TrialLinks';
 import { TrialPicture } from './TrialPicture';
-import { useTrialMentions } from './useTrialMentions';
 
 type TrialCardProps = { week: TrialWeek; trial: Trial };
 
 export function TrialCard({ week, trial }: TrialCardProps): ReactNode {
   const { localizeText } = useLocale();
-  const mentions = useTrialMentions(trial);
+  const mentions = useMentions([trial.text.en, ...trial.mapNames]);
   const count = useTrialStore((progress) => getTrialCount(progress, week, trial));
   const isCompleted = count === trial.target;
 
@@ -53,7 +53,7 @@ export function TrialCard({ week, trial }: TrialCardProps): ReactNode {
           size={28}
         />
       </Touchable>
-      <TrialLinks mentions={mentions} />
+      <MentionLinks className="-mt-2.5 ml-[72px] pb-1.5 pr-2.5" mentions={mentions} />
       {trial.target > 1 && (
         <TrialCounter
           trial={trial}

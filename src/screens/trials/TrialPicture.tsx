@@ -5,7 +5,7 @@ import { Glow } from '@/components/ui/Glow';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Picture } from '@/components/ui/Picture';
 import { applyOpacity, type ColorName } from '@/constants/theme';
-import type { TrialMention } from '@/domain/trials/trialMentions';
+import type { Mention } from '@/domain/mentions';
 import type { Trial, TrialKind } from '@/types/trial';
 
 const TILE_SIZE = { width: 52, height: 52 };
@@ -17,7 +17,7 @@ const KIND_STYLES: Record<TrialKind, { icon: IconName; color: ColorName }> = {
   other: { icon: 'flag-checkered', color: 'planner' },
 };
 
-type TrialPictureProps = { trial: Trial; mentions: TrialMention[] };
+type TrialPictureProps = { trial: Trial; mentions: Mention[] };
 
 /** The trial's own picture, else that of a record which it names, else the glyph of its kind. */
 export function TrialPicture({ trial, mentions }: TrialPictureProps): ReactNode {

@@ -1,19 +1,19 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { MentionLinks } from '@/components/MentionLinks';
 import { Text } from '@/components/ui/Text';
 import { useLocale } from '@/hooks/useLocale';
+import { useMentions } from '@/hooks/useMentions';
 import type { Trial } from '@/types/trial';
 
-import { TrialLinks } from './TrialLinks';
 import { TrialPicture } from './TrialPicture';
-import { useTrialMentions } from './useTrialMentions';
 
 type UpcomingTrialRowProps = { trial: Trial };
 
 export function UpcomingTrialRow({ trial }: UpcomingTrialRowProps): ReactNode {
   const { localizeText } = useLocale();
-  const mentions = useTrialMentions(trial);
+  const mentions = useMentions([trial.text.en, ...trial.mapNames]);
   return (
     <View testID="upcoming-trial">
       <View className="flex-row items-center gap-3 p-2.5">
@@ -22,7 +22,7 @@ export function UpcomingTrialRow({ trial }: UpcomingTrialRowProps): ReactNode {
           {localizeText(trial.text)}
         </Text>
       </View>
-      <TrialLinks mentions={mentions} />
+      <MentionLinks className="-mt-2.5 ml-[72px] pb-1.5 pr-2.5" mentions={mentions} />
     </View>
   );
 }

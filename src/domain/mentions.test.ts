@@ -1,10 +1,9 @@
-import { buildMentionIndex, listTrialMentions } from './trialMentions';
-import { createItem } from '../../../tests/support/builders';
-import { createTrial } from '../../../tests/support/trialBuilders';
+import { buildMentionIndex, listMentions } from './mentions';
+import { createItem } from '../../tests/support/builders';
 
 const INDEX = buildMentionIndex(
   [createItem('burner', { name: { en: 'Fireball Burner' } })],
-  ['Fireball', 'Firefly', 'Colossus'].map((name) => ({
+  ['Fireball', 'Firefly', 'Colossus', 'Snitch'].map((name) => ({
     id: name.toLowerCase(),
     name: { en: name },
   })),
@@ -16,9 +15,8 @@ it.each([
   ['Throw Fireball Burners', [], ['burner']],
   ['Open crates', ['Spaceport', 'Unknown Map'], ['spaceport']],
   ['Open crates in the Spaceport', ['Spaceport'], ['spaceport']],
+  ['Destroy 2 Snitches', [], ['snitch']],
   ['Light fireworks', [], []],
 ])('resolves "%s" on the maps %j to %j', (text, mapNames, expectedIds) => {
-  const trial = createTrial('trial', { text: { en: text }, mapNames });
-
-  expect(listTrialMentions(trial, INDEX).map(({ id }) => id)).toEqual(expectedIds);
+  expect(listMentions([text, ...mapNames], INDEX).map(({ id }) => id)).toEqual(expectedIds);
 });

@@ -3,18 +3,22 @@ import uniq from 'lodash/uniq';
 import type { Enemy } from '@/types/enemy';
 import type { Item } from '@/types/item';
 import type { NamedRecord } from '@/types/record';
-import type { Trial } from '@/types/trial';
 
 const MAX_NAME_WORD_COUNT = 4;
 
-/** A game record that a trial names. The source links none, so they are matched by English name. */
-export type TrialMention = NamedRecord & { kind: 'item' | 'enemy' | 'map'; imageUrl?: string };
+/** A game record that a trial or an objective names. The source links none, so they are matched by English name. */
+export type Mention = NamedRecord & { kind: 'item' | 'enemy' | 'map'; imageUrl?: string };
 
-type MentionIndex = ReadonlyMap<string, TrialMention>;
+type MentionIndex = ReadonlyMap<string, Mention>;
 
 /** Lower-cases `name`, and drops a leading article and a regular plural ending. */
 function getNameKey(name: string): string {
-  return name.toLowerCase().replace(/^the /, '').replace(/ies$/, 'y').replace(/s$/, '');
+  return name
+    .toLowerCase()
+    .replace(/^the /, '')
+    .replace(/ies$/, 'y')
+    .replace(/ches$/, 'ch')
+    .replace(/s$/, '');
 }
 
 export function buildMentionIndex(
@@ -23,19 +27,19 @@ export function buildMentionIndex(
   maps: readonly NamedRecord[],
 ): MentionIndex {
   const mentions = [
-    ...items.map(({ id, name, iconUrl }): TrialMention => ({
+    ...items.map(({ id, name, iconUrl }): Mention => ({
       kind: 'item',
       id,
       name,
       imageUrl: iconUrl,
     })),
-    ...enemies.map(({ id, name, imageUrl }): TrialMention => ({
+    ...enemies.map(({ id, name, imageUrl }): Mention => ({
       kind: 'enemy',
       id,
       name,
       imageUrl,
     })),
-    ...maps.map(({ id, name }): TrialMention => ({ kind: 'map', id, name })),
+    ...maps.map(({ id, name }): Mention => ({ kind: 'map', id, name })),
   ];
   return new Map(mentions.map((mention) => [getNameKey(mention.name.en), mention]));
 }
@@ -44,7 +48,7 @@ export function buildMentionIndex(
 function matchLeadingName(
   words: string[],
   index: MentionIndex,
-): { mention: TrialMention; wordCount: number } | undefined {
+): { mention: Mention; wordCount: number } | undefined {
   for (let wordCount = words.length; wordCount > 0; wordCount--) {
     const mention = index.get(getNameKey(words.slice(0, wordCount).join(' ')));
     if (mention) return { mention, wordCount };
@@ -52,16 +56,16 @@ function matchLeadingName(
   return undefined;
 }
 
-/** Returns the records named in the text of `trial`, in order, and then its maps. */
-export function listTrialMentions({ text, mapNames }: Trial, index: MentionIndex): TrialMention[] {
-  const words = text.en.split(/[\s,]+/);
-  const mentions: TrialMention[] = [];
+/** Returns the records named in `englishTexts`, in order. */
+export function listMentions(englishTexts: readonly string[], index: MentionIndex): Mention[] {
+  // The separator is a word of its own, so that no name spans two texts.
+  const words = englishTexts.join(' | ').split(/[\s,]+/);
+  const mentions: Mention[] = [];
   let wordIndex = 0;
   while (wordIndex < words.length) {
     const match = matchLeadingName(words.slice(wordIndex, wordIndex + MAX_NAME_WORD_COUNT), index);
     if (match) mentions.push(match.mention);
     wordIndex += match?.wordCount ?? 1;
   }
-  const mapMentions = mapNames.flatMap((mapName) => index.get(getNameKey(mapName)) ?? []);
-  return uniq([...mentions, ...mapMentions]);
+  return uniq(mentions);
 }
