@@ -344,6 +344,7 @@ export const de = {
       message:
         'Verfolge, woran du arbeitest, und die Merkliste zeigt genau, was du dafür brauchst.',
     },
+    gunPart: 'Teil eines Waffen-Builds',
   },
   graph: {
     title: 'Abhängigkeitsnetz',

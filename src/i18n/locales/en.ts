@@ -337,6 +337,7 @@ export const en = {
       title: 'No tracked goals',
       message: 'Track what you’re working on, and the keep list shows exactly what it needs.',
     },
+    gunPart: 'Gun build part',
   },
   graph: {
     title: 'Dependency web',

@@ -364,6 +364,7 @@ export const es = {
       message:
         'Sigue lo que tengas entre manos y la lista Conservar te dirá justo lo que hace falta.',
     },
+    gunPart: 'Pieza de una build de arma',
   },
   graph: {
     title: 'Red de objetos',

@@ -367,6 +367,7 @@ export const fr = {
       message:
         'Suivez vos objectifs du moment : la liste À garder indiquera précisément ce qu’il vous faut.',
     },
+    gunPart: 'Élément d’un build d’arme',
   },
   graph: {
     title: 'Réseau d’objets',

@@ -310,6 +310,7 @@ export const ko = {
       title: '추적 중인 목표 없음',
       message: '목표를 추적하면 필요한 아이템이 보관 목록에 표시됩니다.',
     },
+    gunPart: '총기 빌드 부품',
   },
   graph: {
     title: '아이템 관계도',

@@ -368,6 +368,7 @@ export const pl = {
       title: 'Brak śledzonych celów',
       message: 'Śledź to, nad czym pracujesz, a lista zapasów pokaże, czego dokładnie potrzeba.',
     },
+    gunPart: 'Część buildu broni',
   },
   graph: {
     title: 'Graf zależności',

@@ -353,6 +353,7 @@ export const ptBR = {
       title: 'Nenhuma meta seguida',
       message: 'Siga suas metas atuais e a lista Guardar mostra exatamente o que elas exigem.',
     },
+    gunPart: 'Peça de uma build de arma',
   },
   graph: {
     title: 'Rede de itens',

@@ -280,6 +280,7 @@ export const zhCN = {
     addTitle: '添加目标',
     add: { quest: '选择任务', hideout: '规划藏身处等级', craft: '查找要制作的物品' },
     empty: { title: '暂无追踪的目标', message: '追踪你的目标，保留清单就会列出所需物品。' },
+    gunPart: '枪械方案部件',
   },
   graph: {
     title: '物品关系图',
