@@ -921,7 +921,12 @@ export const de = {
     rewards: 'Belohnungen',
     optionalRewards: 'Für die optionalen Aufgaben',
     xp: '{{xp, number}} EP',
-    chain: { title: 'Questreihe', link: '{{name}}, {{status}}' },
+    chain: {
+      title: 'Questreihe',
+      link: '{{name}}, {{status}}',
+      prerequisites: 'Setzt alle diese voraus',
+      dependents: 'Führt zu jeder dieser Quests',
+    },
     start: 'Starten',
     startedToast: '„{{name}}“ ist gestartet und wird verfolgt',
     complete: 'Abschließen',
@@ -960,6 +965,7 @@ export const de = {
       allDone: 'Alles erledigt',
       notLoaded: 'Nicht geladen',
     },
+    mentions: 'Erwähnt',
   },
   settings: {
     title: 'Optionen',

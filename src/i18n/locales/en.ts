@@ -910,7 +910,12 @@ export const en = {
     rewards: 'Rewards',
     optionalRewards: 'For the optional objectives',
     xp: '{{xp, number}} XP',
-    chain: { title: 'Quest chain', link: '{{name}}, {{status}}' },
+    chain: {
+      title: 'Quest chain',
+      link: '{{name}}, {{status}}',
+      prerequisites: 'Needs all of these',
+      dependents: 'Leads to each of these',
+    },
     start: 'Start',
     startedToast: 'Started and tracking {{name}}',
     complete: 'Complete',
@@ -947,6 +952,7 @@ export const en = {
       allDone: 'All done',
       notLoaded: 'Not synced',
     },
+    mentions: 'Mentioned',
   },
   settings: {
     title: 'Settings',

@@ -966,7 +966,12 @@ export const es = {
     rewards: 'Recompensas',
     optionalRewards: 'Por los objetivos opcionales',
     xp: '{{xp, number}} XP',
-    chain: { title: 'Cadena de misiones', link: '{{name}}, {{status}}' },
+    chain: {
+      title: 'Cadena de misiones',
+      link: '{{name}}, {{status}}',
+      prerequisites: 'Requiere todas estas',
+      dependents: 'Lleva a cada una de estas',
+    },
     start: 'Empezar',
     startedToast: 'Has empezado y sigues {{name}}',
     complete: 'Completar',
@@ -1010,6 +1015,7 @@ export const es = {
       allDone: 'Todo hecho',
       notLoaded: 'Sin datos',
     },
+    mentions: 'Se menciona',
   },
   settings: {
     title: 'Ajustes',

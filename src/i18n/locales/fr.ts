@@ -981,7 +981,12 @@ export const fr = {
     rewards: 'Récompenses',
     optionalRewards: 'Pour les objectifs facultatifs',
     xp: '{{xp, number}} XP',
-    chain: { title: 'Suite de quêtes', link: '{{name}}, {{status}}' },
+    chain: {
+      title: 'Suite de quêtes',
+      link: '{{name}}, {{status}}',
+      prerequisites: 'Nécessite toutes ces quêtes',
+      dependents: 'Mène à chacune de ces quêtes',
+    },
     start: 'Commencer',
     startedToast: 'Quête commencée et suivie : {{name}}',
     complete: 'Terminer',
@@ -1029,6 +1034,7 @@ export const fr = {
       allDone: 'Tout est fait',
       notLoaded: 'Pas de données',
     },
+    mentions: 'Cités dans la quête',
   },
   settings: {
     title: 'Réglages',

@@ -862,7 +862,12 @@ export const ja = {
     rewards: '報酬',
     optionalRewards: '任意条件の達成報酬',
     xp: '{{xp, number}} XP',
-    chain: { title: 'クエストの流れ', link: '{{name}}、{{status}}' },
+    chain: {
+      title: 'クエストの流れ',
+      link: '{{name}}、{{status}}',
+      prerequisites: '以下すべての完了が必要',
+      dependents: '以下のクエストに分岐',
+    },
     start: '開始',
     startedToast: '「{{name}}」を開始し、追跡に追加しました',
     complete: '完了にする',
@@ -892,6 +897,7 @@ export const ja = {
       allDone: 'すべて完了',
       notLoaded: '未同期',
     },
+    mentions: '関連項目',
   },
   settings: {
     title: '設定',

@@ -852,7 +852,12 @@ export const ko = {
     rewards: '보상',
     optionalRewards: '선택 과제 보상',
     xp: '{{xp, number}} XP',
-    chain: { title: '연계 퀘스트', link: '{{name}}, {{status}}' },
+    chain: {
+      title: '연계 퀘스트',
+      link: '{{name}}, {{status}}',
+      prerequisites: '다음을 모두 완료해야 함',
+      dependents: '다음 퀘스트로 각각 이어짐',
+    },
     start: '시작',
     startedToast: '{{name}} 퀘스트를 시작하고 추적합니다',
     complete: '완료',
@@ -882,6 +887,7 @@ export const ko = {
       allDone: '모두 완료',
       notLoaded: '동기화 안 됨',
     },
+    mentions: '관련 항목',
   },
   settings: {
     title: '설정',

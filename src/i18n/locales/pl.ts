@@ -1001,7 +1001,12 @@ export const pl = {
     rewards: 'Nagrody',
     optionalRewards: 'Za cele opcjonalne',
     xp: '{{xp, number}} PD',
-    chain: { title: 'Seria zadań', link: '{{name}}, {{status}}' },
+    chain: {
+      title: 'Seria zadań',
+      link: '{{name}}, {{status}}',
+      prerequisites: 'Wymaga wszystkich tych zadań',
+      dependents: 'Prowadzi do każdego z tych zadań',
+    },
     start: 'Rozpocznij',
     startedToast: 'Zadanie „{{name}}” rozpoczęte i śledzone',
     complete: 'Ukończ',
@@ -1052,6 +1057,7 @@ export const pl = {
       allDone: 'Ukończone',
       notLoaded: 'Brak danych',
     },
+    mentions: 'Wspomniane',
   },
   settings: {
     title: 'Ustawienia',

@@ -953,7 +953,12 @@ export const ptBR = {
     rewards: 'Recompensas',
     optionalRewards: 'Pelos objetivos opcionais',
     xp: '{{xp, number}} XP',
-    chain: { title: 'Sequência de missões', link: '{{name}}, {{status}}' },
+    chain: {
+      title: 'Sequência de missões',
+      link: '{{name}}, {{status}}',
+      prerequisites: 'Exige todas estas',
+      dependents: 'Leva a cada uma destas',
+    },
     start: 'Iniciar',
     startedToast: 'Você iniciou e está seguindo {{name}}',
     complete: 'Concluir',
@@ -997,6 +1002,7 @@ export const ptBR = {
       allDone: 'Tudo concluído',
       notLoaded: 'Sem dados',
     },
+    mentions: 'Mencionados',
   },
   settings: {
     title: 'Ajustes',

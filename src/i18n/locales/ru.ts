@@ -994,7 +994,12 @@ export const ru = {
     rewards: 'Награды',
     optionalRewards: 'За необязательные задачи',
     xp: '{{xp, number}} ед. опыта',
-    chain: { title: 'Цепочка заданий', link: '{{name}}, {{status}}' },
+    chain: {
+      title: 'Цепочка заданий',
+      link: '{{name}}, {{status}}',
+      prerequisites: 'Нужны все эти задания',
+      dependents: 'Ведёт к каждому из этих заданий',
+    },
     start: 'Начать',
     startedToast: 'Задание «{{name}}» начато и отслеживается',
     complete: 'Завершить',
@@ -1042,6 +1047,7 @@ export const ru = {
       allDone: 'Все выполнено',
       notLoaded: 'Нет данных',
     },
+    mentions: 'Упоминается',
   },
   settings: {
     title: 'Настройки',

@@ -792,7 +792,12 @@ export const zhCN = {
     rewards: '奖励',
     optionalRewards: '可选目标奖励',
     xp: '{{xp, number}}经验',
-    chain: { title: '任务链', link: '{{name}}，{{status}}' },
+    chain: {
+      title: '任务链',
+      link: '{{name}}，{{status}}',
+      prerequisites: '需完成以下全部任务',
+      dependents: '后续分为以下任务',
+    },
     start: '开始',
     startedToast: '已开始并追踪：{{name}}',
     complete: '完成',
@@ -821,6 +826,7 @@ export const zhCN = {
       allDone: '全部完成',
       notLoaded: '未同步',
     },
+    mentions: '相关内容',
   },
   settings: {
     title: '设置',
