@@ -29,6 +29,8 @@ export type Locale = {
   compareText(left: string, right: string): number;
 };
 
+const getTermKey = memoize(camelCase);
+
 function findTranslation(language: Language, key: string): string | undefined {
   const translation: unknown = i18n.getResource(language, 'translation', key);
   return typeof translation === 'string' ? translation : undefined;
@@ -53,7 +55,7 @@ function createLocale(language: Language): Locale {
     t,
     localizeText: (text) => text[language] || text.en,
     translateTerm: (keyPrefix, term) =>
-      findTranslation(language, `${keyPrefix}.${camelCase(term)}`) ?? term,
+      findTranslation(language, `${keyPrefix}.${getTermKey(term)}`) ?? term,
     formatNumber: (value) => numberFormat.format(value),
     formatDate,
     formatTime,

@@ -55,13 +55,7 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
                 className="h-14 flex-1 items-center justify-center gap-0.5"
               >
                 <Icon name={TAB_ICONS[name]} color={color} size={24} />
-                <Text
-                  variant="micro"
-                  color={color}
-                  numberOfLines={1}
-                  allowFontScaling={false}
-                  className="tracking-[-0.2px]"
-                >
+                <Text variant="micro" color={color} numberOfLines={1} allowFontScaling={false}>
                   {t(`common.tabs.${name}`)}
                 </Text>
               </Touchable>

@@ -7,10 +7,10 @@ import type { Item } from '@/types/item';
 
 import { KEEP_LABEL_STYLES } from './keepLabelStyles';
 
-type DemandChipProps = { item: Item };
+type DemandChipProps = { item: Item; className?: string };
 
 /** Renders nothing unless the goals in scope still need `item`. */
-export function DemandChip({ item }: DemandChipProps): ReactNode {
+export function DemandChip({ item, className }: DemandChipProps): ReactNode {
   const { t } = useLocale();
   const { remainingDemand } = useKeepDecision(item);
   if (remainingDemand === 0) return null;
@@ -18,6 +18,7 @@ export function DemandChip({ item }: DemandChipProps): ReactNode {
     <Chip
       {...KEEP_LABEL_STYLES.keep}
       label={t('farming.neededQuantity', { quantity: remainingDemand })}
+      className={className}
     />
   );
 }

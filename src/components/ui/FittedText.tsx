@@ -1,7 +1,6 @@
-import clamp from 'lodash/clamp';
 import isString from 'lodash/isString';
 import { Children, type ReactNode, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { type LayoutChangeEvent, useWindowDimensions } from 'react-native';
 
 import { estimateWordWidth } from '@/utils/estimateWordWidth';
 
@@ -25,13 +24,13 @@ export function FittedText({ variant = 'body', ...props }: FittedTextProps): Rea
   const text = Children.toArray(props.children).filter(isString).join('');
   const wordWidthEm = estimateWordWidth(text) + WIDTH_TOLERANCE_EM;
   const fittingSize = Math.floor(width / (wordWidthEm * appliedScale));
-  return (
-    <Text
-      variant={variant}
-      style={{ fontSize: clamp(fittingSize, MIN_FONT_SIZE, TEXT_VARIANTS[variant].fontSize) }}
-      // A screen that another one covers can report a zero width.
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
-      {...props}
-    />
-  );
+  const isShrunk = fittingSize < TEXT_VARIANTS[variant].fontSize;
+  const style = isShrunk ? { fontSize: Math.max(fittingSize, MIN_FONT_SIZE) } : undefined;
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A screen that another one covers can report a zero width.
+    if (layout.width > 0) setWidth(layout.width);
+  }
+
+  return <Text variant={variant} style={style} onLayout={handleLayout} {...props} />;
 }

@@ -26,9 +26,10 @@ export function ListRow({
   trailing,
   control,
   onPress,
-  hasChevron = onPress !== undefined && !control,
+  hasChevron,
 }: ListRowProps): ReactNode {
-  const contentClasses = 'min-h-14 flex-1 flex-row items-center gap-3 py-2.5';
+  const isChevronVisible = hasChevron ?? (onPress !== undefined && !control);
+  const contentClasses = `min-h-14 flex-row items-center gap-3 py-2.5 ${control ? 'flex-1' : 'px-4'}`;
   const content = (
     <>
       {leading}
@@ -39,22 +40,24 @@ export function ListRow({
           : subtitle}
       </View>
       {trailing}
-      {hasChevron && (
+      {isChevronVisible && (
         <View className="-mx-1">
           <Icon name="chevron-right" color="muted" size={20} />
         </View>
       )}
     </>
   );
+  const row = onPress ? (
+    <Touchable onPress={() => onPress()} className={contentClasses}>
+      {content}
+    </Touchable>
+  ) : (
+    <View className={contentClasses}>{content}</View>
+  );
+  if (!control) return row;
   return (
     <View className="flex-row items-center gap-2 px-4">
-      {onPress ? (
-        <Touchable onPress={() => onPress()} className={contentClasses}>
-          {content}
-        </Touchable>
-      ) : (
-        <View className={contentClasses}>{content}</View>
-      )}
+      {row}
       {control}
     </View>
   );

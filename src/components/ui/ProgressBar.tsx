@@ -16,7 +16,9 @@ export function ProgressBar({
   className = '',
 }: ProgressBarProps): ReactNode {
   const percent = total > 0 ? clamp((value / total) * 100, 0, 100) : 0;
-  const fillStyle = useAnimatedStyle(() => ({ width: withTiming(`${percent}%`, TIMING_CONFIG) }));
+  const fillStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(`${percent - 100}%`, TIMING_CONFIG) }],
+  }));
   return (
     <View
       aria-hidden

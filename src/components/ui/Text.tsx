@@ -1,45 +1,39 @@
+import mapValues from 'lodash/mapValues';
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 
-import { type ColorName, COLORS } from '@/constants/theme';
+import { type ColorName, COLORS, FONT_FAMILIES } from '@/constants/theme';
 
 export const MAX_FONT_SCALE = 1.5;
 
-export const TEXT_VARIANTS = {
-  hero: { fontSize: 32, classes: 'font-bold leading-[38px]', color: 'foreground' },
-  display: {
-    fontSize: 26,
-    classes: 'font-bold leading-[30px] tracking-[-0.5px]',
-    color: 'foreground',
-  },
-  title: {
-    fontSize: 22,
-    classes: 'font-bold leading-[27px] tracking-[-0.3px]',
-    color: 'foreground',
-  },
-  heading: { fontSize: 18, classes: 'font-bold leading-[23px]', color: 'foreground' },
-  row: {
-    fontSize: 16,
-    classes: 'font-semibold leading-[20px] tracking-[-0.1px]',
-    color: 'foreground',
-  },
-  body: { fontSize: 15, classes: 'font-regular leading-[22px]', color: 'foreground' },
-  label: { fontSize: 14, classes: 'font-semibold leading-[18px]', color: 'foreground' },
-  secondary: {
-    fontSize: 13,
-    classes: 'font-medium leading-[18px] tracking-[-0.1px]',
-    color: 'muted',
-  },
-  caption: { fontSize: 12, classes: 'font-semibold leading-[16px]', color: 'foreground' },
-  micro: { fontSize: 11, classes: 'font-semibold leading-[13px]', color: 'foreground' },
+const { regular, medium, semibold, bold } = FONT_FAMILIES;
+
+// Style sheets instead of classes, which would be resolved again for every text in a list.
+export const TEXT_VARIANTS = StyleSheet.create({
+  hero: { fontFamily: bold, fontSize: 32, lineHeight: 38 },
+  display: { fontFamily: bold, fontSize: 26, lineHeight: 30, letterSpacing: -0.5 },
+  title: { fontFamily: bold, fontSize: 22, lineHeight: 27, letterSpacing: -0.3 },
+  heading: { fontFamily: bold, fontSize: 18, lineHeight: 23 },
+  row: { fontFamily: semibold, fontSize: 16, lineHeight: 20, letterSpacing: -0.1 },
+  body: { fontFamily: regular, fontSize: 15, lineHeight: 22 },
+  label: { fontFamily: semibold, fontSize: 14, lineHeight: 18 },
+  secondary: { fontFamily: medium, fontSize: 13, lineHeight: 18, letterSpacing: -0.1 },
+  caption: { fontFamily: semibold, fontSize: 12, lineHeight: 16 },
+  micro: { fontFamily: semibold, fontSize: 11, lineHeight: 13, letterSpacing: -0.2 },
   section: {
+    fontFamily: semibold,
     fontSize: 12,
-    classes: 'font-semibold uppercase leading-[16px] tracking-[0.8px]',
-    color: 'muted',
+    lineHeight: 16,
+    letterSpacing: 0.8,
+    textTransform: 'uppercase',
   },
-} satisfies Record<string, { fontSize: number; classes: string; color: ColorName }>;
+});
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
+
+const MUTED_VARIANTS: readonly TextVariant[] = ['secondary', 'section'];
+const COLOR_STYLES = StyleSheet.create(mapValues(COLORS, (color) => ({ color })));
+const FIGURE_STYLES = StyleSheet.create({ tabular: { fontVariant: ['tabular-nums'] } });
 
 export type TextProps = NativeTextProps & {
   variant?: TextVariant;
@@ -52,18 +46,17 @@ export function Text({
   variant = 'body',
   color,
   isNumeric,
-  className = '',
   style,
   ...props
 }: TextProps): ReactNode {
-  const { fontSize, classes, color: defaultColor } = TEXT_VARIANTS[variant];
+  const defaultColor = MUTED_VARIANTS.includes(variant) ? 'muted' : 'foreground';
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      className={`${classes} ${className}`}
       style={[
-        { fontSize, color: COLORS[color ?? defaultColor] },
-        isNumeric && { fontVariant: ['tabular-nums'] },
+        TEXT_VARIANTS[variant],
+        COLOR_STYLES[color ?? defaultColor],
+        isNumeric && FIGURE_STYLES.tabular,
         style,
       ]}
       {...props}

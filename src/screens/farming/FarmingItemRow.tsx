@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { ItemIcon } from '@/components/items/ItemIcon';
 import { DemandChip } from '@/components/keep/DemandChip';
@@ -29,10 +28,10 @@ export function FarmingItemRow({ item, fallbackSubtitle }: FarmingItemRowProps):
     <ListRow
       title={locale.localizeText(item.name)}
       subtitle={
-        <View className="items-start gap-1">
+        <>
           {sourceText !== undefined && <Text variant="secondary">{sourceText}</Text>}
-          {isNarrow && <DemandChip item={item} />}
-        </View>
+          {isNarrow && <DemandChip item={item} className="mt-1 self-start" />}
+        </>
       }
       leading={<ItemIcon item={item} />}
       trailing={!isNarrow && <DemandChip item={item} />}

@@ -37,7 +37,6 @@ export function FarmingList({ query, onClearQuery }: FarmingListProps): ReactNod
       <View testID="farming-row" className="rounded-row bg-surface">
         <FarmingItemRow
           item={row.item}
-
           fallbackSubtitle={areSourcesLoaded ? t('farming.sources.unknown') : undefined}
         />
       </View>

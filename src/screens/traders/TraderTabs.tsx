@@ -54,7 +54,7 @@ export function TraderTabs({ traders, selectedId, onSelect }: TraderTabsProps): 
                   variant="micro"
                   color={isSelected ? 'primary' : 'muted'}
                   maxFontSizeMultiplier={tabWidth / MIN_TAB_WIDTH}
-                  className="text-center tracking-[-0.2px]"
+                  className="text-center"
                 >
                   {trader.name}
                 </Text>
