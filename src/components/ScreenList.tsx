@@ -1,14 +1,17 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { type NativeScrollEvent, type NativeSyntheticEvent, View } from 'react-native';
 
 import { useScreenScrollProps } from '@/hooks/useScreenScrollProps';
 
 import { ListCell, ListRefContext } from './ListCell';
 
 const DISABLED_POSITION_MAINTENANCE = { disabled: true };
-/** A keystroke renders every mounted row again, so the full buffer waits for the first scroll. */
-const DRAW_DISTANCES = { initial: 40, scrolled: 250 };
+const SCROLL_DRAW_DISTANCE = 250;
+/** More rows than any screen shows, so that the list can always be scrolled to get the rest. */
+const UNSCROLLED_ROW_COUNT = 50;
+/** FlashList renders its spare rows again with each change of `data`, also those behind the keyboard. */
+const MAX_SPARE_ROW_COUNT = 1;
 
 function RowSeparator(): ReactNode {
   return <View className="h-2" />;
@@ -20,27 +23,39 @@ type ScreenListProps<Row> = FlashListProps<Row> & {
   paddingTop?: number;
 };
 
-/** The virtualized content of a `Screen`. Row components are recycled, so they keep no row state. */
+/**
+ * The virtualized content of a `Screen`. Row components are recycled, so they keep no row state.
+ * Until it is scrolled, it lays out the first rows only and mounts the visible ones only, so the cost
+ * of a keystroke does not depend on the length of `data`.
+ */
 export function ScreenList<Row>({
-  scrollResetKey,
+  data,
+  scrollResetKey = '',
   paddingTop = 0,
   ...listProps
 }: ScreenListProps<Row>): ReactNode {
   const scrollProps = useScreenScrollProps(paddingTop);
   const listRef = useRef<FlashListRef<Row>>(null);
-  const [drawDistance, setDrawDistance] = useState(DRAW_DISTANCES.initial);
+  const [scrolledKey, setScrolledKey] = useState<string>();
+  const isScrolled = scrolledKey === scrollResetKey;
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [scrollResetKey]);
+
+  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    if (nativeEvent.contentOffset.y > 0) setScrolledKey(scrollResetKey);
+  }
 
   return (
     <ListRefContext value={listRef}>
       <FlashList
         CellRendererComponent={ListCell}
         ref={listRef}
-        drawDistance={drawDistance}
-        onScroll={() => setDrawDistance(DRAW_DISTANCES.scrolled)}
+        data={isScrolled ? data : data?.slice(0, UNSCROLLED_ROW_COUNT)}
+        drawDistance={isScrolled ? SCROLL_DRAW_DISTANCE : 0}
+        maxItemsInRecyclePool={MAX_SPARE_ROW_COUNT}
+        onScroll={handleScroll}
         ItemSeparatorComponent={RowSeparator}
         maintainVisibleContentPosition={DISABLED_POSITION_MAINTENANCE}
         {...scrollProps}
