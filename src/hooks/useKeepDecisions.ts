@@ -1,5 +1,6 @@
 import mapValues from 'lodash/mapValues';
 import { memoizeOne } from 'memoize-one';
+import { useDeferredValue } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { buildKeepContext, type KeepContext } from '@/domain/keep/keepContext';
@@ -28,12 +29,17 @@ export function useKeepDecision(item: Item): KeepDecision {
   return useKeepSelector((context) => decideKeepLabel(item, context));
 }
 
+/** Follows a change in a deferred render, so that a stash tap paints its own label first. */
+export function useDeferredKeepContext(): KeepContext {
+  return useDeferredValue(useKeepContext());
+}
+
 export function useItemsByLabel(): Record<KeepLabel, Item[]> {
-  return useKeepSelector(getItemsByLabel);
+  return getItemsByLabel(useDeferredKeepContext());
 }
 
 export function useLabelCounts(): Record<KeepLabel, number> {
-  return useKeepSelector((context) => mapValues(getItemsByLabel(context), (items) => items.length));
+  return mapValues(useItemsByLabel(), (items) => items.length);
 }
 
 /** Returns the ids of the items labelled Keep. */

@@ -1,34 +1,30 @@
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { KEEP_LABEL_STYLES } from '@/components/keep/keepLabelStyles';
 import { Screen } from '@/components/Screen';
 import { CollapsibleSearchField } from '@/components/ui/CollapsibleSearchField';
 import { IconButton } from '@/components/ui/IconButton';
 import { SearchToggleButton } from '@/components/ui/SearchToggleButton';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useCollapsibleSearch } from '@/hooks/useCollapsibleSearch';
-import { useLabelCounts } from '@/hooks/useKeepDecisions';
 import { useLocale } from '@/hooks/useLocale';
 import { useOpenScreen } from '@/hooks/useOpenScreen';
 import { DATASETS, KEEP_RULE_DATASETS } from '@/services/sync/datasets';
 import { updateProgress, useProgressStore } from '@/stores/progressStore';
-import { KEEP_LABELS, type KeepLabel } from '@/types/progress';
+import type { KeepLabel } from '@/types/progress';
 
 import { KeepList } from './KeepList';
+import { KeepTabs } from './KeepTabs';
 
 function setTrackedScope(isTrackedScope: boolean): void {
   updateProgress((progress) => ({ ...progress, demandScope: isTrackedScope ? 'tracked' : 'all' }));
 }
 
 export function KeepScreen(): ReactNode {
-  const { t, formatNumber } = useLocale();
+  const { t } = useLocale();
   const openScreen = useOpenScreen();
   const search = useCollapsibleSearch();
-  const appliedQuery = useDeferredValue(search.query.trim());
   const [label, setLabel] = useState<KeepLabel>('keep');
-  const labelCounts = useLabelCounts();
   const isTrackedScope = useProgressStore((progress) => progress.demandScope === 'tracked');
   const goalCount = useProgressStore((progress) => progress.goals.length);
 
@@ -48,16 +44,7 @@ export function KeepScreen(): ReactNode {
     >
       <View className="gap-1.5 px-4 pb-1.5 pt-3">
         <CollapsibleSearchField search={search} placeholder={t('keep.searchPlaceholder')} />
-        <SegmentedControl
-          segments={KEEP_LABELS.map((value) => ({
-            value,
-            label: t(`keep.labels.${value}`),
-            detail: formatNumber(labelCounts[value]),
-            detailColor: KEEP_LABEL_STYLES[value].color,
-          }))}
-          value={label}
-          onChange={setLabel}
-        />
+        <KeepTabs label={label} onChange={setLabel} />
         <SwitchRow
           label={t('keep.onlyTracked')}
           detail={`(${goalCount})`}
@@ -65,7 +52,11 @@ export function KeepScreen(): ReactNode {
           onChange={setTrackedScope}
         />
       </View>
-      <KeepList label={label} query={appliedQuery} onClearQuery={() => search.setQuery('')} />
+      <KeepList
+        label={label}
+        query={search.query.trim()}
+        onClearQuery={() => search.setQuery('')}
+      />
     </Screen>
   );
 }

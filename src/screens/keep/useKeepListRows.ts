@@ -10,7 +10,7 @@ import {
 } from '@/domain/keep/keepListRows';
 import { listScrapAdvice } from '@/domain/keep/scrapAdvice';
 import { useItemSearch } from '@/hooks/useItemSearch';
-import { useItemsByLabel, useKeepContext } from '@/hooks/useKeepDecisions';
+import { useDeferredKeepContext, useItemsByLabel } from '@/hooks/useKeepDecisions';
 import type { Item } from '@/types/item';
 import type { KeepLabel } from '@/types/progress';
 
@@ -22,9 +22,9 @@ export function useKeepListRows(
   query: string,
   isAdviceExpanded: boolean,
 ): KeepListRow[] {
-  // Deferred, so that a stash tap paints its own row before the list is rebuilt.
-  const context = useDeferredValue(useKeepContext());
-  const itemsByLabel = useDeferredValue(useItemsByLabel());
+  const context = useDeferredKeepContext();
+  const itemsByLabel = useItemsByLabel();
+  // Deferred with `itemsByLabel`, so that the retained items are reset to the current ones.
   const isFocused = useDeferredValue(useIsFocused());
   const matches = useItemSearch(query);
   const keepItems = useRetainedItems(
