@@ -13,6 +13,12 @@ it.each([
   expect(getNoteExcerpt(BODY, query)).toBe(expected);
 });
 
+it.each(['depot', 'DÉPÔT'])('moves to an accented word for the query %j', (query) => {
+  const body = 'Suivre le mur extérieur puis traverser la cour vers le dépôt.';
+
+  expect(getNoteExcerpt(body, query)).toBe('…la cour vers le dépôt.');
+});
+
 it('bounds the length of the excerpt', () => {
   expect(getNoteExcerpt('x'.repeat(10_000), '')).toHaveLength(240);
 });

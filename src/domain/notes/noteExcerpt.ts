@@ -1,11 +1,17 @@
+import deburr from 'lodash/deburr';
 import escapeRegExp from 'lodash/escapeRegExp';
 
 /** More than two lines on any phone; the row adds the trailing ellipsis. */
 const EXCERPT_LENGTH = 240;
 const LEADING_CONTEXT_LENGTH = 24;
 
+/** Replaces each accented Latin letter with one plain letter, so that indexes stay valid. */
+function removeAccents(text: string): string {
+  return text.replace(/[\u00C0-\u017F]/g, (letter) => deburr(letter).charAt(0));
+}
+
 function findExcerptStart(body: string, term: string): number {
-  const matchIndex = body.search(new RegExp(escapeRegExp(term), 'i'));
+  const matchIndex = removeAccents(body).search(new RegExp(escapeRegExp(removeAccents(term)), 'i'));
   const contextIndex = matchIndex - LEADING_CONTEXT_LENGTH;
   if (contextIndex <= 0) return 0;
   const spaceOffset = body.slice(contextIndex, matchIndex).search(/\s/);
