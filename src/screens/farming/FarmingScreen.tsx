@@ -1,4 +1,4 @@
-import { type ReactNode, useDeferredValue } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Screen } from '@/components/Screen';
@@ -15,7 +15,6 @@ import { FARMING_DATASETS } from './useFarmingIndex';
 export function FarmingScreen(): ReactNode {
   const { t } = useLocale();
   const search = useCollapsibleSearch();
-  const appliedQuery = useDeferredValue(search.query.trim());
   useMapPointPrefetch();
   return (
     <Screen
@@ -29,7 +28,7 @@ export function FarmingScreen(): ReactNode {
           <CollapsibleSearchField search={search} placeholder={t('farming.searchPlaceholder')} />
         </View>
       )}
-      <FarmingList query={appliedQuery} onClearQuery={() => search.setQuery('')} />
+      <FarmingList query={search.query.trim()} onClearQuery={() => search.setQuery('')} />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactNode, useDeferredValue, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { ItemRow } from '@/components/items/ItemRow';
@@ -31,7 +31,7 @@ export function ItemsScreen({ navigation, route }: TabScreenProps<'Items'>): Rea
   const [filters, setFilters] = useState<ItemFilters>({});
   const [sortOrder, setSortOrder] = useState<ItemSortOrder>('name');
   const [isSortSheetOpen, setIsSortSheetOpen] = useState(false);
-  const appliedQuery = useDeferredValue(query.trim());
+  const appliedQuery = query.trim();
   const items = useFilteredItems(appliedQuery, filters, sortOrder);
   const isSearching = appliedQuery !== '';
   const shouldFocusSearch = route.params?.shouldFocusSearch;

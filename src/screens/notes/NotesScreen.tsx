@@ -1,4 +1,4 @@
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { NoteRow } from '@/components/notes/NoteRow';
@@ -22,7 +22,7 @@ export function NotesScreen(): ReactNode {
   const openScreen = useOpenScreen();
   const nowMs = useNow(MINUTE_MS);
   const [query, setQuery] = useState('');
-  const appliedQuery = useDeferredValue(query.trim());
+  const appliedQuery = query.trim();
   const allNotes = useLatestRevisions();
   const notes = useNoteSearch(allNotes, appliedQuery);
   const createAction: ButtonProps = {

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
 
 import { useLinkTargets } from '@/components/notes/useLinkTargets';
@@ -29,20 +30,21 @@ export function useNoteSearch(
 ): readonly NoteRevision[] {
   const locale = useLocale();
   const targets = useLinkTargets();
-  const isSearching = query !== '';
+  // Built before the first keystroke, but not for each change that the editor on top makes to `notes`.
+  const isIndexNeeded = useIsFocused() || query !== '';
   useBodyCaching(notes);
 
   const titleIndex = useMemo(() => {
-    if (!isSearching) return undefined;
+    if (!isIndexNeeded) return undefined;
     return buildSearchIndex(notes, (note) => {
       const link = parseNoteLink(note);
       const target = link && targets[link.linkType].get(link.linkId);
       return target ? [note.title, ...getLocalizedNames(target, locale)] : [note.title];
     });
-  }, [isSearching, notes, targets, locale]);
+  }, [isIndexNeeded, notes, targets, locale]);
 
   return useMemo(
-    () => (titleIndex ? searchNotes(titleIndex, query) : notes),
+    () => (titleIndex && query !== '' ? searchNotes(titleIndex, query) : notes),
     [titleIndex, query, notes],
   );
 }
