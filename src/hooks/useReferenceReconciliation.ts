@@ -7,7 +7,7 @@ import { PLAYER_PERSISTENCES } from '@/stores/persistence/playerPersistences';
 import {
   migrateRenamedReferences,
   type NameIndexes,
-  saveReferenceNames,
+  trackReferenceNames,
 } from '@/stores/persistence/reconcileReferences';
 
 import { useDataset } from './useDataset';
@@ -38,8 +38,7 @@ export function useReferenceReconciliation(): void {
     const unsubscribeFunctions = PLAYER_PERSISTENCES.map((persistence) => {
       // An earlier Undo would bring the former ids back.
       if (migrateRenamedReferences(persistence, indexes)) discardUndoToasts();
-      saveReferenceNames(persistence, indexes);
-      return persistence.subscribeListener(() => saveReferenceNames(persistence, indexes));
+      return trackReferenceNames(persistence, indexes);
     });
     return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
   }, [items, quests, stations, projects, maps, enemies, skillTrees]);

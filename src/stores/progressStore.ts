@@ -62,12 +62,31 @@ function mapReferences(progress: PlayerProgress, mapId: ReferenceMapper): Player
   };
 }
 
+function selectChangedEntries<T>(
+  entries: Record<string, T>,
+  previousEntries: Record<string, T>,
+): Record<string, T> {
+  if (entries === previousEntries) return {};
+  const changedKeys = Object.keys(entries).filter((key) => entries[key] !== previousEntries[key]);
+  return Object.fromEntries(changedKeys.map((key) => [key, entries[key]!]));
+}
+
+function selectAdditions(progress: PlayerProgress, previous: PlayerProgress): PlayerProgress {
+  return {
+    ...progress,
+    inventory: selectChangedEntries(progress.inventory, previous.inventory),
+    overrides: selectChangedEntries(progress.overrides, previous.overrides),
+    quests: selectChangedEntries(progress.quests, previous.quests),
+  };
+}
+
 export const useProgressStore = create<PlayerProgress>(() => EMPTY_PROGRESS);
 
 export const progressPersistence = persistValue(useProgressStore, {
   name: 'progress',
   schema: progressSchema,
   mapReferences,
+  selectAdditions,
 });
 
 /**

@@ -13,6 +13,22 @@ export function appendToList<Key, Value>(lists: Map<Key, Value[]>, key: Key, val
   else lists.set(key, [value]);
 }
 
+/**
+ * Returns `values` by ascending `getKey`; equal keys keep their order. Only the distinct keys are
+ * compared, so the time is linear when they are few.
+ */
+export function bucketSortBy<T>(values: readonly T[], getKey: (value: T) => number): T[] {
+  const buckets = new Map<number, T[]>();
+  values.forEach((value) => appendToList(buckets, getKey(value), value));
+  const keys = [...buckets.keys()].sort((left, right) => left - right);
+  return concatLists(keys.map((key) => buckets.get(key)!));
+}
+
+/** Equivalent to `lists.flat()`, which copies element by element and is slow on long lists. */
+export function concatLists<T>(lists: readonly (readonly T[])[]): T[] {
+  return ([] as T[]).concat(...lists);
+}
+
 /** Returns `values` without `value` if it is present, and with it otherwise. */
 export function toggleValue<T>(values: readonly T[], value: T): T[] {
   return values.includes(value) ? values.filter((other) => other !== value) : [...values, value];

@@ -11,7 +11,7 @@ import { PLAYER_PERSISTENCES } from '@/stores/persistence/playerPersistences';
 import {
   migrateRenamedReferences,
   type NameIndexes,
-  saveReferenceNames,
+  trackReferenceNames,
 } from '@/stores/persistence/reconcileReferences';
 import { updateProgress } from '@/stores/progressStore';
 import type { PlayerProgress } from '@/types/progress';
@@ -104,7 +104,8 @@ it('finishes an interrupted rename at the next launch', async () => {
   function reconcileReferences() {
     for (const persistence of PLAYER_PERSISTENCES) {
       migrateRenamedReferences(persistence, indexes);
-      saveReferenceNames(persistence, indexes);
+      const stopTracking = trackReferenceNames(persistence, indexes);
+      stopTracking();
     }
   }
   const { progress, notes } = await loadPlayerState(createReleasedStorage());

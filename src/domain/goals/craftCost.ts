@@ -7,6 +7,7 @@ import {
   computeIngredientValue,
   mergeIngredients,
   multiplyIngredients,
+  sumQuantity,
 } from '../items/ingredients';
 import type { ItemIndex } from '../items/itemIndex';
 import { findUpgradePaths, type UpgradePath } from '../items/upgradePaths';
@@ -36,21 +37,24 @@ function computeCostFromBase({ base, cost }: UpgradePath, quantity: number): Ing
 /**
  * Returns everything that producing `quantity` units of `item` consumes. Each unit is upgraded from
  * the highest lower tier in `inventory`, which is then part of the cost. The remaining units start
- * from a recipe, or from a first tier that has none and must be found.
+ * from a recipe, or from a first tier that has none and must be found. `reservedIngredients` are
+ * subtracted from `inventory`.
  */
 export function computeCraftCost(
   item: Item,
   quantity: number,
   index: ItemIndex,
   inventory: Readonly<Record<string, number>>,
+  reservedIngredients: readonly Ingredient[] = [],
 ): Ingredient[] {
   const paths = sortBy(findUpgradePaths(item, index), [({ tiers }) => tiers.length, 'costValue']);
   const ingredients: Ingredient[] = [];
   let remainingQuantity = quantity;
 
   for (const { base, cost } of paths.filter((path) => path.base !== item)) {
-    const ownedQuantity = Math.min(inventory[base.id] ?? 0, remainingQuantity);
-    if (ownedQuantity === 0) continue;
+    const availableQuantity = (inventory[base.id] ?? 0) - sumQuantity(reservedIngredients, base.id);
+    const ownedQuantity = Math.min(availableQuantity, remainingQuantity);
+    if (ownedQuantity <= 0) continue;
     ingredients.push(
       { itemId: base.id, quantity: ownedQuantity },
       ...multiplyIngredients(cost, ownedQuantity),

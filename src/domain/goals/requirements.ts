@@ -3,7 +3,6 @@ import type { LocalizedText } from '@/types/language';
 import type { PlayerProgress, TrackedGoal } from '@/types/progress';
 
 import type { Catalog } from '../catalog';
-import { consumeIngredients } from '../progress';
 import { computeCraftCost } from './craftCost';
 import { findGoal } from './trackedGoals';
 
@@ -66,16 +65,16 @@ function listProjectRequirements(catalog: Catalog, progress: PlayerProgress): Re
 function listItemRequirements(catalog: Catalog, progress: PlayerProgress): Requirement[] {
   const requirements: Requirement[] = [];
   // Each goal reserves its cost, so that two goals cannot upgrade the same owned weapon.
-  let unreserved = progress;
+  const reservedIngredients: Ingredient[] = [];
   for (const goal of progress.goals) {
     const item = catalog.itemsById.get(goal.refId);
     if (!item || (goal.kind !== 'craft' && goal.kind !== 'research')) continue;
     const cost =
       goal.kind === 'craft'
-        ? computeCraftCost(item, goal.quantity, catalog, unreserved.inventory)
+        ? computeCraftCost(item, goal.quantity, catalog, progress.inventory, reservedIngredients)
         : (item.research?.cost ?? []);
     requirements.push({ goal, name: item.name, cost, isTracked: true });
-    unreserved = consumeIngredients(unreserved, cost);
+    reservedIngredients.push(...cost);
   }
   return requirements;
 }

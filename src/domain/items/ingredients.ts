@@ -27,3 +27,12 @@ export function multiplyIngredients(
 ): Ingredient[] {
   return ingredients.map(({ itemId, quantity }) => ({ itemId, quantity: quantity * factor }));
 }
+
+/** Returns the total quantity of `itemId` in `ingredients`. */
+export function sumQuantity(ingredients: readonly Ingredient[], itemId: string): number {
+  let totalQuantity = 0;
+  for (const ingredient of ingredients) {
+    if (ingredient.itemId === itemId) totalQuantity += ingredient.quantity;
+  }
+  return totalQuantity;
+}

@@ -1,7 +1,10 @@
+import union from 'lodash/union';
+
 import type { Ingredient, Item, ItemReference } from '@/types/item';
 import { appendToList, indexById } from '@/utils/collections';
 
 import { computeIngredientValue } from './ingredients';
+import { selectValueLabel, type ValueLabel } from '../keep/valueLabel';
 
 /** `tier` joins a weapon to its next tier; `upgrade` joins a material to the tier that it pays for. */
 export type ItemLinkKind =
@@ -21,55 +24,93 @@ export type ItemLink = {
 export type ItemIndex = {
   items: readonly Item[];
   itemsById: ReadonlyMap<string, Item>;
+  /** The index of each item in `items`. */
+  itemIndexesById: ReadonlyMap<string, number>;
+  /** The items that each hideout station crafts or researches. */
+  itemsByStationId: ReadonlyMap<string, Item[]>;
   itemsByLowerCaseName: ReadonlyMap<string, Item>;
   linksByInputId: ReadonlyMap<string, ItemLink[]>;
   linksByOutputId: ReadonlyMap<string, ItemLink[]>;
   /** Absent for an item with no recycle yield. */
   recycleValuesById: ReadonlyMap<string, number>;
+  /** The value label of each of `items`. */
+  valueLabels: readonly ValueLabel[];
 };
 
-export function buildItemIndex(items: readonly Item[]): ItemIndex {
-  const itemsById = indexById(items);
-  const itemsByLowerCaseName = new Map<string, Item>();
+function indexLinks(
+  items: readonly Item[],
+  itemsById: ReadonlyMap<string, Item>,
+): Pick<ItemIndex, 'linksByInputId' | 'linksByOutputId'> {
   const linksByInputId = new Map<string, ItemLink[]>();
   const linksByOutputId = new Map<string, ItemLink[]>();
-  const recycleValuesById = new Map<string, number>();
 
-  function addLink(kind: ItemLinkKind, inputId: string, outputId: string, quantity: number): void {
-    const input = itemsById.get(inputId);
-    const output = itemsById.get(outputId);
+  function addLink(
+    kind: ItemLinkKind,
+    input: Item | undefined,
+    output: Item | undefined,
+    quantity: number,
+  ): void {
     if (!input || !output) return;
     const link = { kind, input, output, quantity };
-    appendToList(linksByInputId, inputId, link);
-    appendToList(linksByOutputId, outputId, link);
+    appendToList(linksByInputId, input.id, link);
+    appendToList(linksByOutputId, output.id, link);
   }
 
-  function addCostLinks(kind: ItemLinkKind, cost: Ingredient[], outputId: string): void {
-    for (const { itemId, quantity } of cost) addLink(kind, itemId, outputId, quantity);
+  function addCostLinks(kind: ItemLinkKind, cost: Ingredient[], output: Item | undefined): void {
+    cost.forEach(({ itemId, quantity }) => addLink(kind, itemsById.get(itemId), output, quantity));
+  }
+
+  function addYieldLinks(kind: 'recycle' | 'salvage', input: Item): void {
+    input[kind].forEach(({ itemId, quantity }) =>
+      addLink(kind, input, itemsById.get(itemId), quantity),
+    );
   }
 
   for (const item of items) {
-    itemsByLowerCaseName.set(item.name.en.toLowerCase(), item);
-    if (item.recycle.length > 0) {
-      recycleValuesById.set(item.id, computeIngredientValue(item.recycle, itemsById));
-    }
-    if (item.recipe) addCostLinks('craft', item.recipe.ingredients, item.id);
-    if (item.research) addCostLinks('research', item.research.cost, item.id);
-    addCostLinks('repair', item.repair, item.id);
+    if (item.recipe) addCostLinks('craft', item.recipe.ingredients, item);
+    if (item.research) addCostLinks('research', item.research.cost, item);
+    addCostLinks('repair', item.repair, item);
     for (const { toItemId, cost } of item.upgrades) {
-      addLink('tier', item.id, toItemId, 1);
-      addCostLinks('upgrade', cost, toItemId);
+      const nextTier = itemsById.get(toItemId);
+      addLink('tier', item, nextTier, 1);
+      addCostLinks('upgrade', cost, nextTier);
     }
-    for (const { itemId, quantity } of item.recycle) addLink('recycle', item.id, itemId, quantity);
-    for (const { itemId, quantity } of item.salvage) addLink('salvage', item.id, itemId, quantity);
+    addYieldLinks('recycle', item);
+    addYieldLinks('salvage', item);
   }
+  return { linksByInputId, linksByOutputId };
+}
+
+function listStationIds({ recipe, research }: Item): string[] {
+  const stationIds = recipe?.stationIds ?? [];
+  return research ? union(stationIds, [research.stationId]) : stationIds;
+}
+
+export function buildItemIndex(items: readonly Item[]): ItemIndex {
+  const itemsById = indexById(items);
+  const itemIndexesById = new Map<string, number>();
+  const itemsByStationId = new Map<string, Item[]>();
+  const itemsByLowerCaseName = new Map<string, Item>();
+  const recycleValuesById = new Map<string, number>();
+  const valueLabels: ValueLabel[] = [];
+
+  items.forEach((item, index) => {
+    itemIndexesById.set(item.id, index);
+    for (const stationId of listStationIds(item)) appendToList(itemsByStationId, stationId, item);
+    itemsByLowerCaseName.set(item.name.en.toLowerCase(), item);
+    const recycleValue = computeIngredientValue(item.recycle, itemsById);
+    if (item.recycle.length > 0) recycleValuesById.set(item.id, recycleValue);
+    valueLabels.push(selectValueLabel(item.sellValue, recycleValue));
+  });
   return {
     items,
     itemsById,
+    itemIndexesById,
+    itemsByStationId,
     itemsByLowerCaseName,
-    linksByInputId,
-    linksByOutputId,
     recycleValuesById,
+    valueLabels,
+    ...indexLinks(items, itemsById),
   };
 }
 

@@ -1,8 +1,7 @@
 import sortBy from 'lodash/sortBy';
-import sumBy from 'lodash/sumBy';
 import uniqBy from 'lodash/uniqBy';
 
-import type { Ingredient, Item } from '@/types/item';
+import type { Item } from '@/types/item';
 import type { LocalizedText } from '@/types/language';
 import type { TrackedGoal } from '@/types/progress';
 
@@ -12,6 +11,7 @@ import { findGoal } from '../goals/trackedGoals';
 import type { KeepContext } from '../keep/keepContext';
 import { EMPTY_PROGRESS } from '../progress';
 import type { BarterUse } from './barterUses';
+import { sumQuantity } from './ingredients';
 import type { ItemLink } from './itemIndex';
 
 type ListedLinkKind = Exclude<ItemLink['kind'], 'tier' | 'research'>;
@@ -24,12 +24,6 @@ export type ItemRelation =
   | ({ kind: 'inactive' | 'questReward' | 'projectReward' } & GoalRelation)
   | { kind: 'link'; linkKind: ListedLinkKind; otherItem: Item; quantity: number }
   | ({ kind: 'barter' } & BarterUse);
-
-function sumQuantity(ingredients: readonly Ingredient[], itemId: string): number {
-  return sumBy(ingredients, (ingredient) =>
-    ingredient.itemId === itemId ? ingredient.quantity : 0,
-  );
-}
 
 function listLinkRelations(
   links: ItemLink[],

@@ -2,9 +2,7 @@ import type { Item } from '@/types/item';
 import type { DemandScope, KeepLabel } from '@/types/progress';
 
 import type { KeepContext } from './keepContext';
-
-/** Recycling must return more than this share of the sell value. An integer avoids rounding errors. */
-const SCRAP_THRESHOLD_PERCENT = 110;
+import { selectValueLabel } from './valueLabel';
 
 export type KeepDecision = {
   /** `undefined` while demand is unknown and nothing else decides the label. */
@@ -28,13 +26,12 @@ function getRemainingDemand(itemId: string, { progress, scopedDemand }: KeepCont
 }
 
 /** The keep rule, in order: the override, the remaining demand, then recycle value against sell value. */
-function selectLabel({ id, sellValue = 0 }: Item, context: KeepContext): KeepLabel | undefined {
+function selectLabel({ id, sellValue }: Item, context: KeepContext): KeepLabel | undefined {
   const override = context.progress.overrides[id];
   if (override) return override.label;
   if (getRemainingDemand(id, context) > 0) return 'keep';
   if (!context.catalog.isDemandKnown) return undefined;
-  const recycleValue = context.catalog.recycleValuesById.get(id) ?? 0;
-  return recycleValue * 100 > sellValue * SCRAP_THRESHOLD_PERCENT ? 'scrap' : 'sell';
+  return selectValueLabel(sellValue, context.catalog.recycleValuesById.get(id));
 }
 
 /** Returns the label of `item` with the figures that explain it. */
@@ -55,14 +52,30 @@ export function decideKeepLabel(item: Item, context: KeepContext): KeepDecision 
   };
 }
 
+/** Returns the label of each of `catalog.items`. The rule runs only where it can change the value label. */
+function listLabels(context: KeepContext): (KeepLabel | undefined)[] {
+  const { catalog, progress, scopedDemand } = context;
+  const labels: (KeepLabel | undefined)[] = catalog.valueLabels.slice();
+  if (!catalog.isDemandKnown) labels.fill(undefined);
+  for (const itemId of [...Object.keys(progress.overrides), ...scopedDemand.keys()]) {
+    const index = catalog.itemIndexesById.get(itemId);
+    if (index !== undefined) labels[index] = selectLabel(catalog.items[index]!, context);
+  }
+  return labels;
+}
+
 /** Labels every item in the catalog. Items without a label are in no group. */
 export function groupItemsByLabel(context: KeepContext): Record<KeepLabel, Item[]> {
-  const itemsByLabel: Record<KeepLabel, Item[]> = { keep: [], sell: [], scrap: [] };
-  for (const item of context.catalog.items) {
-    const label = selectLabel(item, context);
-    if (label) itemsByLabel[label].push(item);
-  }
-  return itemsByLabel;
+  const { items } = context.catalog;
+  const keep: Item[] = [];
+  const sell: Item[] = [];
+  const scrap: Item[] = [];
+  listLabels(context).forEach((label, index) => {
+    if (label === 'sell') sell.push(items[index]!);
+    else if (label === 'scrap') scrap.push(items[index]!);
+    else if (label === 'keep') keep.push(items[index]!);
+  });
+  return { keep, sell, scrap };
 }
 
 /** Returns true when an override sells or scraps an item that a goal in scope needs. */

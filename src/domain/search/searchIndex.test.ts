@@ -49,6 +49,21 @@ it('ranks the whole name above a name that contains it', () => {
   expect(searchRecords(index, 'wasp driver')).toEqual(['Wasp Driver', 'Damaged Wasp Driver']);
 });
 
+it('ranks whole names, name prefixes, whole words, word prefixes, then substrings', () => {
+  const expected = ['Gear', 'Gearbox Assembly', 'Rusted Gear', 'Old Gears', 'Headgear'];
+  const reversedIndex = buildSearchIndex([...expected].reverse(), (name) => [name]);
+
+  expect(searchRecords(reversedIndex, 'gear')).toEqual(expected);
+});
+
+it('orders matches of one rank by length', () => {
+  expect(searchRecords(index, 'anv')).toEqual(['Anvil I', 'Anvil IV', 'Anvil III']);
+});
+
+it('orders typo matches by length', () => {
+  expect(searchRecords(index, 'anvol')).toEqual(['Anvil I', 'Anvil IV', 'Anvil III']);
+});
+
 it('returns every record in its original order for a blank query', () => {
   expect(searchRecords(index, '  ')).toEqual(NAMES);
 });

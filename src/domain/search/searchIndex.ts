@@ -1,5 +1,7 @@
 import UFuzzy from '@leeoniya/ufuzzy';
 
+import { bucketSortBy, concatLists } from '@/utils/collections';
+
 import { normalizeText } from './normalizeText';
 
 const MIN_TYPO_TERM_LENGTH = 4;
@@ -32,17 +34,29 @@ export type SearchIndex<T> = {
   records: readonly T[];
   /** For each record, its normalized names, each padded as `| name |` so that boundaries are searchable. */
   haystack: string[];
+  /** The indexes of `haystack`, shortest text first. A search keeps this order, so it needs no sort. */
+  indexesByLength: number[];
 };
+
+function joinNames(names: string[]): string {
+  const parts = ['|'];
+  names.forEach((name, index) => {
+    if (names.indexOf(name) === index) parts.push(normalizeText(name), '|');
+  });
+  return parts.join(' ');
+}
 
 /** Indexes `records` under every text that `getNames` returns for them. */
 export function buildSearchIndex<T>(
   records: readonly T[],
   getNames: (record: T) => string[],
 ): SearchIndex<T> {
-  const haystack = records.map(
-    (record) => `| ${[...new Set(getNames(record))].map(normalizeText).join(' | ')} |`,
+  const haystack = records.map((record) => joinNames(getNames(record)));
+  const indexesByLength = bucketSortBy(
+    haystack.map((_, index) => index),
+    (index) => haystack[index]!.length,
   );
-  return { records, haystack };
+  return { records, haystack, indexesByLength };
 }
 
 function findSubstringMatches(
@@ -67,43 +81,55 @@ function findTypoMatches(haystack: string[], candidates: number[], term: string)
   return typoMatcher.filter(haystack, term, candidates) ?? [];
 }
 
-/** Returns 0 for the whole name, 1 for a prefix of it, 2 for whole words, 3 for word prefixes, else 4. */
-function rankMatch(text: string, phrase: string, terms: string[]): number {
-  if (text.includes(`| ${phrase}`)) return text.includes(`| ${phrase} |`) ? 0 : 1;
-  if (!terms.every((term) => text.includes(` ${term}`))) return 4;
-  return terms.every((term) => text.includes(` ${term} `)) ? 2 : 3;
+function includesAll(text: string, substrings: string[]): boolean {
+  for (const substring of substrings) {
+    if (!text.includes(substring)) return false;
+  }
+  return true;
+}
+
+/** Orders `matches` by whole names, name prefixes, whole words, word prefixes, then all others. */
+function rankMatches<T>(
+  { records, haystack }: SearchIndex<T>,
+  matches: number[],
+  terms: string[],
+): T[] {
+  const namePrefix = `| ${terms.join(' ')}`;
+  const wholeName = `${namePrefix} |`;
+  const wordPrefixes = terms.map((term) => ` ${term}`);
+  const wholeWords = terms.map((term) => ` ${term} `);
+
+  function getRank(text: string): number {
+    if (!includesAll(text, wordPrefixes)) return 4;
+    if (text.includes(namePrefix)) return text.includes(wholeName) ? 0 : 1;
+    return includesAll(text, wholeWords) ? 2 : 3;
+  }
+
+  const recordsByRank: T[][] = [[], [], [], [], []];
+  matches.forEach((index) => recordsByRank[getRank(haystack[index]!)]!.push(records[index]!));
+  return concatLists(recordsByRank);
 }
 
 /**
  * Returns the records that match every word of `query`, in any order: by rank, then shortest first.
  * A blank `query` returns all records in their original order.
  */
-export function searchRecords<T>(
-  { records, haystack }: SearchIndex<T>,
-  query: string,
-): readonly T[] {
+export function searchRecords<T>(index: SearchIndex<T>, query: string): readonly T[] {
+  const { records, haystack, indexesByLength } = index;
   const phrase = normalizeText(query);
   if (phrase === '') return records;
   const terms = phrase.split(' ');
-  const allIndexes = haystack.map((_, index) => index);
 
   let matches = terms.reduce(
     (candidates, term) => findTermMatches(haystack, candidates, term),
-    allIndexes,
+    indexesByLength,
   );
   if (matches.length === 0 && terms.length > 1) {
     // A mistyped word can be a substring of an unrelated name, which excludes the intended record.
     matches = terms.reduce(
       (candidates, term) => findTypoMatches(haystack, candidates, term),
-      allIndexes,
+      indexesByLength,
     );
   }
-
-  return matches
-    .map((index) => {
-      const text = haystack[index]!;
-      return { record: records[index]!, rank: rankMatch(text, phrase, terms), length: text.length };
-    })
-    .sort((left, right) => left.rank - right.rank || left.length - right.length)
-    .map(({ record }) => record);
+  return rankMatches(index, matches, terms);
 }

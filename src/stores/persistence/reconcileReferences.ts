@@ -2,30 +2,40 @@ import { findSuccessorId, getReferenceName, type NameIndex } from '@/domain/refe
 import type { ReferenceKind, ReferenceName } from '@/types/reference';
 
 import { getReferenceKey, useReferenceNameStore } from '../referenceNameStore';
-import type { Persistence } from './persistence';
+import type { Persistence, VisitReferences } from './persistence';
 
 export type NameIndexes = Record<ReferenceKind, NameIndex>;
 
 type Reference = { kind: ReferenceKind; id: string };
 
-function collectReferences(persistence: Persistence): Map<string, Reference> {
+function collectReferences(visitReferences: VisitReferences): Map<string, Reference> {
   const referencesByKey = new Map<string, Reference>();
-  persistence.visitReferences((kind, id) => {
+  visitReferences((kind, id) => {
     referencesByKey.set(getReferenceKey(kind, id), { kind, id });
     return id;
   });
   return referencesByKey;
 }
 
-/** Saves the current English name of each game id that `persistence` refers to. */
-export function saveReferenceNames(persistence: Persistence, indexes: NameIndexes): void {
+function saveReferenceNames(visitReferences: VisitReferences, indexes: NameIndexes): void {
   const savedNames = useReferenceNameStore.getState();
   const changedNames: Record<string, ReferenceName> = {};
-  for (const [key, { kind, id }] of collectReferences(persistence)) {
+  for (const [key, { kind, id }] of collectReferences(visitReferences)) {
     const name = getReferenceName(indexes[kind], id);
     if (name && JSON.stringify(name) !== JSON.stringify(savedNames[key])) changedNames[key] = name;
   }
   if (Object.keys(changedNames).length > 0) useReferenceNameStore.setState(changedNames);
+}
+
+/**
+ * Saves the English name of each game id that `persistence` refers to, now and after each change.
+ * Returns the unsubscribe function.
+ */
+export function trackReferenceNames(persistence: Persistence, indexes: NameIndexes): () => void {
+  saveReferenceNames(persistence.visitReferences, indexes);
+  return persistence.subscribeReferences((visitAddedReferences) =>
+    saveReferenceNames(visitAddedReferences, indexes),
+  );
 }
 
 /**
@@ -34,7 +44,7 @@ export function saveReferenceNames(persistence: Persistence, indexes: NameIndexe
  */
 export function migrateRenamedReferences(persistence: Persistence, indexes: NameIndexes): boolean {
   const savedNames = useReferenceNameStore.getState();
-  const references = collectReferences(persistence);
+  const references = collectReferences(persistence.visitReferences);
   const usedKeys = new Set(references.keys());
   const successorIds = new Map<string, string>();
 
