@@ -5,6 +5,8 @@ export const CHROMIUM_LAUNCH_OPTIONS = {
     process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim(),
   args: [
     '--disable-gpu',
+    // Hinting rounds each glyph's width to a pixel, so lines would wrap differently than on a phone.
+    '--font-render-hinting=none',
     '--disable-quic',
     '--disable-background-networking',
     '--disable-component-update',

@@ -19,7 +19,7 @@ export function SectionHeader({ title, detail, onPressDetail }: SectionHeaderPro
   ) : null;
   return (
     <View className="min-h-11 flex-row items-center gap-3 px-1">
-      <Text variant="section" role="heading" className="flex-1">
+      <Text variant="section" role="heading" className="flex-1 py-2">
         {title}
       </Text>
       {detailText && onPressDetail ? (

@@ -12,7 +12,8 @@ import { TIMING_CONFIG } from '@/constants/motion';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { useLocale } from '@/hooks/useLocale';
 
-const TOP_MARGIN = 24;
+/** Small enough that a full-height sheet covers the screen's title. */
+const TOP_MARGIN = 8;
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 
 function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {

@@ -20,7 +20,7 @@ export function CoveredShortfallRow({
     <Touchable
       role="link"
       onPress={() => openScreen('ItemDetail', { itemId: material.id })}
-      className="mx-2.5 min-h-11 flex-row items-center gap-2 border-t border-foreground/5 py-1"
+      className="mx-2.5 min-h-11 flex-row items-center gap-2 border-t border-foreground/5 py-2"
     >
       <Icon name="subdirectory-arrow-right" color="info" size={18} />
       <ItemIcon item={material} size={24} />
