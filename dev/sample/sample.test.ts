@@ -7,6 +7,8 @@ import { LANGUAGES } from '@/types/language';
 import type { IdentifiedRecord, NamedRecord } from '@/types/record';
 
 import { createSampleProjects, SAMPLE_STATIONS } from './hideout';
+import { listUntranslatedEffects } from '../../tests/support/untranslatedEffects';
+import { fakeGameData } from '../fakeGameData';
 import { SAMPLE_ITEMS, SAMPLE_STAT_LABELS } from './items';
 import { createGlyphPicture } from './pictures';
 import { SAMPLE_QUESTS } from './quests';
@@ -183,6 +185,10 @@ describe('translations', () => {
     );
 
     expect(incompleteRecords).toEqual([]);
+  });
+
+  it('translates every effect label and value into Japanese', async () => {
+    expect(await listUntranslatedEffects(fakeGameData)).toEqual([]);
   });
 });
 

@@ -24,7 +24,9 @@ export function formatSignedNumber(value: number, { formatNumber }: Locale): str
 
 export function formatModifierAmount({ amount, unit }: StatModifier, locale: Locale): string {
   const signedAmount = formatSignedNumber(amount, locale);
-  return unit === 'percent' ? locale.t('guns.percent', { amount: signedAmount }) : signedAmount;
+  return unit === 'percent'
+    ? locale.t('terms.units.percent', { amount: signedAmount })
+    : signedAmount;
 }
 
 /** States for a screen reader what the colour of `change` shows. */

@@ -30,7 +30,12 @@ export type Research = {
 };
 
 /** The translations of one key of `Item.stats`, stored once for all items. */
-export type StatLabel = { id: string; name: LocalizedText };
+export type StatLabel = {
+  id: string;
+  name: LocalizedText;
+  /** For an augment's perk, the translations of its value in `Item.stats`. */
+  description?: LocalizedText;
+};
 
 export type Item = {
   id: string;

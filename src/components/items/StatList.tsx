@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { DisplayedStat } from '@/hooks/useDisplayedEffects';
+import type { DisplayedStat } from '@/i18n/effectText';
 
 import { ListGroup } from '../ui/ListGroup';
 import { Text } from '../ui/Text';

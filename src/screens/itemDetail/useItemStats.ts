@@ -1,6 +1,7 @@
 import { computeBaseStats, omitComputedEffects } from '@/domain/guns/gunStats';
-import { type DisplayedStat, useDisplayedEffects } from '@/hooks/useDisplayedEffects';
+import { useDisplayedEffects } from '@/hooks/useDisplayedEffects';
 import { useLocale } from '@/hooks/useLocale';
+import type { DisplayedStat } from '@/i18n/effectText';
 import { formatStatName, formatStatValue } from '@/i18n/gunText';
 import type { Item } from '@/types/item';
 import type { Weapon } from '@/types/weapon';

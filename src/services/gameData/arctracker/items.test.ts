@@ -88,3 +88,18 @@ it('collects each stat label once', async () => {
 
   expect(records).toEqual([{ id: 'Healing', name: { en: 'Healing', de: 'Heilung' } }]);
 });
+
+it.each(['perks', 'integrated'])(
+  'describes a stat label from the %s of an augment',
+  async (fieldName) => {
+    const description = { en: 'Lights the way.', de: 'Erhellt den Weg.' };
+    const wireItem = createWireItem({
+      effects: { Glow: { en: 'Glow', value: description.en } },
+      mechanics: { augment: { [fieldName]: [{ name: { en: 'Glow' }, description }] } },
+    });
+
+    const { records } = await createSource([wireItem]).fetchStatLabels();
+
+    expect(records).toEqual([{ id: 'Glow', name: { en: 'Glow' }, description }]);
+  },
+);
