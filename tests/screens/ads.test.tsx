@@ -107,7 +107,7 @@ describe('the ownership check', () => {
     expect(queryAdBanner()).toBeNull();
   });
 
-  it('does not bring ads back when the store is unreachable', async () => {
+  it('keeps ad removal when the store is unreachable', async () => {
     const { restartApp } = await renderAppAfterPurchase();
 
     await restartApp({ scenario: { store: 'unreachable' } });
@@ -115,7 +115,7 @@ describe('the ownership check', () => {
     expect(queryAdBanner()).toBeNull();
   });
 
-  it('brings ads back after a refund', async () => {
+  it('revokes ad removal after a refund', async () => {
     const { restartApp } = await renderAppAfterPurchase();
 
     await restartApp({ scenario: { ownership: 'refunded' } });

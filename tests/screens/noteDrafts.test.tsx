@@ -78,7 +78,7 @@ it('keeps the text and its draft when the save fails', async () => {
 });
 
 it.each([0, 1, 2])(
-  'lists the text once when the app is killed after %d writes of a save',
+  'lists the text once when the app is terminated after %d writes of a save',
   async (writeCount) => {
     const { restartApp, storage } = await typeNewNote();
     storage.writeLimit = storage.writeCount + writeCount;

@@ -63,7 +63,7 @@ it('shows a purchase that is still pending at launch', async () => {
   expect(getNotice()).toHaveTextContent(/Your purchase is pending/);
 });
 
-it('says so when Restore finds no purchase', async () => {
+it('shows a notice when Restore finds no purchase', async () => {
   await renderApp({ path: '/settings' });
 
   await pressRole('button', 'Restore');
@@ -71,7 +71,7 @@ it('says so when Restore finds no purchase', async () => {
   expect(getNotice()).toHaveTextContent(/No purchase found/);
 });
 
-it('says that the store is unreachable while offline', async () => {
+it('reports the store as unreachable while offline', async () => {
   await renderApp({ path: '/settings', scenario: { network: 'offline' } });
 
   expect(getNotice()).toHaveTextContent(/The store can’t be reached/);
@@ -85,9 +85,14 @@ it('loads the price on reconnect', async () => {
   expect(screen.getByRole('button', { name: 'Buy for $2.99' })).toBeEnabled();
 });
 
-it('says that the store is unavailable without the native module', async () => {
+it('reports the store as unavailable without the native module', async () => {
   await renderApp({ path: '/settings', services: { billing: createStoreBilling(null) } });
 
   expect(getNotice()).toHaveTextContent(/The store is unavailable/);
+});
+
+it('disables Buy without the native module', async () => {
+  await renderApp({ path: '/settings', services: { billing: createStoreBilling(null) } });
+
   expect(screen.getByRole('button', { name: 'Buy' })).toBeDisabled();
 });

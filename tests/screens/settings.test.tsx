@@ -65,7 +65,7 @@ describe('game data', () => {
     expect(getSourceStatus('arctracker')).toHaveTextContent(/Up to date/);
   });
 
-  it('claims no sync time on a first launch offline', async () => {
+  it('shows no sync time on a first launch offline', async () => {
     await renderApp({
       path: '/settings',
       scenario: { network: 'offline', leaderboard: 'missing' },
@@ -83,7 +83,7 @@ describe('game data', () => {
     expect(getSourceStatus('arctracker')).toHaveTextContent(/Up to date/);
   });
 
-  it('says when a download could not be saved', async () => {
+  it('reports a failed cache write', async () => {
     const storage = createMemoryStorage();
     storage.capacityBytes = 1000;
 

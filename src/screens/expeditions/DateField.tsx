@@ -21,7 +21,7 @@ export function DateField({ dateMs, error, onChange }: DateFieldProps): ReactNod
   const { t } = locale;
   const nowMs = useNow(MINUTE_MS);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const dayText = formatDay(locale, dateMs, nowMs);
+  const dayText = formatDay(dateMs, nowMs, locale);
 
   function selectDay(dayMs: number): void {
     onChange(moveToDay(dateMs, dayMs));

@@ -57,7 +57,7 @@ export function ExpeditionsScreen(): ReactNode {
         getItemType={({ kind }) => kind}
         renderItem={({ item: row }) =>
           row.kind === 'dayHeader' ? (
-            <SectionHeader title={formatDay(locale, row.dayMs, nowMs)} />
+            <SectionHeader title={formatDay(row.dayMs, nowMs, locale)} />
           ) : (
             <ExpeditionRow row={row} />
           )

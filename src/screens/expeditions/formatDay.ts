@@ -5,7 +5,7 @@ import upperFirst from 'lodash/upperFirst';
 import type { Locale } from '@/i18n/locale';
 
 /** Returns `Today`, `Yesterday`, or the weekday and date, with the year if it is not the current one. */
-export function formatDay({ t, formatDate }: Locale, dayMs: number, nowMs: number): string {
+export function formatDay(dayMs: number, nowMs: number, { t, formatDate }: Locale): string {
   const dayCount = differenceInCalendarDays(nowMs, dayMs);
   if (dayCount === 0) return t('expeditions.today');
   if (dayCount === 1) return t('expeditions.yesterday');

@@ -31,6 +31,11 @@ export function NoteEditor({ noteId, initialLink }: NoteEditorProps): ReactNode 
   const [isSaving, setIsSaving] = useState(false);
   const titleError = validateTitle(content.title);
 
+  function closeWithoutDraft(): void {
+    deleteNoteDraft(noteId);
+    guard.leaveScreen();
+  }
+
   async function submitForm(): Promise<void> {
     Keyboard.dismiss();
     if (!isNew && !hasUnsavedChanges) return guard.leaveScreen();
@@ -47,11 +52,6 @@ export function NoteEditor({ noteId, initialLink }: NoteEditorProps): ReactNode 
     playSuccessHaptic();
     showSuccess(t('notes.savedToast'));
     closeWithoutDraft();
-  }
-
-  function closeWithoutDraft(): void {
-    deleteNoteDraft(noteId);
-    guard.leaveScreen();
   }
 
   function handleDelete(): void {
