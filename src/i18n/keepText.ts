@@ -5,6 +5,7 @@ import type { TrackedGoal } from '@/types/progress';
 import { joinDetails } from '@/utils/joinDetails';
 
 import type { Locale } from './locale';
+import { formatTraderName } from './offerText';
 
 export function formatKeepLabel({ label, isSurplusOnly }: KeepDecision, { t }: Locale): string {
   if (!label) return t('keep.unknownLabel');
@@ -67,7 +68,7 @@ export function formatKeepHint(hint: KeepHint, locale: Locale): string {
     case 'craftsIntoNeeded':
       return t('keep.hints.craftsIntoNeeded', { item: localizeText(hint.output.name) });
     case 'paysTrader':
-      return t('keep.hints.paysTrader', { trader: hint.traderName });
+      return t('keep.hints.paysTrader', { trader: formatTraderName(hint.traderName, locale) });
     default:
       return t(`keep.hints.${hint.kind}`);
   }

@@ -1,8 +1,18 @@
 import type { OfferComparison } from '@/domain/traders/offerComparisons';
 import type { ResolvedOffer, ResolvedOfferItem } from '@/domain/traders/offerIndex';
+import type { OfferKind, TraderIdentity } from '@/types/trader';
 import { joinDetails } from '@/utils/joinDetails';
 
 import type { Locale } from './locale';
+
+export function formatTraderName(englishName: string, { translateTerm }: Locale): string {
+  return translateTerm('terms.traderNames', englishName);
+}
+
+/** Returns a phrase such as `Buy from Lance`. */
+export function formatOfferAction(kind: OfferKind, trader: TraderIdentity, locale: Locale): string {
+  return locale.t(`traders.actions.${kind}`, { trader: formatTraderName(trader.name, locale) });
+}
 
 /** Outside the catalog only a currency has a translation; any other name stays English. */
 export function formatOfferItemName(

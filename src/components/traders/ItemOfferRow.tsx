@@ -3,7 +3,12 @@ import type { ReactNode } from 'react';
 import type { ResolvedOffer } from '@/domain/traders/offerIndex';
 import { useLocale } from '@/hooks/useLocale';
 import type { Locale } from '@/i18n/locale';
-import { formatOfferItem, formatOfferItemName, formatOfferLimits } from '@/i18n/offerText';
+import {
+  formatOfferItem,
+  formatOfferItemName,
+  formatOfferLimits,
+  formatTraderName,
+} from '@/i18n/offerText';
 import { joinDetails } from '@/utils/joinDetails';
 
 import { TraderPortrait } from '../TraderPortrait';
@@ -34,7 +39,7 @@ export function ItemOfferRow({ offer }: ItemOfferRowProps): ReactNode {
   return (
     <OfferLinkRow
       offer={offer}
-      title={offer.trader.name}
+      title={formatTraderName(offer.trader.name, locale)}
       details={[formatItemCost(offer, locale), terms]}
       leading={<TraderPortrait trader={offer.trader} />}
       trailing={<OfferPrice offer={offer} />}

@@ -5,7 +5,7 @@ import { OfferItemIcon } from '@/components/traders/OfferItemIcon';
 import { OfferLinkRow } from '@/components/traders/OfferLinkRow';
 import type { BarterUse } from '@/domain/items/barterUses';
 import { useLocale } from '@/hooks/useLocale';
-import { formatOfferItem } from '@/i18n/offerText';
+import { formatOfferAction, formatOfferItem } from '@/i18n/offerText';
 
 type BarterUseRowProps = { barterUse: BarterUse };
 
@@ -18,7 +18,7 @@ export function BarterUseRow({ barterUse }: BarterUseRowProps): ReactNode {
     title: formatOfferItem(offer.tradedItem, locale),
     leading: <OfferItemIcon offerItem={offer.tradedItem} />,
   };
-  const action = t(`traders.actions.${offer.kind}`, { trader: trader.name });
+  const action = formatOfferAction(offer.kind, trader, locale);
 
   if (offer.requiredValue !== undefined) {
     const valueShare =

@@ -13,7 +13,12 @@ import type { ResolvedOffer } from '@/domain/traders/offerIndex';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useLocale } from '@/hooks/useLocale';
-import { formatOfferComparisons, formatOfferItem, formatOfferLimits } from '@/i18n/offerText';
+import {
+  formatOfferAction,
+  formatOfferComparisons,
+  formatOfferItem,
+  formatOfferLimits,
+} from '@/i18n/offerText';
 
 import { BarterCostPreview } from './BarterCostPreview';
 import { DetailPhrases } from './DetailPhrases';
@@ -61,7 +66,7 @@ export function OfferCard({
             <View className="flex-row items-center gap-1.5">
               <TraderPortrait trader={trader} size={20} />
               <Text variant="secondary" color="foreground" className="flex-1">
-                {locale.t(`traders.actions.${kind}`, { trader: trader.name })}
+                {formatOfferAction(kind, trader, locale)}
               </Text>
             </View>
           )}

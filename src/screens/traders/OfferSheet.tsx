@@ -13,7 +13,12 @@ import { hasRotationEnded } from '@/domain/traders/rotation';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useLocale } from '@/hooks/useLocale';
 import { useNow } from '@/hooks/useNow';
-import { formatOfferComparisons, formatOfferLimits } from '@/i18n/offerText';
+import {
+  formatOfferAction,
+  formatOfferComparisons,
+  formatOfferLimits,
+  formatTraderName,
+} from '@/i18n/offerText';
 
 import { OfferCostSection } from './OfferCostSection';
 import { OfferItemRow } from './OfferItemRow';
@@ -35,7 +40,7 @@ export function OfferSheet({ offer, onOpenTrader, ...sheetProps }: OfferSheetPro
   return (
     <Sheet
       {...sheetProps}
-      title={t(`traders.actions.${offer.kind}`, { trader: offer.trader.name })}
+      title={formatOfferAction(offer.kind, offer.trader, locale)}
       subtitle={formatOfferLimits(offer, locale) || undefined}
     >
       {onOpenTrader && (
@@ -44,7 +49,7 @@ export function OfferSheet({ offer, onOpenTrader, ...sheetProps }: OfferSheetPro
             role="link"
             icon="storefront-outline"
             iconColor="info"
-            label={offer.trader.name}
+            label={formatTraderName(offer.trader.name, locale)}
             onPress={() => onOpenTrader(offer.trader.id)}
           />
         </View>

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ScreenList } from '@/components/ScreenList';
@@ -8,6 +8,7 @@ import { findCurrencyItem, getDefaultOfferKind } from '@/domain/traders/offerLis
 import type { ExpirySync } from '@/hooks/useExpirySync';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useLocale } from '@/hooks/useLocale';
+import { formatTraderName } from '@/i18n/offerText';
 import { OFFER_KINDS, type OfferKind, type Trader } from '@/types/trader';
 
 import { CurrencyCard } from './CurrencyCard';
@@ -20,20 +21,25 @@ type TraderOffersProps = {
   trader: Trader;
   /** The offer that a link leads to. Its list opens with it highlighted at the top. */
   linkedOffer: ResolvedOffer | undefined;
+  /** `undefined` until the player selects a list of this trader. */
+  selectedKind: OfferKind | undefined;
   rotationSync: ExpirySync;
+  onSelectKind(kind: OfferKind): void;
   onOpenOffer(offer: ResolvedOffer): void;
 };
 
 export function TraderOffers({
   trader,
   linkedOffer,
+  selectedKind,
   rotationSync,
+  onSelectKind,
   onOpenOffer,
 }: TraderOffersProps): ReactNode {
-  const { t, formatNumber } = useLocale();
+  const locale = useLocale();
+  const { t, formatNumber } = locale;
   const isNarrow = useIsNarrow();
   const offers = useTraderOffers(trader, linkedOffer);
-  const [selectedKind, setSelectedKind] = useState<OfferKind>();
   const defaultKind = getDefaultOfferKind(offers);
   const kind = selectedKind ?? linkedOffer?.kind ?? defaultKind;
   const listOffers = (listKind: OfferKind): ResolvedOffer[] =>
@@ -54,7 +60,7 @@ export function TraderOffers({
           detailColor: value === kind ? 'primary' : 'muted',
         }))}
         value={kind}
-        onChange={setSelectedKind}
+        onChange={onSelectKind}
       />
       {currencyItem && <CurrencyCard item={currencyItem} />}
     </View>
@@ -72,14 +78,14 @@ export function TraderOffers({
           onOpen={onOpenOffer}
         />
       )}
-      scrollResetKey={kind}
+      scrollResetKey={`${trader.id}/${kind}`}
       ListHeaderComponent={header}
       ListEmptyComponent={
         <OffersEmptyState
-          traderName={trader.name}
+          traderName={formatTraderName(trader.name, locale)}
           kind={kind}
           suggestedKind={defaultKind}
-          onSelectKind={setSelectedKind}
+          onSelectKind={onSelectKind}
         />
       }
     />
