@@ -953,6 +953,18 @@ export const en = {
       notLoaded: 'Not synced',
     },
     mentions: 'Mentioned',
+    completePrerequisites: {
+      action: 'I’m on this quest',
+      title: 'Catch up to {{name}}?',
+      message_one:
+        '{{count, number}} earlier quest will be marked as done. Your stash stays as it is.',
+      message_other:
+        '{{count, number}} earlier quests will be marked as done. Your stash stays as it is.',
+      confirm_one: 'Mark {{count, number}} quest done',
+      confirm_other: 'Mark {{count, number}} quests done',
+      toast_one: 'Marked {{count, number}} quest done',
+      toast_other: 'Marked {{count, number}} quests done',
+    },
   },
   settings: {
     title: 'Settings',

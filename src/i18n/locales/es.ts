@@ -1016,6 +1016,22 @@ export const es = {
       notLoaded: 'Sin datos',
     },
     mentions: 'Se menciona',
+    completePrerequisites: {
+      action: 'Voy por esta misión',
+      title: '¿Avanzar hasta «{{name}}»?',
+      message_one:
+        '{{count, number}} misión anterior se marcará como completada. Tu alijo no cambia.',
+      message_many:
+        '{{count, number}} misiones anteriores se marcarán como completadas. Tu alijo no cambia.',
+      message_other:
+        '{{count, number}} misiones anteriores se marcarán como completadas. Tu alijo no cambia.',
+      confirm_one: 'Completar {{count, number}} misión',
+      confirm_many: 'Completar {{count, number}} misiones',
+      confirm_other: 'Completar {{count, number}} misiones',
+      toast_one: '{{count, number}} misión completada',
+      toast_many: '{{count, number}} misiones completadas',
+      toast_other: '{{count, number}} misiones completadas',
+    },
   },
   settings: {
     title: 'Ajustes',

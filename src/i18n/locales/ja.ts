@@ -898,6 +898,14 @@ export const ja = {
       notLoaded: '未同期',
     },
     mentions: '関連項目',
+    completePrerequisites: {
+      action: 'このクエストを進行中',
+      title: '「{{name}}」まで進めますか？',
+      message_other:
+        'これより前の{{count, number}}件のクエストを完了にします。保管庫は変わりません。',
+      confirm_other: '{{count, number}}件を完了にする',
+      toast_other: '{{count, number}}件のクエストを完了にしました',
+    },
   },
   settings: {
     title: '設定',

@@ -827,6 +827,13 @@ export const zhCN = {
       notLoaded: '未同步',
     },
     mentions: '相关内容',
+    completePrerequisites: {
+      action: '我正在做此任务',
+      title: '将进度推进到“{{name}}”？',
+      message_other: '{{count, number}}个前置任务将标为完成，储备箱保持不变。',
+      confirm_other: '将{{count, number}}个任务标为完成',
+      toast_other: '已将{{count, number}}个任务标为完成',
+    },
   },
   settings: {
     title: '设置',
