@@ -2,29 +2,43 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { ColorName } from '@/constants/theme';
-import type { Mention } from '@/domain/mentions';
+import type { ProseMention } from '@/domain/proseMentions';
 import { useLocale } from '@/hooks/useLocale';
 import { useOpenScreen } from '@/hooks/useOpenScreen';
 
 import { ChipButton } from './ui/ChipButton';
 import type { IconName } from './ui/Icon';
 
-const LINK_STYLES: Record<Mention['kind'], { icon: IconName; iconColor: ColorName }> = {
+const LINK_STYLES: Record<ProseMention['kind'], { icon: IconName; iconColor: ColorName }> = {
   item: { icon: 'cube-outline', iconColor: 'primary' },
   enemy: { icon: 'robot-angry-outline', iconColor: 'error' },
   map: { icon: 'map-marker', iconColor: 'info' },
+  trader: { icon: 'storefront-outline', iconColor: 'warning' },
 };
 
-type MentionLinksProps = { mentions: Mention[]; className: string };
+type MentionLinksProps = {
+  mentions: readonly ProseMention[];
+  isCompact?: boolean;
+  className: string;
+};
 
-export function MentionLinks({ mentions, className }: MentionLinksProps): ReactNode {
-  const { localizeText } = useLocale();
+export function MentionLinks({
+  mentions,
+  isCompact = true,
+  className,
+}: MentionLinksProps): ReactNode {
+  const { localizeText, translateTerm } = useLocale();
   const openScreen = useOpenScreen();
   if (mentions.length === 0) return null;
 
-  function openMention({ kind, id }: Mention): void {
+  function formatName({ kind, name }: ProseMention): string {
+    return kind === 'trader' ? translateTerm('terms.traderNames', name.en) : localizeText(name);
+  }
+
+  function openMention({ kind, id }: ProseMention): void {
     if (kind === 'item') openScreen('ItemDetail', { itemId: id });
     else if (kind === 'enemy') openScreen('EnemyDetail', { enemyId: id });
+    else if (kind === 'trader') openScreen('Traders', { traderId: id });
     else openScreen('MapView', { mapId: id });
   }
 
@@ -35,8 +49,8 @@ export function MentionLinks({ mentions, className }: MentionLinksProps): ReactN
           key={`${mention.kind}/${mention.id}`}
           {...LINK_STYLES[mention.kind]}
           role="link"
-          isCompact
-          label={localizeText(mention.name)}
+          isCompact={isCompact}
+          label={formatName(mention)}
           onPress={() => openMention(mention)}
         />
       ))}

@@ -9,7 +9,7 @@ const MAX_NAME_WORD_COUNT = 4;
 /** A game record that a trial or an objective names. The source links none, so they are matched by English name. */
 export type Mention = NamedRecord & { kind: 'item' | 'enemy' | 'map'; imageUrl?: string };
 
-type MentionIndex = ReadonlyMap<string, Mention>;
+export type MentionIndex = ReadonlyMap<string, Mention>;
 
 /** Lower-cases `name`, and drops a leading article and a regular plural ending. */
 function getNameKey(name: string): string {
