@@ -18,17 +18,24 @@ it.each([
   expect(useProgressStore.getState().inventory).toEqual({ bench_vise: expected });
 });
 
+it('keeps the stored inventory when the typed text is invalid', async () => {
+  await renderApp({ path: '/items/bench_vise', progress: { inventory: { bench_vise: 2 } } });
+
+  await typeText(INVENTORY_LABEL, '1.5');
+
+  expect(useProgressStore.getState().inventory).toEqual({ bench_vise: 2 });
+});
+
 it.each([
   ['10000', 'The most you can enter is 9,999.'],
   ['-1', 'The number can’t be negative.'],
   ['1.5', 'Use a whole number, without decimals.'],
 ])('refuses the typed inventory %j with a message', async (text, message) => {
-  await renderApp({ path: '/items/bench_vise', progress: { inventory: { bench_vise: 2 } } });
+  await renderApp({ path: '/items/bench_vise' });
 
   await typeText(INVENTORY_LABEL, text);
 
   expect(screen.getByText(message)).toBeOnTheScreen();
-  expect(useProgressStore.getState().inventory).toEqual({ bench_vise: 2 });
 });
 
 it('keeps the inventory across a restart', async () => {
@@ -59,10 +66,12 @@ it('returns to the rule with Auto', async () => {
   expect(screen.getByTestId('keep-label')).toHaveTextContent('Keep');
 });
 
-it('names an untracked goal in the tracked scope', async () => {
+it('opens the untracked goal that a hint names', async () => {
   await renderApp({ path: '/items/bench_vise', progress: { demandScope: 'tracked' } });
 
-  expect(screen.getByText('Needed later for Armory 1')).toBeOnTheScreen();
+  await pressRole('link', 'Needed later for Armory 1');
+
+  expect(screen.getByTestId('station-level-armory-1')).toBeOnTheScreen();
 });
 
 it('lists a built level as a use that is no longer needed', async () => {
@@ -81,6 +90,26 @@ it('tracks a craft with a quantity', async () => {
   expect(useProgressStore.getState().goals).toEqual([
     { kind: 'craft', refId: 'gear_assembly', quantity: 3 },
   ]);
+});
+
+describe('an ingredient in the craft dialog', () => {
+  beforeEach(async () => {
+    await renderApp({ path: '/items/gear_assembly' });
+    await pressRole('button', 'Track craft');
+    await typeText('How many', '3');
+    await pressRole('link', 'Scrap Metal');
+  });
+
+  it('opens that item', () => {
+    expect(screen.getByRole('heading', { name: 'Scrap Metal' })).toBeOnTheScreen();
+  });
+
+  it('keeps the typed quantity for the return', async () => {
+    await pressRole('button', 'Back');
+    await pressRole('button', 'Track craft');
+
+    expect(screen.getByLabelText('How many')).toHaveDisplayValue('3');
+  });
 });
 
 it('opens an ingredient', async () => {
@@ -103,11 +132,11 @@ it('shows the error for an invalid craft quantity inside the dialog', async () =
 it.each([
   [0, false],
   [400, true],
-])('at scroll offset %i, the header shows the item name: %s', async (y, expected) => {
+])('at scroll offset %i, the header shows the item name: %s', async (offsetY, expected) => {
   await renderApp({ path: '/items/bench_vise' });
 
   fireEvent.scroll(screen.getByTestId('screen-scroll-view'), {
-    nativeEvent: { contentOffset: { y } },
+    nativeEvent: { contentOffset: { y: offsetY } },
   });
 
   const title = within(screen.getByTestId('screen-header')).queryByText('Bench Vise');

@@ -9,7 +9,7 @@ import { isBlueprint, isKey } from '../items/itemCategories';
 export type KeepHint =
   | { kind: 'neededLater'; requirement: Requirement }
   | { kind: 'craftsIntoNeeded'; output: Item }
-  | { kind: 'paysTrader'; traderName: string }
+  | { kind: 'paysTrader'; traderId: string; traderName: string }
   | { kind: 'teachesBlueprint' | 'opensDoor' | 'feedsResearch' };
 
 /** Returns the hints for `item`, most important first. */
@@ -32,7 +32,12 @@ export function listKeepHints(item: Item, context: KeepContext): KeepHint[] {
   if (isKey(item)) hints.push({ kind: 'opensDoor' });
 
   const barterUse = catalog.barterUsesByItemId.get(item.id)?.[0];
-  if (barterUse) hints.push({ kind: 'paysTrader', traderName: barterUse.trader.name });
+  if (barterUse)
+    hints.push({
+      kind: 'paysTrader',
+      traderId: barterUse.trader.id,
+      traderName: barterUse.trader.name,
+    });
 
   if (item.researchPoints || links.some(({ kind }) => kind === 'research')) {
     hints.push({ kind: 'feedsResearch' });

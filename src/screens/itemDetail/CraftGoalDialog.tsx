@@ -1,51 +1,45 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { ItemIcon } from '@/components/items/ItemIcon';
-import { QuantityText } from '@/components/items/QuantityText';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
-import { FittedText } from '@/components/ui/FittedText';
 import { StepperField } from '@/components/ui/StepperField';
 import { MAX_QUANTITY } from '@/constants/limits';
 import { computeCraftCost } from '@/domain/goals/craftCost';
 import { setGoalTracked } from '@/domain/goals/trackedGoals';
 import { useCatalog } from '@/hooks/useCatalog';
-import { useIngredientItem } from '@/hooks/useIngredientItem';
 import { useLocale } from '@/hooks/useLocale';
 import { updateProgress, useProgressStore } from '@/stores/progressStore';
-import type { Ingredient, Item } from '@/types/item';
+import type { Item } from '@/types/item';
 import { playSelectionHaptic } from '@/utils/haptics';
 
-function CostRow({ itemId, quantity }: Ingredient): ReactNode {
-  const { item, name } = useIngredientItem(itemId);
-  return (
-    <View accessible className="flex-row items-center gap-3">
-      <ItemIcon item={item} size={32} />
-      <FittedText variant="label" className="flex-1">
-        {name}
-      </FittedText>
-      <QuantityText quantity={quantity} variant="label" />
-    </View>
-  );
-}
+import { CraftCostRow } from './CraftCostRow';
 
-type CraftGoalDialogProps = { item: Item; trackedQuantity: number | undefined; onClose(): void };
+type CraftGoalDialogProps = {
+  item: Item;
+  quantity: number;
+  isTracked: boolean;
+  onQuantityChange(quantity: number): void;
+  onOpenItem(itemId: string): void;
+  onClose(): void;
+};
 
 export function CraftGoalDialog({
   item,
-  trackedQuantity,
+  quantity,
+  isTracked,
+  onQuantityChange,
+  onOpenItem,
   onClose,
 }: CraftGoalDialogProps): ReactNode {
   const { t, localizeText } = useLocale();
   const catalog = useCatalog();
   const inventory = useProgressStore((progress) => progress.inventory);
-  const [quantity, setQuantity] = useState(trackedQuantity ?? item.recipe?.batchSize ?? 1);
 
-  function saveGoal(isTracked: boolean): void {
+  function saveGoal(shouldTrack: boolean): void {
     playSelectionHaptic();
     updateProgress((progress) =>
-      setGoalTracked(progress, { kind: 'craft', refId: item.id, quantity }, isTracked),
+      setGoalTracked(progress, { kind: 'craft', refId: item.id, quantity }, shouldTrack),
     );
     onClose();
   }
@@ -57,11 +51,11 @@ export function CraftGoalDialog({
         value={quantity}
         min={1}
         max={MAX_QUANTITY}
-        onChange={setQuantity}
+        onChange={onQuantityChange}
       />
-      <View className="gap-2 border-t border-foreground/5 pb-1 pt-3">
+      <View className="border-t border-foreground/5 pt-1.5">
         {computeCraftCost(item, quantity, catalog, inventory).map((ingredient) => (
-          <CostRow key={ingredient.itemId} {...ingredient} />
+          <CraftCostRow key={ingredient.itemId} ingredient={ingredient} onOpenItem={onOpenItem} />
         ))}
       </View>
       <View className="gap-2">
@@ -70,7 +64,7 @@ export function CraftGoalDialog({
           icon="crosshairs-gps"
           onPress={() => saveGoal(true)}
         />
-        {trackedQuantity !== undefined && (
+        {isTracked && (
           <Button
             label={t('itemDetail.craftGoal.untrack')}
             variant="secondary"

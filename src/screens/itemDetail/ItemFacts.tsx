@@ -2,10 +2,12 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { CoinAmount } from '@/components/CoinAmount';
+import { MentionLinks } from '@/components/MentionLinks';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useLocale } from '@/hooks/useLocale';
+import { useProseMentions } from '@/hooks/useMentions';
 import type { Item } from '@/types/item';
 
 function Fact({ label, children }: PropsWithChildren<{ label: string }>): ReactNode {
@@ -24,6 +26,7 @@ export function ItemFacts({
 }: ItemFactsProps): ReactNode {
   const { t, formatNumber, localizeText } = useLocale();
   const recycleValue = useCatalog().recycleValuesById.get(id);
+  const mentions = useProseMentions([description?.en], [id]);
   return (
     <Card>
       <View className="flex-row flex-wrap gap-y-2 px-2 py-3">
@@ -55,6 +58,7 @@ export function ItemFacts({
       {description && (
         <View className="mx-4 border-t border-foreground/5 py-3">
           <Text variant="secondary">{localizeText(description)}</Text>
+          <MentionLinks mentions={mentions} className="-mb-1 pt-1" />
         </View>
       )}
     </Card>

@@ -2,20 +2,18 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { InventoryStepper } from '@/components/items/InventoryStepper';
-import { KeepHints } from '@/components/keep/KeepHints';
 import { KEEP_LABEL_STYLES } from '@/components/keep/keepLabelStyles';
 import { KeepReason } from '@/components/keep/KeepReason';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
-import { setKeepOverride } from '@/domain/progress';
 import { useKeepDecision } from '@/hooks/useKeepDecisions';
 import { useLocale } from '@/hooks/useLocale';
 import { formatKeepLabel } from '@/i18n/keepText';
-import { updateProgress } from '@/stores/progressStore';
 import type { Item } from '@/types/item';
-import { KEEP_LABELS, type KeepLabel } from '@/types/progress';
+
+import { KeepHintList } from './KeepHintList';
+import { KeepOverrideControl } from './KeepOverrideControl';
 
 type KeepDecisionCardProps = { item: Item };
 
@@ -24,12 +22,6 @@ export function KeepDecisionCard({ item }: KeepDecisionCardProps): ReactNode {
   const { t } = locale;
   const decision = useKeepDecision(item);
   const { icon, color } = KEEP_LABEL_STYLES[decision.label ?? 'unknown'];
-
-  function selectOverride(label: KeepLabel | 'automatic'): void {
-    const override =
-      label === 'automatic' ? undefined : { label, updatedAt: new Date().toISOString() };
-    updateProgress((progress) => setKeepOverride(progress, item.id, override));
-  }
 
   return (
     <Card testID="keep-decision" tint={color} className="gap-3 p-4 pb-3">
@@ -42,15 +34,8 @@ export function KeepDecisionCard({ item }: KeepDecisionCardProps): ReactNode {
           <KeepReason item={item} isEmphasized />
         </View>
       </View>
-      <KeepHints item={item} />
-      <SegmentedControl<KeepLabel | 'automatic'>
-        segments={[
-          { value: 'automatic', label: t('itemDetail.automaticLabel') },
-          ...KEEP_LABELS.map((value) => ({ value, label: t(`keep.labels.${value}`) })),
-        ]}
-        value={(decision.isOverride && decision.label) || 'automatic'}
-        onChange={selectOverride}
-      />
+      <KeepHintList item={item} />
+      <KeepOverrideControl itemId={item.id} />
       <View className="flex-row items-center gap-3">
         <Text variant="row" className="flex-1">
           {t('itemDetail.inventory')}

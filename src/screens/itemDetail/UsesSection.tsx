@@ -1,22 +1,21 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { GOAL_STYLES } from '@/components/goals/goalStyles';
 import { ExpandableListSection } from '@/components/ui/ExpandableListSection';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { listItemUses } from '@/domain/items/itemRelations';
-import { useKeepContext } from '@/hooks/useKeepDecisions';
 import { useLocale } from '@/hooks/useLocale';
 import type { Item } from '@/types/item';
 
 import { RelationRow } from './RelationRow';
+import { useDeepKeepSelector } from './useDeepKeepSelector';
 
 type UsesSectionProps = { item: Item };
 
 export function UsesSection({ item }: UsesSectionProps): ReactNode {
   const { t } = useLocale();
-  // Deferred, so that a stash tap paints the new label before these rows render again.
-  const context = useDeferredValue(useKeepContext());
+  const uses = useDeepKeepSelector((context) => listItemUses(item, context));
   const researchRow = item.researchPoints !== undefined && (
     <ListRow
       title={t('itemDetail.research.points', { count: item.researchPoints })}
@@ -27,7 +26,7 @@ export function UsesSection({ item }: UsesSectionProps): ReactNode {
   return (
     <ExpandableListSection
       title={t('itemDetail.uses')}
-      rows={listItemUses(item, context)}
+      rows={uses}
       renderRow={(relation, index) => <RelationRow key={index} relation={relation} />}
       pinnedRow={researchRow}
     />
