@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressRole, renderApp, typeText } from '../support/renderApp';
+import { pressElement, pressRole, renderApp, typeText } from '../support/renderApp';
 
 async function searchEnemies(query: string) {
   await renderApp({ path: '/bestiary' });
@@ -8,7 +8,7 @@ async function searchEnemies(query: string) {
   await typeText('Search enemies', query);
 }
 
-describe('the list', () => {
+describe('enemy list', () => {
   it('opens an enemy from a search with a typo', async () => {
     await searchEnemies('scorhcer');
 
@@ -33,7 +33,7 @@ describe('the list', () => {
   });
 });
 
-describe('an enemy', () => {
+describe('enemy detail', () => {
   it('shows the chance and the keep label of a drop', async () => {
     await renderApp({ path: '/bestiary/watcher' });
 
@@ -46,6 +46,14 @@ describe('an enemy', () => {
     await renderApp({ path: '/bestiary/drifter' });
 
     expect(screen.getByText('×2.5')).toBeOnTheScreen();
+  });
+
+  it('opens an enemy that a boss tip names', async () => {
+    await renderApp({ path: '/bestiary/broodmother' });
+
+    await pressElement(screen.getAllByRole('link', { name: 'Skitter' }).at(-1));
+
+    expect(screen.getByRole('heading', { name: 'Skitter' })).toBeOnTheScreen();
   });
 
   it('links to no map before any points are loaded', async () => {
@@ -77,7 +85,7 @@ describe('an enemy', () => {
     expect(screen.getByRole('link')).toHaveAccessibleName('Cinder Flats');
   });
 
-  it.each(['constructor', '__proto__'])('is not found for the id %s', async (enemyId) => {
+  it.each(['constructor', '__proto__'])('shows "Not found" for the id %s', async (enemyId) => {
     await renderApp({ path: `/bestiary/${enemyId}` });
 
     expect(screen.getByRole('heading', { name: 'Not found' })).toBeOnTheScreen();

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { EnemyPicture } from '@/components/enemies/EnemyPicture';
+import { FittedText } from '@/components/ui/FittedText';
 import { SurfaceFade } from '@/components/ui/SurfaceFade';
-import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useLocale } from '@/hooks/useLocale';
 import { useOpenScreen } from '@/hooks/useOpenScreen';
@@ -27,7 +27,9 @@ export function EnemyCard({ enemy }: EnemyCardProps): ReactNode {
         <SurfaceFade height={32} />
       </View>
       <View className="items-start gap-1.5 px-3 pb-3">
-        <Text variant="row">{localizeText(enemy.name)}</Text>
+        <FittedText variant="row" className="self-stretch">
+          {localizeText(enemy.name)}
+        </FittedText>
         {enemy.toughness && <ToughnessChip toughness={enemy.toughness} />}
       </View>
     </Touchable>

@@ -24,7 +24,12 @@ export function EnemyHero({ enemy }: EnemyHeroProps): ReactNode {
         <Text role="heading" variant="display" className="shrink">
           {localizeText(enemy.name)}
         </Text>
-        {enemy.toughness && <ToughnessChip toughness={enemy.toughness} />}
+        {enemy.toughness && (
+          // The chip is translucent, so it needs a backing over the picture.
+          <View className="rounded-full bg-surface">
+            <ToughnessChip toughness={enemy.toughness} />
+          </View>
+        )}
       </View>
     </View>
   );
