@@ -21,11 +21,11 @@ test.use({ viewport: { width: 320, height: 568 } });
 
 async function measureShiftAfterTap(button: Locator) {
   await button.scrollIntoViewIfNeeded();
-  const before = await button.boundingBox();
+  const initialBox = await button.boundingBox();
   await button.tap();
   await button.page().waitForTimeout(LAYOUT_SETTLE_MS);
-  const after = await button.boundingBox();
-  return Math.abs(after!.y - before!.y);
+  const finalBox = await button.boundingBox();
+  return Math.abs(finalBox!.y - initialBox!.y);
 }
 
 test('a target stepper does not move when its station becomes tracked', async ({ page }) => {
@@ -37,7 +37,7 @@ test('a target stepper does not move when its station becomes tracked', async ({
 });
 
 for (const tabName of ['Stations', 'Missing']) {
-  test(`a material stepper on the ${tabName} tab stays in place when its level becomes buildable`, async ({
+  test(`a material stepper on the ${tabName} tab does not move when its level becomes buildable`, async ({
     page,
   }) => {
     await openScene(page, { name: 'hideout', path: '/hideout?stationId=armory', playerValues });

@@ -10,12 +10,14 @@ const FIXTURES = {
   sample: {
     activeId: 'pest_control',
     lockedId: 'the_last_door',
+    chainLength: 55,
     choiceId: 'cooking_the_books',
     firstId: 'first_light',
   },
   recorded: {
     activeId: 'ss9',
     lockedId: 'ss10x5',
+    chainLength: 60,
     choiceId: 'bait_fetch_blast',
     firstId: 'ss1',
   },
@@ -53,7 +55,7 @@ async function activateQuest(page: Page, t: TFunction) {
 }
 
 export const listQuestScenes: ListScenes = (dataSource) => {
-  const { activeId, lockedId, choiceId, firstId } = FIXTURES[dataSource];
+  const { activeId, lockedId, chainLength, choiceId, firstId } = FIXTURES[dataSource];
   const playerValues = { progress: createProgress({ quests: createDoneQuests(firstId) }) };
   const scenes: Scene[] = [
     {
@@ -88,6 +90,11 @@ export const listQuestScenes: ListScenes = (dataSource) => {
           .getByTestId('screen-scroll-view')
           .last()
           .evaluate((view) => (view.scrollTop = view.scrollHeight)),
+    },
+    {
+      name: 'quest-chain-sheet',
+      path: `/quests/${lockedId}`,
+      prepare: (page, t) => tapButton(page, t('common.seeAll', { total: chainLength })),
     },
     {
       name: 'quest-prerequisites-dialog',

@@ -38,8 +38,9 @@ async function renderAfterPatch(path: string, progress: Partial<PlayerProgress>,
 it('completes exactly the 39 prerequisites of Into the Fray in 5 taps from Home', async () => {
   const wireQuests = readWireQuests();
   const expectedIds = new Set<string>(wireQuests.ss10x5.previousQuestIds);
-  for (const id of expectedIds)
-    wireQuests[id].previousQuestIds.forEach((other) => expectedIds.add(other));
+  for (const id of expectedIds) {
+    for (const prerequisiteId of wireQuests[id].previousQuestIds) expectedIds.add(prerequisiteId);
+  }
   await renderRecordedApp('/');
 
   await pressRole('tab', 'Quests');
@@ -116,7 +117,7 @@ describe('a tracked quest that disappears', () => {
 });
 
 it('opens an enemy that an objective names', async () => {
-  await renderApp({ path: '/quests/ss9', services: { gameData: createRecordedGameData() } });
+  await renderRecordedApp('/quests/ss9');
 
   await pressRole('link', 'Hornet');
 

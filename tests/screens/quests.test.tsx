@@ -107,6 +107,15 @@ describe('quest detail', () => {
     );
   });
 
+  it('opens a quest from the preview of the prerequisites', async () => {
+    await renderApp({ path: '/quests/spare_parts' });
+    await pressRole('button', 'I’m on this quest');
+
+    await pressRole('link', 'First Light');
+
+    expect(screen.getByTestId('quest-hero')).toHaveTextContent(/First Light/);
+  });
+
   it('locks the quest again when completing its prerequisites is undone', async () => {
     await renderApp({ path: '/quests/spare_parts' });
     await pressRole('button', 'I’m on this quest');
@@ -123,6 +132,14 @@ describe('quest detail', () => {
     await pressRole('link', 'Iron Sights, Locked');
 
     expect(screen.getByTestId('quest-hero')).toHaveTextContent(/Iron Sights/);
+  });
+
+  it('draws several dependents as parallel branches', async () => {
+    await renderApp({ path: '/quests/first_light' });
+
+    expect(screen.getByTestId('parallel-dependents')).toHaveTextContent(
+      /Leads to each of these.*Iron Sights/,
+    );
   });
 
   it.each(['constructor', '__proto__'])('shows "Not found" for the id %s', async (questId) => {

@@ -1,26 +1,37 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Stepper } from '@/components/ui/Stepper';
-import { Text } from '@/components/ui/Text';
+import { Text, TEXT_VARIANTS } from '@/components/ui/Text';
 import { setTargetLevel } from '@/domain/goals/trackedGoals';
 import { setBuiltLevel } from '@/domain/hideout/stationActions';
 import type { StationPlan } from '@/domain/hideout/stationPlan';
 import { useLocale } from '@/hooks/useLocale';
 import { updateProgress } from '@/stores/progressStore';
 import type { HideoutStation } from '@/types/hideout';
+import { estimateTextWidth } from '@/utils/estimateTextWidth';
+
+/** The two steppers, the gaps beside them, the card's padding and the screen margins. */
+const RESERVED_WIDTH = 284;
 
 type LevelSteppersProps = { station: HideoutStation; plan: StationPlan };
 
 export function LevelSteppers({ station, plan }: LevelSteppersProps): ReactNode {
   const { t, localizeText } = useLocale();
+  const { width, fontScale } = useWindowDimensions();
   const name = localizeText(station.name);
+  const builtLabel = t('hideout.built');
+  const targetLabel = t('hideout.target');
+  const labelsWidth =
+    estimateTextWidth(builtLabel + targetLabel) * TEXT_VARIANTS.secondary.fontSize * fontScale;
+  // Both labels move above their steppers together, so that the row stays symmetric.
+  const fieldClasses =
+    labelsWidth > width - RESERVED_WIDTH ? 'items-center' : 'flex-row items-center gap-2';
 
   return (
-    // On a narrow phone each label wraps above its stepper.
-    <View className="flex-row items-end gap-2 px-1.5 pb-2.5">
-      <View className="flex-1 flex-row flex-wrap items-center gap-x-2 px-2.5">
-        <Text variant="secondary">{t('hideout.built')}</Text>
+    <View className="flex-row justify-between px-1.5 pb-2.5">
+      <View className={`px-2.5 ${fieldClasses}`}>
+        <Text variant="secondary">{builtLabel}</Text>
         <Stepper
           name={t('hideout.builtLevelOf', { name })}
           value={plan.builtLevel}
@@ -30,8 +41,8 @@ export function LevelSteppers({ station, plan }: LevelSteppersProps): ReactNode 
           }
         />
       </View>
-      <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-2 px-2.5">
-        <Text variant="secondary">{t('hideout.target')}</Text>
+      <View className={`px-2.5 ${fieldClasses}`}>
+        <Text variant="secondary">{targetLabel}</Text>
         <Stepper
           name={t('hideout.targetLevelOf', { name })}
           value={plan.targetLevel}

@@ -2,12 +2,14 @@ import type { ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { IngredientGrid } from '@/components/items/IngredientGrid';
+import { MentionLinks } from '@/components/MentionLinks';
 import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { completePhase } from '@/domain/hideout/projectActions';
 import { isCostCovered } from '@/domain/hideout/stationPlan';
 import { useLocale } from '@/hooks/useLocale';
+import { useProseMentions } from '@/hooks/useMentions';
 import { useToast } from '@/hooks/useToast';
 import { updateProgress, useProgressStore } from '@/stores/progressStore';
 import type { ProjectPhase } from '@/types/hideout';
@@ -28,6 +30,10 @@ export function PhaseDetails({ projectId, phase, goalName, isDone }: PhaseDetail
   const { showUndo } = useToast();
   const { description, cost, tasks, rewards } = phase;
   const isCovered = useProgressStore((progress) => isCostCovered(cost, progress));
+  const mentions = useProseMentions(
+    [description?.en, ...tasks.map(({ text }) => text.en)],
+    cost.map(({ itemId }) => itemId),
+  );
   // A task without its own text repeats the description.
   const isDescriptionRepeated = tasks.some(({ text }) => text.en === description?.en);
 
@@ -62,6 +68,7 @@ export function PhaseDetails({ projectId, phase, goalName, isDone }: PhaseDetail
           </View>
         </View>
       ))}
+      <MentionLinks mentions={mentions} className="px-4" />
       {!isDone && cost.length > 0 && isCovered && (
         <Button
           size="small"

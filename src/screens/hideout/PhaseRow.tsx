@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { TrackGoalButton } from '@/components/goals/TrackGoalButton';
@@ -23,7 +23,8 @@ type PhaseRowProps = {
   phase: ProjectPhase;
   isDone: boolean;
   isTracked: boolean;
-  isInitiallyExpanded: boolean;
+  isExpanded: boolean;
+  onToggle(): void;
 };
 
 export function PhaseRow({
@@ -31,12 +32,12 @@ export function PhaseRow({
   phase,
   isDone,
   isTracked,
-  isInitiallyExpanded,
+  isExpanded,
+  onToggle,
 }: PhaseRowProps): ReactNode {
   const locale = useLocale();
   const { t, localizeText } = locale;
   const { showUndo } = useToast();
-  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   const goal: TrackedGoal = { kind: 'project', refId: project.id, phase: phase.phase };
   const goalName = formatGoalName({ goal, name: project.name }, locale);
 
@@ -66,7 +67,7 @@ export function PhaseRow({
         </Touchable>
         <Touchable
           aria-expanded={isExpanded}
-          onPress={() => setIsExpanded(!isExpanded)}
+          onPress={() => onToggle()}
           className="min-h-14 flex-1 flex-row items-center gap-2 py-2.5 pr-1"
         >
           <View className="flex-1">

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { GOAL_STYLES } from '@/components/goals/goalStyles';
+import { MentionLinks } from '@/components/MentionLinks';
 import { Chip } from '@/components/ui/Chip';
 import { ExpandableText } from '@/components/ui/ExpandableText';
 import { FittedText } from '@/components/ui/FittedText';
@@ -16,6 +17,7 @@ import {
 } from '@/domain/hideout/projectActions';
 import { useKeepSelector } from '@/hooks/useKeepDecisions';
 import { useLocale } from '@/hooks/useLocale';
+import { useProseMentions } from '@/hooks/useMentions';
 import { useToast } from '@/hooks/useToast';
 import { updateProgress, useProgressStore } from '@/stores/progressStore';
 import type { Project } from '@/types/hideout';
@@ -26,17 +28,22 @@ import { SegmentedProgressBar } from './SegmentedProgressBar';
 
 type ProjectCardProps = {
   project: Project;
-  /** Expands the next phase and the tracked phases at first. */
-  isLinked: boolean;
+  expandedPhases?: readonly number[];
+  onTogglePhase(phase: number): void;
 };
 
-export function ProjectCard({ project, isLinked }: ProjectCardProps): ReactNode {
+export function ProjectCard({
+  project,
+  expandedPhases = [],
+  onTogglePhase,
+}: ProjectCardProps): ReactNode {
   const { t, localizeText } = useLocale();
   const { showUndo } = useToast();
   const { donePhases, isSkipped } = useProgressStore((progress) =>
     getProjectProgress(progress, project.id),
   );
   const trackedPhases = useKeepSelector(({ progress }) => listTrackedPhases(progress, project.id));
+  const mentions = useProseMentions([project.description?.en]);
   const name = localizeText(project.name);
   const phaseStates = project.phases.map((phase) => ({
     phase,
@@ -83,7 +90,10 @@ export function ProjectCard({ project, isLinked }: ProjectCardProps): ReactNode 
             </View>
           </View>
           {!isSkipped && project.description && (
-            <ExpandableText text={localizeText(project.description)} />
+            <View>
+              <ExpandableText text={localizeText(project.description)} />
+              <MentionLinks mentions={mentions} className="pt-1" />
+            </View>
           )}
           {!isSkipped && <SegmentedProgressBar segments={phaseStates} />}
         </View>
@@ -92,7 +102,8 @@ export function ProjectCard({ project, isLinked }: ProjectCardProps): ReactNode 
             <PhaseRow
               key={state.phase.phase}
               project={project}
-              isInitiallyExpanded={isLinked && (state.isTracked || state.phase === nextPhase)}
+              isExpanded={expandedPhases.includes(state.phase.phase)}
+              onToggle={() => onTogglePhase(state.phase.phase)}
               {...state}
             />
           ))}

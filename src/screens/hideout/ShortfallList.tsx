@@ -75,7 +75,12 @@ export function ShortfallList({
         </View>
       }
       // Below the rows, so that no row moves when its stepper makes a level buildable.
-      ListFooterComponent={<BuildableLevelsSection trackedStations={trackedStations} />}
+      ListFooterComponent={
+        <BuildableLevelsSection
+          trackedStations={trackedStations}
+          onSelectStation={onShowStations}
+        />
+      }
     />
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { StationPicture } from '@/components/goals/StationPicture';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { FittedText } from '@/components/ui/FittedText';
@@ -16,7 +17,6 @@ import { BuildLevelBanner } from './BuildLevelBanner';
 import { LevelSteppers } from './LevelSteppers';
 import { SegmentedProgressBar } from './SegmentedProgressBar';
 import { StationLevelList } from './StationLevelList';
-import { StationPicture } from './StationPicture';
 
 const PICTURE_SIZE = 52;
 

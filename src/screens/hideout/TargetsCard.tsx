@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { CoinAmount } from '@/components/CoinAmount';
 import { GoalProgress } from '@/components/goals/GoalProgress';
+import { StationPicture } from '@/components/goals/StationPicture';
 import { Card } from '@/components/ui/Card';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { CornerGlow } from '@/components/ui/CornerGlow';
@@ -13,7 +14,6 @@ import type { HideoutPlan } from '@/domain/hideout/hideoutPlan';
 import { useLocale } from '@/hooks/useLocale';
 
 import { formatLevelName } from './formatLevelName';
-import { StationPicture } from './StationPicture';
 
 type TargetsCardProps = { plan: HideoutPlan; onSelectStation(stationId: string): void };
 
@@ -27,7 +27,7 @@ export function TargetsCard({
   const current = total - sumBy(shortfalls, 'missingQuantity');
 
   return (
-    <Card className="gap-2 py-4">
+    <Card className="gap-3 py-4">
       <CornerGlow />
       <View className="flex-row items-center gap-3 px-4">
         <Text variant="section" color="primary" role="heading" className="flex-1">
@@ -35,7 +35,7 @@ export function TargetsCard({
         </Text>
         {coinCost > 0 && <CoinAmount amount={coinCost} />}
       </View>
-      <View className="gap-2 px-4">
+      <View className="gap-3 px-4">
         <ChipRow>
           {trackedStations.map(({ station, plan }) => (
             <Touchable

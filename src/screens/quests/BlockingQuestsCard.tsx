@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { TraderPortrait } from '@/components/TraderPortrait';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
@@ -11,6 +10,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { useOpenScreen } from '@/hooks/useOpenScreen';
 import type { Quest } from '@/types/quest';
 
+import { QuestTraderPortrait } from './QuestTraderPortrait';
 import { useQuestContext } from './useQuestContext';
 
 type BlockingQuestsCardProps = { quest: Quest };
@@ -32,7 +32,7 @@ export function BlockingQuestsCard({ quest }: BlockingQuestsCardProps): ReactNod
         <ListRow
           key={id}
           title={localizeText(name)}
-          leading={<TraderPortrait trader={trader} size={32} />}
+          leading={<QuestTraderPortrait trader={trader} size={32} />}
           onPress={() => openScreen('QuestDetail', { questId: id })}
         />
       ))}

@@ -1,4 +1,4 @@
-import uniq from 'lodash/uniq';
+import union from 'lodash/union';
 import type { ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 
@@ -12,6 +12,7 @@ import { getObjectiveCount } from '@/domain/quests/objectiveProgress';
 import { setObjectiveCount } from '@/domain/quests/questActions';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useLocale } from '@/hooks/useLocale';
+import { useProseMentions } from '@/hooks/useMentions';
 import { useOpenScreen } from '@/hooks/useOpenScreen';
 import { updateProgress, useProgressStore } from '@/stores/progressStore';
 import type { QuestObjective } from '@/types/quest';
@@ -32,7 +33,10 @@ export function ObjectiveRow({ questId, objective, isEditable }: ObjectiveRowPro
   );
   const { target, isOptional, itemIds } = objective;
   const text = localizeText(objective.text);
-  const items = uniq(itemIds).flatMap((itemId) => itemsById.get(itemId) ?? []);
+  const mentionedItemIds = useProseMentions([objective.text.en])
+    .filter(({ kind }) => kind === 'item')
+    .map(({ id }) => id);
+  const items = union(itemIds, mentionedItemIds).flatMap((itemId) => itemsById.get(itemId) ?? []);
   const isFinished = count === target;
   const details = joinDetails(
     isOptional && t('quests.objectives.optional'),

@@ -16,6 +16,7 @@ import {
 } from '@/domain/quests/questStatus';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useLocale } from '@/hooks/useLocale';
+import { useOpenScreen } from '@/hooks/useOpenScreen';
 import { useToast } from '@/hooks/useToast';
 import { updateProgress, useProgressStore } from '@/stores/progressStore';
 import type { Quest } from '@/types/quest';
@@ -30,6 +31,7 @@ type QuestActionsProps = { quest: Quest; status: QuestStatus };
 export function QuestActions({ quest, status }: QuestActionsProps): ReactNode {
   const { t, localizeText } = useLocale();
   const { showUndo } = useToast();
+  const openScreen = useOpenScreen();
   const isNarrow = useIsNarrow();
   const context = useQuestContext();
   const [openDialog, setOpenDialog] = useState<'prerequisites' | 'reopen'>();
@@ -66,6 +68,11 @@ export function QuestActions({ quest, status }: QuestActionsProps): ReactNode {
     setOpenDialog(undefined);
     const undoChange = updateProgress((progress) => reopenQuest(progress, quest.id, context.graph));
     showUndo(t('quests.reopen.toast', { name }), undoChange);
+  }
+
+  function openQuest(questId: string): void {
+    setOpenDialog(undefined);
+    openScreen('QuestDetail', { questId });
   }
 
   const completeButton: ButtonProps = {
@@ -111,7 +118,7 @@ export function QuestActions({ quest, status }: QuestActionsProps): ReactNode {
           onConfirm={handleCompletePrerequisites}
           onClose={() => setOpenDialog(undefined)}
         >
-          <AffectedQuestList quests={ancestors} />
+          <AffectedQuestList quests={ancestors} onOpenQuest={openQuest} />
         </ConfirmDialog>
       )}
       {openDialog === 'reopen' && (
@@ -128,7 +135,7 @@ export function QuestActions({ quest, status }: QuestActionsProps): ReactNode {
           onConfirm={handleReopen}
           onClose={() => setOpenDialog(undefined)}
         >
-          <AffectedQuestList quests={descendants} />
+          <AffectedQuestList quests={descendants} onOpenQuest={openQuest} />
         </ConfirmDialog>
       )}
     </>

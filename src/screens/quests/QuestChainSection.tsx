@@ -1,12 +1,13 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { Card } from '@/components/ui/Card';
 import { ListSheet } from '@/components/ui/ListSheet';
 import { Section } from '@/components/ui/Section';
-import { listAncestorQuests, listDescendantQuests } from '@/domain/quests/questGraph';
+import { buildQuestChain } from '@/domain/quests/questChain';
 import { useLocale } from '@/hooks/useLocale';
 import type { Quest } from '@/types/quest';
 
+import { AdjacentQuests } from './AdjacentQuests';
 import { QuestChainRow } from './QuestChainRow';
 import { useQuestContext } from './useQuestContext';
 
@@ -17,49 +18,40 @@ export function QuestChainSection({ quest }: QuestChainSectionProps): ReactNode 
   const { t, localizeText } = useLocale();
   const { graph } = useQuestContext();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const directChain = [
-    ...(graph.prerequisitesById.get(quest.id) ?? []),
-    quest,
-    ...(graph.dependentsById.get(quest.id) ?? []),
-  ];
-  const fullChain = [
-    ...listAncestorQuests(graph, quest.id),
-    quest,
-    ...listDescendantQuests(graph, quest.id),
-  ];
-  if (directChain.length === 1) return null;
+  const prerequisites = graph.prerequisitesById.get(quest.id) ?? [];
+  const dependents = graph.dependentsById.get(quest.id) ?? [];
+  const fullChain = buildQuestChain(graph, quest);
+  if (fullChain.length === 1) return null;
 
-  function renderRow(member: Quest, chain: Quest[]): ReactElement {
-    return (
-      <QuestChainRow
-        key={member.id}
-        quest={member}
-        isCurrent={member === quest}
-        isFirst={member === chain[0]}
-        isLast={member === chain.at(-1)}
-      />
-    );
-  }
-
+  const inlineQuestCount = prerequisites.length + 1 + dependents.length;
   return (
     <Section
       title={t('quests.chain.title')}
       detail={
-        fullChain.length > directChain.length
+        fullChain.length > inlineQuestCount
           ? t('common.seeAll', { total: fullChain.length })
           : undefined
       }
       onPressDetail={() => setIsSheetOpen(true)}
     >
-      <Card className="py-1.5">{directChain.map((member) => renderRow(member, directChain))}</Card>
+      <Card className="py-1.5">
+        <AdjacentQuests relation="prerequisites" quests={prerequisites} />
+        <QuestChainRow
+          quest={quest}
+          isCurrent
+          isConnectedAbove={prerequisites.length > 0}
+          isConnectedBelow={dependents.length > 0}
+        />
+        <AdjacentQuests relation="dependents" quests={dependents} />
+      </Card>
       <ListSheet
         title={t('quests.chain.title')}
         subtitle={localizeText(quest.name)}
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
         rows={fullChain}
-        getRowKey={({ id }) => id}
-        renderRow={(member) => renderRow(member, fullChain)}
+        getRowKey={(entry) => entry.quest.id}
+        renderRow={(entry) => <QuestChainRow {...entry} isCurrent={entry.quest === quest} />}
       />
     </Section>
   );

@@ -18,7 +18,7 @@ import { useProgressStore } from '@/stores/progressStore';
 import type { StackScreenProps } from '@/types/navigation';
 
 import { BlockingQuestsCard } from './BlockingQuestsCard';
-import { ObjectiveLinks } from './ObjectiveLinks';
+import { MentionsSection } from './MentionsSection';
 import { ObjectivesSection } from './ObjectivesSection';
 import { QuestActions } from './QuestActions';
 import { QuestChainSection } from './QuestChainSection';
@@ -79,10 +79,10 @@ export function QuestDetailScreen({ route }: StackScreenProps<'QuestDetail'>): R
         )}
         {status === 'locked' && <BlockingQuestsCard quest={quest} />}
         <ObjectivesSection quest={quest} status={status} />
-        <ObjectiveLinks quest={quest} />
         <RequiredItemsSection quest={quest} status={status} />
-        <RewardsSection quest={quest} />
         <MapLinks mapIds={quest.mapIds} focus={{ questId }} />
+        <MentionsSection quest={quest} />
+        <RewardsSection quest={quest} />
         <QuestChainSection quest={quest} />
         {status === 'active' && <ResetQuestButton quest={quest} />}
       </ScreenScrollView>

@@ -19,7 +19,12 @@ import { QuestList } from './QuestList';
 import { useQuestContext } from './useQuestContext';
 
 function getQuestSearchNames(quest: Quest, locale: Locale): string[] {
-  return [...getLocalizedNames(quest, locale), quest.trader.name];
+  const { name } = quest.trader;
+  return [
+    ...getLocalizedNames(quest, locale),
+    locale.translateTerm('terms.traderNames', name),
+    name,
+  ];
 }
 
 export function QuestsScreen(): ReactNode {

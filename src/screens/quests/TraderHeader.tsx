@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { TraderPortrait } from '@/components/TraderPortrait';
 import { Icon } from '@/components/ui/Icon';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
@@ -9,6 +8,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import type { TraderProgress } from '@/domain/quests/questListRows';
 import { useLocale } from '@/hooks/useLocale';
 
+import { QuestTraderPortrait } from './QuestTraderPortrait';
 import { useQuestTrader } from './useQuestTrader';
 
 type TraderHeaderProps = { progress: TraderProgress; isExpanded: boolean; onToggle(): void };
@@ -30,7 +30,7 @@ export function TraderHeader({
         onPress={openTrader}
         className="min-h-11 shrink flex-row items-center gap-3"
       >
-        <TraderPortrait trader={trader} size={42} />
+        <QuestTraderPortrait trader={trader} size={42} />
         <Text variant="heading" className="shrink">
           {name}
         </Text>

@@ -6,8 +6,8 @@ import type { TraderIdentity } from '@/types/trader';
 type QuestTrader = { name: string; openTrader?(): void };
 
 /** Resolves the name and the link of a quest's trader. Research quests name a station as their trader. */
-export function useQuestTrader({ id, name }: TraderIdentity): QuestTrader {
-  const { localizeText } = useLocale();
+export function useQuestTrader({ id, name: englishName }: TraderIdentity): QuestTrader {
+  const { localizeText, translateTerm } = useLocale();
   const openScreen = useOpenScreen();
   const { stationsById, traders } = useCatalog();
   const station = stationsById.get(id);
@@ -18,6 +18,7 @@ export function useQuestTrader({ id, name }: TraderIdentity): QuestTrader {
       openTrader: () => openScreen('Hideout', { stationId: id }),
     };
   }
+  const name = translateTerm('terms.traderNames', englishName);
   if (!traders.some((trader) => trader.id === id)) return { name };
   return { name, openTrader: () => openScreen('Traders', { traderId: id }) };
 }

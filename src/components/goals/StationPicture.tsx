@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { GOAL_STYLES } from '@/components/goals/goalStyles';
-import type { IconName } from '@/components/ui/Icon';
-import { IconTile } from '@/components/ui/IconTile';
-import { Picture } from '@/components/ui/Picture';
 import type { HideoutStation } from '@/types/hideout';
+
+import { GOAL_STYLES } from './goalStyles';
+import type { IconName } from '../ui/Icon';
+import { IconTile } from '../ui/IconTile';
+import { Picture } from '../ui/Picture';
 
 /** Glyphs by station id, for the stations that the source has no picture of. */
 const FALLBACK_ICONS = new Map<string, IconName>([
