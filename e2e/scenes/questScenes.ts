@@ -46,7 +46,7 @@ const SAMPLE_ONLY_SCENES: Scene[] = [
 
 /** On a locked quest, completes its prerequisites and its first objective. The reload clears the toast. */
 async function activateQuest(page: Page, t: TFunction) {
-  await tapButton(page, t('quests.catchUp.action'));
+  await tapButton(page, t('quests.completePrerequisites.action'));
   await page.getByRole('dialog').getByRole('button').first().tap();
   await page.getByRole('checkbox').first().tap();
   await page.getByRole('checkbox', { checked: true }).waitFor();
@@ -99,7 +99,7 @@ export const listQuestScenes: ListScenes = (dataSource) => {
     {
       name: 'quest-prerequisites-dialog',
       path: `/quests/${lockedId}`,
-      prepare: (page, t) => tapButton(page, t('quests.catchUp.action')),
+      prepare: (page, t) => tapButton(page, t('quests.completePrerequisites.action')),
     },
     {
       name: 'quest-done',

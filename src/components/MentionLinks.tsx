@@ -5,6 +5,7 @@ import type { ColorName } from '@/constants/theme';
 import type { ProseMention } from '@/domain/proseMentions';
 import { useLocale } from '@/hooks/useLocale';
 import { useOpenScreen } from '@/hooks/useOpenScreen';
+import { formatTraderName } from '@/i18n/offerText';
 
 import { ChipButton } from './ui/ChipButton';
 import type { IconName } from './ui/Icon';
@@ -27,12 +28,12 @@ export function MentionLinks({
   isCompact = true,
   className,
 }: MentionLinksProps): ReactNode {
-  const { localizeText, translateTerm } = useLocale();
+  const locale = useLocale();
   const openScreen = useOpenScreen();
   if (mentions.length === 0) return null;
 
   function formatName({ kind, name }: ProseMention): string {
-    return kind === 'trader' ? translateTerm('terms.traderNames', name.en) : localizeText(name);
+    return kind === 'trader' ? formatTraderName(name.en, locale) : locale.localizeText(name);
   }
 
   function openMention({ kind, id }: ProseMention): void {

@@ -61,7 +61,7 @@ export function QuestActions({ quest, status }: QuestActionsProps): ReactNode {
     const undoChange = updateProgress((progress) =>
       completePrerequisiteQuests(progress, quest.id, context.graph),
     );
-    showUndo(t('quests.catchUp.toast', { count: ancestors.length }), undoChange);
+    showUndo(t('quests.completePrerequisites.toast', { count: ancestors.length }), undoChange);
   }
 
   function handleReopen(): void {
@@ -83,7 +83,7 @@ export function QuestActions({ quest, status }: QuestActionsProps): ReactNode {
   const buttonsByStatus: Record<QuestStatus, ButtonProps[]> = {
     locked: [
       {
-        label: t('quests.catchUp.action'),
+        label: t('quests.completePrerequisites.action'),
         icon: 'fast-forward',
         onPress: () => setOpenDialog('prerequisites'),
       },
@@ -112,9 +112,9 @@ export function QuestActions({ quest, status }: QuestActionsProps): ReactNode {
       {openDialog === 'prerequisites' && (
         <ConfirmDialog
           isOpen
-          title={t('quests.catchUp.title', { name })}
-          message={t('quests.catchUp.message', { count: ancestors.length })}
-          confirmLabel={t('quests.catchUp.confirm', { count: ancestors.length })}
+          title={t('quests.completePrerequisites.title', { name })}
+          message={t('quests.completePrerequisites.message', { count: ancestors.length })}
+          confirmLabel={t('quests.completePrerequisites.confirm', { count: ancestors.length })}
           onConfirm={handleCompletePrerequisites}
           onClose={() => setOpenDialog(undefined)}
         >

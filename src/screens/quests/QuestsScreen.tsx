@@ -1,4 +1,4 @@
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { Screen } from '@/components/Screen';
@@ -10,6 +10,7 @@ import { useCollapsibleSearch } from '@/hooks/useCollapsibleSearch';
 import { useLocale } from '@/hooks/useLocale';
 import { getLocalizedNames, useSearch } from '@/hooks/useSearch';
 import type { Locale } from '@/i18n/locale';
+import { formatTraderName } from '@/i18n/offerText';
 import { DATASETS } from '@/services/sync/datasets';
 import type { Quest } from '@/types/quest';
 import { joinDetails } from '@/utils/joinDetails';
@@ -20,11 +21,7 @@ import { useQuestContext } from './useQuestContext';
 
 function getQuestSearchNames(quest: Quest, locale: Locale): string[] {
   const { name } = quest.trader;
-  return [
-    ...getLocalizedNames(quest, locale),
-    locale.translateTerm('terms.traderNames', name),
-    name,
-  ];
+  return [...getLocalizedNames(quest, locale), formatTraderName(name, locale), name];
 }
 
 export function QuestsScreen(): ReactNode {
@@ -32,8 +29,8 @@ export function QuestsScreen(): ReactNode {
   const context = useQuestContext();
   const search = useCollapsibleSearch();
   const [filters, setFilters] = useState<QuestFilters>({});
-  const appliedQuery = useDeferredValue(search.query.trim());
-  const matches = useSearch(context.graph.orderedQuests, appliedQuery, getQuestSearchNames);
+  const query = search.query.trim();
+  const matches = useSearch(context.graph.orderedQuests, query, getQuestSearchNames);
   const questsOnMap = filterQuestsByMap(matches, filters.mapId);
   const visibleQuests = questsOnMap.filter(
     ({ id }) => !filters.status || getQuestStatus(id, context) === filters.status,
@@ -60,7 +57,7 @@ export function QuestsScreen(): ReactNode {
       </View>
       <QuestList
         quests={visibleQuests}
-        filterKey={joinDetails(appliedQuery, filters.status, filters.mapId)}
+        filterKey={joinDetails(query, filters.status, filters.mapId)}
         onClearFilters={clearFilters}
       />
     </Screen>
