@@ -945,18 +945,6 @@ export const de = {
       confirm: 'Quest wieder öffnen',
       toast: '„{{name}}“ wieder geöffnet',
     },
-    catchUp: {
-      action: 'Ich bin bei dieser Quest',
-      title: 'Zu „{{name}}“ vorspringen?',
-      message_one:
-        '{{count, number}} frühere Quest wird als erledigt markiert. Dein Lager bleibt unverändert.',
-      message_other:
-        '{{count, number}} frühere Quests werden als erledigt markiert. Dein Lager bleibt unverändert.',
-      confirm_one: '{{count, number}} Quest abhaken',
-      confirm_other: '{{count, number}} Quests abhaken',
-      toast_one: '{{count, number}} Quest als erledigt markiert',
-      toast_other: '{{count, number}} Quests als erledigt markiert',
-    },
     summary: {
       active_one: '{{count, number}} aktiv',
       active_other: '{{count, number}} aktiv',

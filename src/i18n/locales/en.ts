@@ -932,18 +932,6 @@ export const en = {
       confirm: 'Reopen quest',
       toast: 'Reopened {{name}}',
     },
-    catchUp: {
-      action: 'I’m on this quest',
-      title: 'Catch up to {{name}}?',
-      message_one:
-        '{{count, number}} earlier quest will be marked as done. Your stash stays as it is.',
-      message_other:
-        '{{count, number}} earlier quests will be marked as done. Your stash stays as it is.',
-      confirm_one: 'Mark {{count, number}} quest done',
-      confirm_other: 'Mark {{count, number}} quests done',
-      toast_one: 'Marked {{count, number}} quest done',
-      toast_other: 'Marked {{count, number}} quests done',
-    },
     summary: {
       active_one: '{{count, number}} active',
       active_other: '{{count, number}} active',

@@ -989,22 +989,6 @@ export const es = {
       confirm: 'Reabrir misión',
       toast: 'Misión reabierta: {{name}}',
     },
-    catchUp: {
-      action: 'Voy por esta misión',
-      title: '¿Avanzar hasta «{{name}}»?',
-      message_one:
-        '{{count, number}} misión anterior se marcará como completada. Tu alijo no cambia.',
-      message_many:
-        '{{count, number}} misiones anteriores se marcarán como completadas. Tu alijo no cambia.',
-      message_other:
-        '{{count, number}} misiones anteriores se marcarán como completadas. Tu alijo no cambia.',
-      confirm_one: 'Completar {{count, number}} misión',
-      confirm_many: 'Completar {{count, number}} misiones',
-      confirm_other: 'Completar {{count, number}} misiones',
-      toast_one: '{{count, number}} misión completada',
-      toast_many: '{{count, number}} misiones completadas',
-      toast_other: '{{count, number}} misiones completadas',
-    },
     summary: {
       active_one: '{{count, number}} activa',
       active_many: '{{count, number}} activas',

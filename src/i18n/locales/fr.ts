@@ -1008,22 +1008,6 @@ export const fr = {
       confirm: 'Rouvrir la quête',
       toast: 'Quête rouverte : {{name}}',
     },
-    catchUp: {
-      action: 'J’en suis à cette quête',
-      title: 'Avancer jusqu’à « {{name}} » ?',
-      message_one:
-        '{{count, number}} quête précédente sera marquée comme terminée. Votre réserve ne change pas.',
-      message_many:
-        '{{count, number}} quêtes précédentes seront marquées comme terminées. Votre réserve ne change pas.',
-      message_other:
-        '{{count, number}} quêtes précédentes seront marquées comme terminées. Votre réserve ne change pas.',
-      confirm_one: 'Terminer {{count, number}} quête',
-      confirm_many: 'Terminer {{count, number}} quêtes',
-      confirm_other: 'Terminer {{count, number}} quêtes',
-      toast_one: '{{count, number}} quête terminée',
-      toast_many: '{{count, number}} quêtes terminées',
-      toast_other: '{{count, number}} quêtes terminées',
-    },
     summary: {
       active_one: '{{count, number}} active',
       active_many: '{{count, number}} actives',

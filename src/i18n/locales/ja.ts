@@ -883,14 +883,6 @@ export const ja = {
       confirm: '未完了に戻す',
       toast: '「{{name}}」を未完了に戻しました',
     },
-    catchUp: {
-      action: 'このクエストを進行中',
-      title: '「{{name}}」まで進めますか？',
-      message_other:
-        'これより前の{{count, number}}件のクエストを完了にします。保管庫は変わりません。',
-      confirm_other: '{{count, number}}件を完了にする',
-      toast_other: '{{count, number}}件のクエストを完了にしました',
-    },
     summary: {
       active_other: '進行中{{count, number}}件',
       available_other: '受注可能{{count, number}}件',

@@ -873,14 +873,6 @@ export const ko = {
       confirm: '퀘스트 다시 열기',
       toast: '{{name}} 퀘스트를 다시 열었습니다',
     },
-    catchUp: {
-      action: '지금 이 퀘스트 진행 중',
-      title: '{{name}} 퀘스트까지 진행도를 맞출까요?',
-      message_other:
-        '이전 퀘스트 {{count, number}}개가 완료로 표시됩니다. 보관함은 그대로 유지됩니다.',
-      confirm_other: '{{count, number}}개 완료로 표시',
-      toast_other: '퀘스트 {{count, number}}개를 완료로 표시했습니다',
-    },
     summary: {
       active_other: '{{count, number}}개 진행 중',
       available_other: '{{count, number}}개 시작 가능',

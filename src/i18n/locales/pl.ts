@@ -1025,26 +1025,6 @@ export const pl = {
       confirm: 'Wznów zadanie',
       toast: 'Wznowiono zadanie „{{name}}”',
     },
-    catchUp: {
-      action: 'Jestem przy tym zadaniu',
-      title: 'Przejść do zadania „{{name}}”?',
-      message_one:
-        'Oznaczysz {{count, number}} wcześniejsze zadanie jako ukończone. Skrytka pozostanie bez zmian.',
-      message_few:
-        'Oznaczysz {{count, number}} wcześniejsze zadania jako ukończone. Skrytka pozostanie bez zmian.',
-      message_many:
-        'Oznaczysz {{count, number}} wcześniejszych zadań jako ukończone. Skrytka pozostanie bez zmian.',
-      message_other:
-        'Oznaczysz {{count, number}} wcześniejszego zadania jako ukończone. Skrytka pozostanie bez zmian.',
-      confirm_one: 'Zalicz {{count, number}} zadanie',
-      confirm_few: 'Zalicz {{count, number}} zadania',
-      confirm_many: 'Zalicz {{count, number}} zadań',
-      confirm_other: 'Zalicz {{count, number}} zadania',
-      toast_one: 'Zaliczono {{count, number}} zadanie',
-      toast_few: 'Zaliczono {{count, number}} zadania',
-      toast_many: 'Zaliczono {{count, number}} zadań',
-      toast_other: 'Zaliczono {{count, number}} zadania',
-    },
     summary: {
       active_one: '{{count, number}} aktywne',
       active_few: '{{count, number}} aktywne',

@@ -976,22 +976,6 @@ export const ptBR = {
       confirm: 'Reabrir missão',
       toast: 'Missão reaberta: {{name}}',
     },
-    catchUp: {
-      action: 'Estou nesta missão',
-      title: 'Avançar até “{{name}}”?',
-      message_one:
-        '{{count, number}} missão anterior será marcada como concluída. Seu estoque não muda.',
-      message_many:
-        '{{count, number}} missões anteriores serão marcadas como concluídas. Seu estoque não muda.',
-      message_other:
-        '{{count, number}} missões anteriores serão marcadas como concluídas. Seu estoque não muda.',
-      confirm_one: 'Concluir {{count, number}} missão',
-      confirm_many: 'Concluir {{count, number}} missões',
-      confirm_other: 'Concluir {{count, number}} missões',
-      toast_one: '{{count, number}} missão concluída',
-      toast_many: '{{count, number}} missões concluídas',
-      toast_other: '{{count, number}} missões concluídas',
-    },
     summary: {
       active_one: '{{count, number}} ativa',
       active_many: '{{count, number}} ativas',

@@ -1018,23 +1018,6 @@ export const ru = {
       confirm: 'Возобновить задание',
       toast: 'Задание «{{name}}» возобновлено',
     },
-    catchUp: {
-      action: 'Я на этом задании',
-      title: 'Перейти к заданию «{{name}}»?',
-      message_one: 'Будет засчитано {{count, number}} предыдущее задание. Хранилище не изменится.',
-      message_few: 'Будет засчитано {{count, number}} предыдущих задания. Хранилище не изменится.',
-      message_many: 'Будет засчитано {{count, number}} предыдущих заданий. Хранилище не изменится.',
-      message_other:
-        'Будет засчитано {{count, number}} предыдущего задания. Хранилище не изменится.',
-      confirm_one: 'Засчитать {{count, number}} задание',
-      confirm_few: 'Засчитать {{count, number}} задания',
-      confirm_many: 'Засчитать {{count, number}} заданий',
-      confirm_other: 'Засчитать {{count, number}} задания',
-      toast_one: 'Засчитано {{count, number}} задание',
-      toast_few: 'Засчитано {{count, number}} задания',
-      toast_many: 'Засчитано {{count, number}} заданий',
-      toast_other: 'Засчитано {{count, number}} задания',
-    },
     summary: {
       active_one: 'Активно: {{count, number}}',
       active_few: 'Активно: {{count, number}}',

@@ -813,13 +813,6 @@ export const zhCN = {
       confirm: '重新开启任务',
       toast: '已重新开启：{{name}}',
     },
-    catchUp: {
-      action: '我正在做此任务',
-      title: '将进度推进到“{{name}}”？',
-      message_other: '{{count, number}}个前置任务将标为完成，储备箱保持不变。',
-      confirm_other: '将{{count, number}}个任务标为完成',
-      toast_other: '已将{{count, number}}个任务标为完成',
-    },
     summary: {
       active_other: '{{count, number}}个进行中',
       available_other: '{{count, number}}个可接取',
