@@ -144,13 +144,13 @@ export const de = {
     weight: '{{weight, number}} kg',
     coins_one: '{{count, number}} Münze',
     coins_other: '{{count, number}} Münzen',
-    removedFromGame: 'Nicht mehr im Spiel',
+    removedFromGame: 'Nicht im Spiel',
     unknownName: 'Unbekannt',
     todayAt: 'heute um {{time}}',
     yesterdayAt: 'gestern um {{time}}',
     dateAt: '{{date}} um {{time}}',
     duration: {
-      daysHours: '{{days}} T {{hours}} h',
+      daysHours: '{{days}} d {{hours}} h',
       hours: '{{hours}} h',
       minutes: '{{minutes}} min',
     },
@@ -208,14 +208,14 @@ export const de = {
       extracted_other: '{{count, number}}× überlebt',
       died_one: '{{count, number}}× gestorben',
       died_other: '{{count, number}}× gestorben',
-      extractionRate: '{{percent, number}} % Extraktionsrate',
+      extractionRate: '{{percent, number}} % Überlebensrate',
       noExpeditions: 'Diese Woche noch keine Expeditionen',
       dayTotal_one: '{{day}}: {{count, number}} Münze verdient',
       dayTotal_other: '{{day}}: {{count, number}} Münzen verdient',
     },
     empty: {
       title: 'Noch keine Expeditionen',
-      message: 'Trag jeden Raid ein, um deine Beute und Extraktionsrate der Woche zu sehen.',
+      message: 'Trag jeden Raid ein und sieh Beute und Überlebensrate der Woche.',
     },
     notFound: 'Diese Expedition steht nicht in deinem Verlauf. Vielleicht wurde sie gelöscht.',
     form: {
@@ -420,7 +420,6 @@ export const de = {
       verticalRecoil: 'Vertikaler Rückstoß',
     },
     fireRate: '{{value, number}}/min',
-    percent: '{{amount}} %',
     labelledValue: '{{label}}: {{value}}',
     changedValue: '{{label}}: {{value}} ({{change}})',
     benefit: '{{change}}, besser',
@@ -517,8 +516,7 @@ export const de = {
     closestGoal: 'Nächstes Ziel',
     noGoal: {
       title: 'Verfolge ein Ziel',
-      message:
-        'Wähle eine Quest, eine Werkstattstufe oder ein Rezept und sieh, was dir noch fehlt.',
+      message: 'Wähle eine Quest, Stufe oder ein Rezept und sieh, was noch fehlt.',
     },
     tiles: {
       items: 'Items',
@@ -848,14 +846,14 @@ export const de = {
       filters: { map: 'Karten', item: 'Items', enemy: 'Gegner' },
       unavailable: {
         title: 'Noch nicht geladen',
-        message: 'Die Einträge erscheinen hier, sobald die Spieldaten synchronisiert sind.',
+        message: 'Die Einträge erscheinen hier, sobald die Spieldaten geladen sind.',
       },
     },
     draft: {
-      label: 'Ungespeicherter Entwurf',
+      label: 'Entwurf',
       count_one: '{{count, number}} Entwurf',
       count_other: '{{count, number}} Entwürfe',
-      restored: 'Dein ungespeicherter Entwurf wurde wiederhergestellt.',
+      restored: 'Entwurf wiederhergestellt',
       continue: 'Entwurf fortsetzen: {{title}}',
       keep: 'Als Entwurf behalten',
     },
@@ -973,7 +971,7 @@ export const de = {
     language: 'Sprache',
     gameData: 'Spieldaten',
     syncNow: 'Jetzt laden',
-    neverSynced: 'Noch nie vollständig synchronisiert',
+    neverSynced: 'Noch nie vollständig geladen',
     sourceStatus: {
       ok: 'Aktuell',
       stale: 'Evtl. veraltet',
@@ -987,7 +985,7 @@ export const de = {
       clear: 'Meine Daten löschen',
       confirmTitle: 'Alle deine Daten löschen?',
       confirmMessage:
-        'Lager, Ziele, Fortschritt, Builds, Expeditionen, Notizen und Einstellungen werden von diesem Handy gelöscht. Das lässt sich nicht rückgängig machen. Gekaufte Werbefreiheit bleibt erhalten.',
+        'Lager, Ziele, Fortschritt, Builds, Expeditionen, Notizen und Optionen werden von diesem Handy gelöscht. Das lässt sich nicht rückgängig machen. Gekaufte Werbefreiheit bleibt erhalten.',
       confirm: 'Alles löschen',
       clearedToast: 'Deine Daten wurden gelöscht',
       failed:
@@ -1123,12 +1121,12 @@ export const de = {
     },
   },
   sync: {
-    syncing: 'Synchronisierung …',
+    syncing: 'Wird geladen …',
     syncedAt: 'Stand: {{when}}',
     patch: 'Patch {{patch}}',
     banner: {
       offline: 'Du bist offline.',
-      stale: 'Aktualisierung fehlgeschlagen.',
+      stale: 'Laden fehlgeschlagen.',
       incomplete: 'Einige Spieldaten fehlen.',
       memoryOnly: 'Spieldaten konnten nicht für die Offline-Nutzung gespeichert werden.',
       lastSynced: 'Stand: {{when}}.',
@@ -1272,18 +1270,18 @@ export const de = {
     paidIn: 'Bezahlung: {{name}}',
     inventory: '{{quantity, number}} in deinem Lager',
     comparisons: {
-      costValue: 'Bezahlwert: {{value, number}}',
+      costValue: 'Abgabewert: {{value, number}}',
       materialValue: 'Materialwert: {{value, number}}',
-      sellValue: 'Verkauf bringt {{value, number}}',
-      recycleValue: 'Recycling bringt {{value, number}}',
+      sellValue: 'Verkaufswert: {{value, number}}',
+      recycleValue: 'Recyclingwert: {{value, number}}',
     },
     barter: {
       reward: 'Du erhältst',
       cost: 'Du gibst',
-      requiredValue: 'Items im Wert von {{value, number}} abgeben …',
+      requiredValue: 'Gib Items für {{value, number}} ab',
       forValue: 'Tausch gegen Items im Wert von {{value, number}}',
       unitValue: 'je {{value, number}}',
-      valueShare: 'Deckt {{value, number}} von {{total, number}}',
+      valueShare: 'Zählt {{value, number}}, nötig: {{total, number}}',
       requiredUnits_one: '{{count, number}} reicht',
       requiredUnits_other: '{{count, number}} reichen',
       unlistedValue: 'Tauschwert unbekannt',
@@ -1293,7 +1291,7 @@ export const de = {
     rotation: {
       title: 'Neue Angebote in',
       stale: 'Evtl. veraltet',
-      staleTitle: 'Diese Angebote sind evtl. veraltet',
+      staleTitle: 'Angebote evtl. veraltet',
       staleMessage: 'Die Angebotswoche ist vorbei, und die neuen Angebote sind noch nicht da.',
       checking: 'Neue Angebote werden gesucht …',
       check: 'Neue Angebote suchen',
@@ -1323,7 +1321,7 @@ export const de = {
   },
   trials: {
     title: 'Wochenprüfungen',
-    resetCountdown: 'Neustart in',
+    resetCountdown: 'Reset in',
     thisWeek: 'Diese Woche',
     nextWeek: 'Nächste Woche',
     dateRange: '{{start}} – {{end}}',

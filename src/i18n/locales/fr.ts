@@ -396,7 +396,7 @@ export const fr = {
   guns: {
     title: 'Armurerie',
     openBuilder: 'Monter cette arme',
-    summary: { draft: 'En cours', empty: 'Créer une arme' },
+    summary: { draft: 'En cours', empty: 'Créer un build' },
     empty: {
       title: 'Commencez par une arme',
       message:
@@ -446,7 +446,6 @@ export const fr = {
       verticalRecoil: 'Recul vertical',
     },
     fireRate: '{{value, number}} cps/min',
-    percent: '{{amount}} %',
     labelledValue: '{{label}} : {{value}}',
     changedValue: '{{label}} : {{value}} ({{change}})',
     benefit: '{{change}}, mieux',
@@ -542,7 +541,7 @@ export const fr = {
       missing_many: '{{count, number}} manquants',
       missing_other: '{{count, number}} manquants',
       built: '{{current, number}}/{{total, number}} niveaux',
-      notLoaded: 'Pas de données',
+      notLoaded: 'Non chargé',
     },
   },
   home: {
@@ -904,11 +903,11 @@ export const fr = {
       },
     },
     draft: {
-      label: 'Brouillon non enregistré',
+      label: 'Brouillon',
       count_one: '{{count, number}} brouillon',
       count_many: '{{count, number}} brouillons',
       count_other: '{{count, number}} brouillons',
-      restored: 'Votre brouillon a été restauré.',
+      restored: 'Brouillon restauré',
       continue: 'Reprendre le brouillon : {{title}}',
       keep: 'Garder en brouillon',
     },
@@ -1016,7 +1015,7 @@ export const fr = {
       available_many: '{{count, number}} disponibles',
       available_other: '{{count, number}} disponibles',
       allDone: 'Tout est fait',
-      notLoaded: 'Pas de données',
+      notLoaded: 'Non chargées',
     },
     mentions: 'Cités dans la quête',
     completePrerequisites: {
@@ -1203,7 +1202,7 @@ export const fr = {
     },
   },
   sync: {
-    syncing: 'Synchronisation…',
+    syncing: 'Synchro…',
     syncedAt: 'Synchronisé {{when}}',
     patch: 'Patch {{patch}}',
     banner: {
@@ -1359,10 +1358,10 @@ export const fr = {
     barter: {
       reward: 'Vous recevez',
       cost: 'Vous donnez',
-      requiredValue: 'Donnez une valeur de {{value, number}} en…',
+      requiredValue: 'Donnez {{value, number}} en objets',
       forValue: 'Troc contre des objets valant {{value, number}}',
       unitValue: '{{value, number}} l’unité',
-      valueShare: 'Compte pour {{value, number}} sur {{total, number}}',
+      valueShare: 'Vaut {{value, number}}, il faut {{total, number}}',
       requiredUnits_one: '{{count, number}} suffit',
       requiredUnits_many: '{{count, number}} suffisent',
       requiredUnits_other: '{{count, number}} suffisent',
@@ -1404,7 +1403,7 @@ export const fr = {
     progress: 'Terminées : {{current, number}} sur {{total, number}}',
     nextWeekUnknown: 'Les épreuves de la semaine prochaine ne sont pas encore annoncées.',
     betweenWeeks: {
-      countdown: 'Nouvelles épreuves dans',
+      countdown: 'Début dans',
       message:
         'Les épreuves de la semaine dernière sont closes. Votre liste repartira de zéro à l’ouverture des suivantes.',
       upcoming: 'À venir',
@@ -1421,7 +1420,7 @@ export const fr = {
     summary: {
       betweenWeeks: 'Dans {{duration}}',
       stale: 'Semaine finie',
-      fallback: 'Chaque semaine',
+      fallback: 'Hebdo',
     },
   },
   forms: {

@@ -382,7 +382,7 @@ export const ptBR = {
   guns: {
     title: 'Montar arma',
     openBuilder: 'Montar esta arma',
-    summary: { draft: 'Em andamento', empty: 'Crie uma build' },
+    summary: { draft: 'Em edição', empty: 'Crie uma build' },
     empty: {
       title: 'Comece com uma arma',
       message:
@@ -412,7 +412,7 @@ export const ptBR = {
       'Um patch removeu esta arma. Escolha outra e os acessórios compatíveis serão mantidos.',
     stats: {
       damage: 'Dano',
-      magazineSize: 'Tamanho do pente',
+      magazineSize: 'Tamanho do carregador',
       fireRate: 'Cadência de tiro',
       weight: 'Peso',
       adsSpeed: 'Velocidade de mira',
@@ -432,7 +432,6 @@ export const ptBR = {
       verticalRecoil: 'Recuo vertical',
     },
     fireRate: '{{value, number}} tiros/min',
-    percent: '{{amount}}%',
     labelledValue: '{{label}}: {{value}}',
     changedValue: '{{label}}: {{value}} ({{change}})',
     benefit: '{{change}}, melhor',
@@ -882,11 +881,11 @@ export const ptBR = {
       },
     },
     draft: {
-      label: 'Rascunho não salvo',
+      label: 'Rascunho',
       count_one: '{{count, number}} rascunho',
       count_many: '{{count, number}} rascunhos',
       count_other: '{{count, number}} rascunhos',
-      restored: 'Seu rascunho não salvo foi restaurado.',
+      restored: 'Rascunho restaurado',
       continue: 'Continuar rascunho: {{title}}',
       keep: 'Manter rascunho',
     },
@@ -983,7 +982,7 @@ export const ptBR = {
       available_one: '{{count, number}} disponível',
       available_many: '{{count, number}} disponíveis',
       available_other: '{{count, number}} disponíveis',
-      allDone: 'Tudo concluído',
+      allDone: 'Tudo feito',
       notLoaded: 'Sem dados',
     },
     mentions: 'Mencionados',
@@ -1326,10 +1325,10 @@ export const ptBR = {
     barter: {
       reward: 'Você recebe',
       cost: 'Você entrega',
-      requiredValue: 'Entregue o valor de {{value, number}} em…',
+      requiredValue: 'Entregue {{value, number}} em itens',
       forValue: 'Troca por itens no valor de {{value, number}}',
       unitValue: '{{value, number}} cada',
-      valueShare: 'Conta {{value, number}} de {{total, number}}',
+      valueShare: 'Vale {{value, number}}; exige {{total, number}}',
       requiredUnits_one: 'Basta {{count, number}}',
       requiredUnits_many: 'Bastam {{count, number}}',
       requiredUnits_other: 'Bastam {{count, number}}',
