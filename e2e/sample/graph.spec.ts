@@ -31,7 +31,7 @@ function countPositionsAfterTap(node: Locator) {
   }, SETTLE_MS);
 }
 
-test('a tapped node glides to the centre', async ({ page }) => {
+test('a tapped node animates to the centre', async ({ page }) => {
   expect(await countPositionsAfterTap(await openGraph(page))).toBeGreaterThan(3);
 });
 

@@ -115,11 +115,17 @@ describe('for any links between items', () => {
     );
   });
 
-  it('lays the nodes out without overlap', () => {
+  it('lays out nodes, labels and edges without overlap', () => {
     assertForAllGraphs((graph) =>
-      expect(listLayoutViolations(computeGraphLayout(graph, { width: 320, height: 300 }))).toEqual(
-        [],
-      ),
+      expect(
+        listLayoutViolations(
+          computeGraphLayout(
+            graph,
+            { width: 320, height: 300 },
+            ({ id }) => `Mechanical Components ${id}`,
+          ),
+        ),
+      ).toEqual([]),
     );
   });
 });

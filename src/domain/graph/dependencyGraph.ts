@@ -30,7 +30,7 @@ type NodeBase = {
 /** `neighbor` is the link to the parent, and is absent for the centre. */
 export type ItemNode = NodeBase & { kind: 'item'; item: Item; neighbor?: GraphNeighbor };
 
-/** Stands for the neighbours of `parent` on `side` that are not drawn. */
+/** Represents the neighbours of `parent` on `side` that are not drawn. */
 export type OverflowNode = NodeBase & {
   kind: 'overflow';
   parent: Item;
@@ -52,7 +52,7 @@ export type GraphOptions = NeighborOptions & {
 
 type Branch = { parent: Item; neighbors: GraphNeighbor[] };
 
-/** Deals `slotCount` slots to `branches` in turn, skipping those that have a slot for every neighbour. */
+/** Allocates `slotCount` slots to `branches` round-robin, skipping those that have a slot for every neighbour. */
 function allocateSlots(branches: Branch[], slotCount: number): number[] {
   const slotCounts = branches.map(() => 0);
   let remainingCount = slotCount;

@@ -1,25 +1,34 @@
-import clamp from 'lodash/clamp';
-
 import type { Bounds, Point, Size } from '@/types/geometry';
 
+import { type ColumnGrid, computeColumnGrid } from './columnPositions';
 import type { DependencyGraph, GraphEdge, GraphNode } from './dependencyGraph';
+import { computeEdgeCurve, type CurveSegment } from './edgeCurve';
+import { wrapLabel } from './nodeLabel';
 import {
-  BADGE_OVERHANG,
   getNodeBox,
   getNodeHeight,
-  getNodeMetrics,
-  LABEL_LINE_HEIGHT,
+  getTileCenterY,
+  getTileSize,
+  type LabeledNode,
 } from './nodeMetrics';
-import { getSiblingOffsetY, MARGIN_Y, separateRows, spreadFirstHopNodes } from './rowPositions';
+import {
+  computeColumnHeight,
+  separateRows,
+  spreadFirstHopNodes,
+  spreadSiblings,
+} from './rowPositions';
 
-const MARGIN_X = 2;
-const MAX_COLUMN_STRETCH = 1.55;
+/** Inner columns come first, because a node is positioned relative to its parent. */
+const COLUMN_ORDER = [0, -1, 1, -2, 2];
+const CANVAS_GROWTH_FACTOR = 1.04;
+/** Labels hang below their tiles, so the centre tile is this far above the middle of the canvas. */
+const CENTER_OFFSET_Y = 10;
 
 /** `center` is the centre of the tile; `box` contains the tile, its badge and its label. */
-export type PositionedNode = { node: GraphNode; center: Point; box: Bounds };
+export type PositionedNode = LabeledNode & { center: Point; box: Bounds };
 
-/** `fromColumn` is the column of the edge's left end. */
-export type PositionedEdge = GraphEdge & { from: Point; to: Point; fromColumn: number };
+/** `fromColumn` is the column of the edge's left end, and `to` is the tip of its arrowhead. */
+export type PositionedEdge = GraphEdge & { fromColumn: number; curve: CurveSegment[]; to: Point };
 
 /** `origin` is the position of the centre item. */
 export type GraphLayout = {
@@ -29,73 +38,85 @@ export type GraphLayout = {
   edges: PositionedEdge[];
 };
 
-/** Returns the width of the graph and each column's x, with the columns spread over `viewportWidth`. */
-function computeColumns(
-  columns: number[],
-  viewportWidth: number,
-): { width: number; getColumnX(column: number): number } {
-  const getOffset = (column: number): number => Math.sign(column) * getNodeMetrics(column).offsetX;
-  const firstColumn = Math.min(...columns);
-  const lastColumn = Math.max(...columns);
-  const span = getOffset(lastColumn) - getOffset(firstColumn);
-  const outerWidth =
-    Math.max(getNodeMetrics(firstColumn).width, getNodeMetrics(lastColumn).width) + 2 * MARGIN_X;
-  const width = Math.max(viewportWidth, span + outerWidth);
-  const stretch = clamp(
-    (width - outerWidth - 4 * BADGE_OVERHANG) / Math.max(span, 1),
-    1,
-    MAX_COLUMN_STRETCH,
-  );
-  const firstX = (width - span * stretch) / 2;
-  return {
-    width,
-    getColumnX: (column) => firstX + (getOffset(column) - getOffset(firstColumn)) * stretch,
-  };
+function filterColumn<Node extends LabeledNode>(nodes: Node[], column: number): Node[] {
+  return nodes.filter(({ node }) => node.column === column);
 }
 
-/** Positions `graph` on a canvas at least as large as `viewport`. No two node boxes overlap. */
-export function computeGraphLayout(graph: DependencyGraph, viewport: Size): GraphLayout {
-  // Inner columns come first, because a node is positioned relative to its parent.
-  const columnGroups = [0, -1, 1, -2, 2]
-    .map((column) => ({ column, nodes: graph.nodes.filter((node) => node.column === column) }))
-    .filter(({ nodes }) => nodes.length > 0);
-  const height = Math.max(
-    viewport.height,
-    ...columnGroups.map(({ column, nodes }) => nodes.length * getNodeHeight(column) + 2 * MARGIN_Y),
-  );
-  // A graph taller than the viewport is scaled down to fit, which leaves more width for the columns.
-  const { width, getColumnX } = computeColumns(
-    columnGroups.map(({ column }) => column),
-    (viewport.width * height) / viewport.height,
-  );
-  const origin = { x: getColumnX(0), y: height / 2 - LABEL_LINE_HEIGHT };
-
+function positionNodes(nodes: LabeledNode[], grid: ColumnGrid, height: number): PositionedNode[] {
   const nodesById = new Map<string | undefined, PositionedNode>();
-  for (const { column, nodes } of columnGroups) {
-    const preferredYs =
+  for (const column of COLUMN_ORDER) {
+    const columnNodes = filterColumn(nodes, column);
+    const offsets =
       Math.abs(column) === 1
-        ? spreadFirstHopNodes(nodes, graph, origin.y, height)
-        : nodes.map(
-            (node) =>
-              getSiblingOffsetY(node, nodes) + (nodesById.get(node.parentId)?.center ?? origin).y,
-          );
-    const ys = separateRows(preferredYs, column, height);
-    nodes.forEach((node, index) => {
-      const center = { x: getColumnX(column), y: ys[index]! };
-      nodesById.set(node.id, { node, center, box: getNodeBox(column, center) });
+        ? spreadFirstHopNodes(columnNodes, filterColumn(nodes, 2 * column), height)
+        : spreadSiblings(columnNodes);
+    const preferredTops = columnNodes.map(({ node }, index) => {
+      const parentY = nodesById.get(node.parentId)?.center.y ?? height / 2 - CENTER_OFFSET_Y;
+      return parentY + offsets[index]! - getTileCenterY(column);
+    });
+    const tops = separateRows(preferredTops, columnNodes.map(getNodeHeight), height);
+    columnNodes.forEach(({ node, label }, index) => {
+      const center = { x: grid.getColumnX(column), y: tops[index]! + getTileCenterY(column) };
+      nodesById.set(node.id, { node, label, center, box: getNodeBox({ node, label }, center) });
     });
   }
+  return [...nodesById.values()];
+}
 
-  function getPort(nodeId: string, direction: -1 | 1): Point {
-    const { node, center } = nodesById.get(nodeId)!;
-    return { x: center.x + (direction * getNodeMetrics(node.column).tileSize) / 2, y: center.y };
+function getPort({ node, center }: PositionedNode, direction: -1 | 1): Point {
+  return { x: center.x + (direction * getTileSize(node.column)) / 2, y: center.y };
+}
+
+function positionEdges(edges: GraphEdge[], nodes: PositionedNode[]): PositionedEdge[] {
+  const nodesById = new Map(
+    nodes.map((positionedNode) => [positionedNode.node.id, positionedNode]),
+  );
+  const columnWidths = new Map<number, number>();
+  for (const { node, box } of nodes) {
+    columnWidths.set(node.column, Math.max(columnWidths.get(node.column) ?? 0, box[2] - box[0]));
   }
 
-  const edges = graph.edges.map((edge) => ({
-    ...edge,
-    from: getPort(edge.fromId, 1),
-    to: getPort(edge.toId, -1),
-    fromColumn: nodesById.get(edge.fromId)!.node.column,
+  return edges.map(({ fromId, toId, kind }) => {
+    const source = nodesById.get(fromId)!;
+    const target = nodesById.get(toId)!;
+    const to = getPort(target, -1);
+    const curve = computeEdgeCurve(getPort(source, 1), to, {
+      left: source.center.x + columnWidths.get(source.node.column)! / 2,
+      right: target.center.x - columnWidths.get(target.node.column)! / 2,
+    });
+    return { fromId, toId, kind, fromColumn: source.node.column, curve, to };
+  });
+}
+
+/**
+ * Positions `graph` on a canvas of `size`, or on a larger one of the same shape if it does not fit.
+ * No two node boxes overlap, and no edge crosses a label.
+ */
+export function computeGraphLayout(
+  graph: DependencyGraph,
+  size: Size,
+  getLabelText: (node: GraphNode) => string,
+): GraphLayout {
+  function retryOnLargerCanvas(): GraphLayout {
+    const width = size.width * CANVAS_GROWTH_FACTOR;
+    const height = size.height * CANVAS_GROWTH_FACTOR;
+    return computeGraphLayout(graph, { width, height }, getLabelText);
+  }
+
+  const columns = [...new Set(graph.nodes.map(({ column }) => column))];
+  const grid = computeColumnGrid(columns, size.width);
+  if (!grid) return retryOnLargerCanvas();
+
+  const labeledNodes = graph.nodes.map((node) => ({
+    node,
+    label: wrapLabel(getLabelText(node), grid.getLabelWidth(node.column)),
   }));
-  return { size: { width, height }, origin, nodes: [...nodesById.values()], edges };
+  if (
+    columns.some((column) => computeColumnHeight(filterColumn(labeledNodes, column)) > size.height)
+  ) {
+    return retryOnLargerCanvas();
+  }
+
+  const nodes = positionNodes(labeledNodes, grid, size.height);
+  return { size, origin: nodes[0]!.center, nodes, edges: positionEdges(graph.edges, nodes) };
 }

@@ -1,14 +1,22 @@
-import { type ReactNode, useLayoutEffect } from 'react';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { memo, type ReactNode, useLayoutEffect } from 'react';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSpring,
+  withTiming,
+} from 'react-native-reanimated';
 
+import { TIMING_CONFIG } from '@/constants/motion';
 import type { GraphNode } from '@/domain/graph/dependencyGraph';
 import type { PositionedNode } from '@/domain/graph/graphLayout';
-import { BADGE_OVERHANG, getNodeMetrics } from '@/domain/graph/nodeMetrics';
+import { getTileCenterY, getTileSize } from '@/domain/graph/nodeMetrics';
 import type { Point } from '@/types/geometry';
 
 import { GraphNodeButton } from './GraphNodeButton';
 
 const SPRING_CONFIG = { mass: 1, stiffness: 210, damping: 22 };
+/** Added to a node's width, so that a line wider than its measurement does not wrap again. */
+const WIDTH_TOLERANCE = 8;
 
 type AnimatedNodeProps = {
   positionedNode: PositionedNode;
@@ -18,37 +26,38 @@ type AnimatedNodeProps = {
   onPress(node: GraphNode): void;
 };
 
-/** Springs out from `origin` on mount, glides to each new position, and shrinks away when exiting. */
-export function AnimatedNode({
-  positionedNode: { node, center },
+/** Animates from `origin` on mount, then to each new position, and to scale 0 when exiting. */
+export const AnimatedNode = memo(function AnimatedNode({
+  positionedNode: { node, label, center, box },
   origin,
   isExiting,
   isNeeded,
   onPress,
 }: AnimatedNodeProps): ReactNode {
-  const { tileSize, width } = getNodeMetrics(node.column);
-  const tileCenterY = BADGE_OVERHANG + tileSize / 2;
+  const tileSize = getTileSize(node.column);
+  const tileCenterY = getTileCenterY(node.column);
+  const width = box[2] - box[0] + WIDTH_TOLERANCE;
+  const isNeighbor = node.column !== 0 && !isExiting;
   const tile = useSharedValue({ x: origin.x, y: origin.y, size: 0 });
 
   useLayoutEffect(() => {
-    tile.set(
-      withSpring({ x: center.x, y: center.y, size: isExiting ? 0 : tileSize }, SPRING_CONFIG),
-    );
-  }, [tile, center.x, center.y, tileSize, isExiting]);
+    const target = { x: center.x, y: center.y, size: isExiting ? 0 : tileSize };
+    tile.set(isNeighbor ? withSpring(target, SPRING_CONFIG) : withTiming(target, TIMING_CONFIG));
+  }, [tile, center, tileSize, isExiting, isNeighbor]);
 
   const animatedStyle = useAnimatedStyle(() => {
     const { x, y, size } = tile.get();
     const scale = Math.max(0, size / tileSize);
     return {
       opacity: Math.min(1, scale * 1.5),
-      transform: [{ translateX: x - width / 2 }, { translateY: y - tileCenterY }, { scale }],
+      transform: [{ translateX: x }, { translateY: y }, { scale }],
     };
   });
 
   function handlePress(): void {
-    // The glide starts on the UI thread at once, and the next layout then corrects its target.
+    // The move starts before the next layout exists, which then corrects its target.
     if (node.kind === 'item')
-      tile.set(withSpring({ ...origin, size: getNodeMetrics(0).tileSize }, SPRING_CONFIG));
+      tile.set(withTiming({ ...origin, size: getTileSize(0) }, TIMING_CONFIG));
     onPress(node);
   }
 
@@ -58,8 +67,8 @@ export function AnimatedNode({
       style={[
         {
           position: 'absolute',
-          left: 0,
-          top: 0,
+          left: -width / 2,
+          top: -tileCenterY,
           width,
           transformOrigin: `50% ${tileCenterY}px`,
           pointerEvents: isExiting ? 'none' : 'auto',
@@ -67,7 +76,7 @@ export function AnimatedNode({
         animatedStyle,
       ]}
     >
-      <GraphNodeButton node={node} isNeeded={isNeeded} onPress={handlePress} />
+      <GraphNodeButton node={node} label={label} isNeeded={isNeeded} onPress={handlePress} />
     </Animated.View>
   );
-}
+});

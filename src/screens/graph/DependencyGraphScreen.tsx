@@ -20,13 +20,14 @@ export function DependencyGraphScreen({ route }: StackScreenProps<'DependencyGra
   const canvasRef = useRef<GraphCanvasHandle>(null);
   const { centerId, pushCenter } = useCenterHistory(route.params.itemId);
   const center = useCatalog().itemsById.get(centerId);
+  const isFound = center !== undefined;
   const lastKnownName = useLastKnownName('item', centerId);
 
   return (
     <Screen
       title={t('graph.title')}
       headerRight={
-        center && (
+        isFound && (
           <IconButton
             icon="fit-to-screen-outline"
             accessibilityLabel={t('graph.fitToScreen')}

@@ -10,9 +10,11 @@ import {
 import { PanZoomView } from '@/components/PanZoomView';
 import type { DependencyGraph } from '@/domain/graph/dependencyGraph';
 import { computeGraphLayout } from '@/domain/graph/graphLayout';
+import { useLocale } from '@/hooks/useLocale';
 import { usePanZoom } from '@/hooks/usePanZoom';
 
 import { GraphScene, type GraphSceneProps } from './GraphScene';
+import { formatNodeLabel } from './nodeText';
 
 const SCALE_LIMITS = { minScale: 0.4, maxScale: 2.5 };
 const EMPTY_SIZE = { width: 0, height: 0 };
@@ -25,11 +27,14 @@ type GraphCanvasProps = Omit<GraphSceneProps, 'layout'> & {
 };
 
 export function GraphCanvas({ graph, ref, ...sceneProps }: GraphCanvasProps): ReactNode {
+  const locale = useLocale();
   const panZoom = usePanZoom(SCALE_LIMITS);
   const { viewportSize } = panZoom;
   const layout = useMemo(
-    () => viewportSize && computeGraphLayout(graph, viewportSize),
-    [graph, viewportSize],
+    () =>
+      viewportSize &&
+      computeGraphLayout(graph, viewportSize, (node) => formatNodeLabel(node, locale)),
+    [graph, viewportSize, locale],
   );
 
   function fitToScreen(): void {

@@ -1,67 +1,14 @@
 import groupBy from 'lodash/groupBy';
 import { type ReactNode, useEffect } from 'react';
-import Animated, {
-  clamp,
-  Easing,
-  type SharedValue,
-  useAnimatedProps,
-  useSharedValue,
-  withDelay,
-  withTiming,
-} from 'react-native-reanimated';
-import { Path } from 'react-native-svg';
+import { Easing, useSharedValue, withDelay, withTiming } from 'react-native-reanimated';
 
-import { COLORS } from '@/constants/theme';
 import type { PositionedEdge } from '@/domain/graph/graphLayout';
 
-import { buildArrowPath, buildCurvePath } from './edgeGeometry';
-import { EDGE_STYLES } from './edgeStyles';
+import { EdgeGroup } from './EdgeGroup';
 
 /** Edges start when the nodes are close to their positions. */
-const DRAW_DELAY_MS = 200;
-const DRAW_DURATION_MS = 550;
-
-const AnimatedPath = Animated.createAnimatedComponent(Path);
-
-type EdgeGroupProps = {
-  /** Edges of one kind that start in one column. */
-  edges: PositionedEdge[];
-  /** The fractional column up to which edges are drawn. */
-  drawnColumn: SharedValue<number>;
-};
-
-function EdgeGroup({ edges, drawnColumn }: EdgeGroupProps): ReactNode {
-  const { kind, fromColumn } = edges[0]!;
-  const { color, dashArray } = EDGE_STYLES[kind];
-  const isFirstHop = fromColumn === -1 || fromColumn === 0;
-  const opacity = isFirstHop ? 1 : 0.65;
-
-  const curveProps = useAnimatedProps(() => {
-    const progress = clamp(drawnColumn.get() - fromColumn, 0, 1);
-    return {
-      d: edges.map(({ from, to }) => buildCurvePath(from, to, progress)).join(''),
-      strokeOpacity: progress > 0 ? opacity : 0,
-    };
-  });
-  const arrowProps = useAnimatedProps(() => {
-    const progress = clamp(drawnColumn.get() - fromColumn, 0, 1);
-    return { d: edges.map(({ from, to }) => buildArrowPath(from, to, progress)).join('') };
-  });
-
-  return (
-    <>
-      <AnimatedPath
-        animatedProps={curveProps}
-        fill="none"
-        stroke={COLORS[color]}
-        strokeWidth={isFirstHop ? 2 : 1.5}
-        strokeDasharray={dashArray}
-        strokeLinecap="round"
-      />
-      <AnimatedPath animatedProps={arrowProps} fill={COLORS[color]} fillOpacity={opacity} />
-    </>
-  );
-}
+const DRAW_DELAY_MS = 160;
+const DRAW_DURATION_MS = 450;
 
 type GraphEdgesProps = { edges: PositionedEdge[] };
 

@@ -15,11 +15,14 @@ export function useCenterHistory(initialItemId: string): CenterHistory {
     else navigation.dispatch(action);
   });
 
-  return {
-    centerId: visitedIds.at(-1) ?? initialItemId,
-    pushCenter: (itemId) =>
+  function pushCenter(itemId: string): void {
+    // The tapped node draws the first frame of its move before the next graph renders.
+    requestAnimationFrame(() =>
       startTransition(() =>
         setVisitedIds((ids) => (ids.at(-1) === itemId ? ids : [...ids, itemId])),
       ),
-  };
+    );
+  }
+
+  return { centerId: visitedIds.at(-1) ?? initialItemId, pushCenter };
 }

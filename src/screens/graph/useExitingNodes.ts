@@ -1,25 +1,31 @@
 import differenceBy from 'lodash/differenceBy';
 import { useEffect, useState } from 'react';
 
-import type { PositionedNode } from '@/domain/graph/graphLayout';
+import type { GraphLayout } from '@/domain/graph/graphLayout';
 
 const EXIT_DURATION_MS = 800;
 
-/** Returns the nodes that were in the previous `nodes` and are not in these, while they animate out. */
-export function useExitingNodes(nodes: PositionedNode[]): PositionedNode[] {
-  const [previousNodes, setPreviousNodes] = useState(nodes);
-  const [exitingNodes, setExitingNodes] = useState<PositionedNode[]>([]);
+/** `origin` is that of the previous layout, so that the content of the nodes does not render again. */
+type ExitingNodes = Pick<GraphLayout, 'nodes' | 'origin'>;
 
-  if (nodes !== previousNodes) {
-    setPreviousNodes(nodes);
-    setExitingNodes(differenceBy(previousNodes, nodes, ({ node }) => node.id));
+/** Returns the nodes of the previous layout that are not in `layout`, while they animate out. */
+export function useExitingNodes(layout: GraphLayout): ExitingNodes {
+  const [previousLayout, setPreviousLayout] = useState(layout);
+  const [exiting, setExiting] = useState<ExitingNodes>({ nodes: [], origin: layout.origin });
+
+  if (layout !== previousLayout) {
+    setPreviousLayout(layout);
+    setExiting({
+      nodes: differenceBy(previousLayout.nodes, layout.nodes, ({ node }) => node.id),
+      origin: previousLayout.origin,
+    });
   }
 
   useEffect(() => {
-    if (exitingNodes.length === 0) return;
-    const timer = setTimeout(() => setExitingNodes([]), EXIT_DURATION_MS);
+    if (exiting.nodes.length === 0) return;
+    const timer = setTimeout(() => setExiting({ ...exiting, nodes: [] }), EXIT_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [exitingNodes]);
+  }, [exiting]);
 
-  return exitingNodes;
+  return exiting;
 }
