@@ -37,7 +37,12 @@ const progressSchema = z.object({
       z.object({ kind: z.literal('quest'), refId }),
       z.object({ kind: z.literal('hideout'), refId, targetLevel: countSchema }),
       z.object({ kind: z.literal('project'), refId, phase: countSchema }),
-      z.object({ kind: z.literal('craft'), refId, quantity: quantitySchema }),
+      z.object({
+        kind: z.literal('craft'),
+        refId,
+        quantity: quantitySchema,
+        isGunPart: z.boolean().optional(),
+      }),
       z.object({ kind: z.literal('research'), refId }),
     ]),
   ),

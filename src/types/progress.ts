@@ -17,7 +17,8 @@ export type TrackedGoal =
   | { kind: 'quest'; refId: string }
   | { kind: 'hideout'; refId: string; targetLevel: number }
   | { kind: 'project'; refId: string; phase: number }
-  | { kind: 'craft'; refId: string; quantity: number }
+  // The goal of a gun part is to have the item, so a unit in the inventory meets it.
+  | { kind: 'craft'; refId: string; quantity: number; isGunPart?: boolean }
   | { kind: 'research'; refId: string };
 
 export type DemandScope = 'all' | 'tracked';

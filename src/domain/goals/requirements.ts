@@ -1,10 +1,11 @@
-import type { Ingredient } from '@/types/item';
+import type { Ingredient, Item } from '@/types/item';
 import type { LocalizedText } from '@/types/language';
 import type { PlayerProgress, TrackedGoal } from '@/types/progress';
 
 import type { Catalog } from '../catalog';
 import { computeCraftCost } from './craftCost';
 import { findGoal } from './trackedGoals';
+import { sumQuantity } from '../items/ingredients';
 
 /** The cost of one unfinished quest, hideout level, project phase, craft or research. */
 export type Requirement = {
@@ -61,6 +62,20 @@ function listProjectRequirements(catalog: Catalog, progress: PlayerProgress): Re
     );
 }
 
+function computeItemGoalCost(
+  goal: Extract<TrackedGoal, { kind: 'craft' | 'research' }>,
+  item: Item,
+  catalog: Catalog,
+  { inventory }: PlayerProgress,
+  reservedIngredients: readonly Ingredient[],
+): readonly Ingredient[] {
+  if (goal.kind === 'research') return item.research?.cost ?? [];
+  if (goal.isGunPart && (inventory[item.id] ?? 0) > sumQuantity(reservedIngredients, item.id)) {
+    return [{ itemId: item.id, quantity: 1 }];
+  }
+  return computeCraftCost(item, goal.quantity, catalog, inventory, reservedIngredients);
+}
+
 /** Crafts and research are optional, so they are requirements only while tracked. */
 function listItemRequirements(catalog: Catalog, progress: PlayerProgress): Requirement[] {
   const requirements: Requirement[] = [];
@@ -69,10 +84,7 @@ function listItemRequirements(catalog: Catalog, progress: PlayerProgress): Requi
   for (const goal of progress.goals) {
     const item = catalog.itemsById.get(goal.refId);
     if (!item || (goal.kind !== 'craft' && goal.kind !== 'research')) continue;
-    const cost =
-      goal.kind === 'craft'
-        ? computeCraftCost(item, goal.quantity, catalog, progress.inventory, reservedIngredients)
-        : (item.research?.cost ?? []);
+    const cost = computeItemGoalCost(goal, item, catalog, progress, reservedIngredients);
     requirements.push({ goal, name: item.name, cost, isTracked: true });
     reservedIngredients.push(...cost);
   }

@@ -1,5 +1,7 @@
 import * as fc from 'fast-check';
 
+import type { PlayerProgress } from '@/types/progress';
+
 import { computePartShortfalls, createPartGoal, trackParts } from './partGoals';
 import {
   createCatalog,
@@ -9,7 +11,11 @@ import {
   createRecipe,
 } from '../../../tests/support/builders';
 import { listRequirements } from '../goals/requirements';
+import { untrackGoal } from '../goals/trackedGoals';
 import { computeDemand } from '../keep/demand';
+import { buildKeepContext } from '../keep/keepContext';
+import { decideKeepLabel } from '../keep/keepRule';
+import { setInventoryQuantity } from '../progress';
 
 const items = [
   createItem('metal'),
@@ -24,7 +30,6 @@ const items = [
 ];
 const catalog = createCatalog({ items });
 const PART_IDS = ['rifle_ii', 'grip', 'rare_stock'];
-const UPDATED_AT = '2026-11-03T12:00:00.000Z';
 
 const progressArbitrary = fc
   .record({
@@ -38,47 +43,53 @@ const progressArbitrary = fc
   })
   .map(createProgress);
 
+function decideLabel(itemId: string, progress: PlayerProgress) {
+  return decideKeepLabel(catalog.itemsById.get(itemId), buildKeepContext(catalog, progress));
+}
+
 describe('trackParts', () => {
   it('adds a craft goal for each part', () => {
-    expect(trackParts(createProgress(), ['rifle_ii', 'grip'], UPDATED_AT).goals).toEqual([
-      { kind: 'craft', refId: 'rifle_ii', quantity: 1 },
-      { kind: 'craft', refId: 'grip', quantity: 1 },
+    expect(trackParts(createProgress(), ['rifle_ii', 'grip']).goals).toEqual([
+      { kind: 'craft', refId: 'rifle_ii', quantity: 1, isGunPart: true },
+      { kind: 'craft', refId: 'grip', quantity: 1, isGunPart: true },
     ]);
   });
 
-  it('adds no goal for an owned part', () => {
-    const progress = createProgress({ inventory: { grip: 1 } });
+  it('reserves one unit of an owned part', () => {
+    const progress = trackParts(createProgress({ inventory: { grip: 2 } }), ['grip']);
 
-    expect(trackParts(progress, ['grip'], UPDATED_AT).goals).toEqual([]);
-  });
-
-  it('adds a keep override for the owned parts only', () => {
-    const progress = createProgress({ inventory: { grip: 1 } });
-
-    expect(trackParts(progress, PART_IDS, UPDATED_AT).overrides).toEqual({
-      grip: { label: 'keep', updatedAt: UPDATED_AT },
+    expect(decideLabel('grip', progress)).toMatchObject({
+      requiredQuantity: 1,
+      isSurplusOnly: true,
     });
   });
 
-  it('keeps the existing override of an owned part', () => {
-    const overrides = { grip: { label: 'sell' as const, updatedAt: UPDATED_AT } };
-    const progress = createProgress({ inventory: { grip: 1 }, overrides });
+  it('restores the label of an owned part when its goal is removed', () => {
+    const progress = createProgress({ inventory: { grip: 1 } });
 
-    expect(trackParts(progress, ['grip'], UPDATED_AT).overrides).toEqual(overrides);
+    const untrackedProgress = untrackGoal(trackParts(progress, ['grip']), createPartGoal('grip'));
+
+    expect(decideLabel('grip', untrackedProgress)).toEqual(decideLabel('grip', progress));
+  });
+
+  it('releases the materials of a part once it is in the inventory', () => {
+    const progress = setInventoryQuantity(trackParts(createProgress(), ['grip']), 'grip', 1);
+
+    expect(decideLabel('metal', progress).requiredQuantity).toBe(0);
   });
 
   it('keeps the quantity of an existing goal', () => {
     const goals = [{ kind: 'craft' as const, refId: 'grip', quantity: 3 }];
 
-    expect(trackParts(createProgress({ goals }), ['grip'], UPDATED_AT).goals).toEqual(goals);
+    expect(trackParts(createProgress({ goals }), ['grip']).goals).toEqual(goals);
   });
 
   it('is idempotent', () => {
     fc.assert(
       fc.property(progressArbitrary, (progress) => {
-        const trackedProgress = trackParts(progress, PART_IDS, UPDATED_AT);
+        const trackedProgress = trackParts(progress, PART_IDS);
 
-        expect(trackParts(trackedProgress, PART_IDS, UPDATED_AT)).toEqual(trackedProgress);
+        expect(trackParts(trackedProgress, PART_IDS)).toEqual(trackedProgress);
       }),
     );
   });
@@ -101,7 +112,7 @@ describe('computePartShortfalls', () => {
     ],
     ['requires the part itself when it has no recipe', ['rare_stock'], {}, { rare_stock: 1 }],
     ['upgrades an owned lower tier', ['rifle_ii'], { rifle_i: 1 }, { rifle_i: 1, spring: 2 }],
-    ['requires nothing for an owned part', ['grip'], { grip: 1 }, {}],
+    ['requires an owned part instead of its materials', ['grip'], { grip: 1 }, { grip: 1 }],
   ])('%s', (_, partIds, inventory, expectedQuantities) => {
     expect(computeRequiredQuantities(partIds, createProgress({ inventory }))).toEqual(
       expectedQuantities,
@@ -117,9 +128,7 @@ describe('computePartShortfalls', () => {
   it('equals the demand of the keep list after tracking', () => {
     fc.assert(
       fc.property(progressArbitrary, (progress) => {
-        const demand = computeDemand(
-          listRequirements(catalog, trackParts(progress, PART_IDS, UPDATED_AT)),
-        );
+        const demand = computeDemand(listRequirements(catalog, trackParts(progress, PART_IDS)));
 
         expect(computeRequiredQuantities(PART_IDS, progress)).toEqual(
           Object.fromEntries(

@@ -32,10 +32,16 @@ export function GoalCard({
   const referenceKind = GOAL_REFERENCE_KINDS[goal.kind];
   const lastKnownName = useLastKnownName(referenceKind, goal.refId) ?? t('common.unknownName');
   const goalName = formatGoalName({ goal, name: name ?? { en: lastKnownName } }, locale);
-  const subtitle = hasEnded ? t('goals.projectEnded') : t(`goals.kinds.${goal.kind}`);
+  const isGunPart = goal.kind === 'craft' && goal.isGunPart;
+  const kindName = isGunPart ? t('goals.gunPart') : t(`goals.kinds.${goal.kind}`);
+  const subtitle = hasEnded ? t('goals.projectEnded') : kindName;
+  const isPartItsOwnCost = isGunPart && cost.some(({ itemId }) => itemId === goal.refId);
   // Quests, levels and phases are finished on their own screens.
   const canFinish =
-    referenceKind === 'item' && completion.total > 0 && completion.current === completion.total;
+    referenceKind === 'item' &&
+    !isPartItsOwnCost &&
+    completion.total > 0 &&
+    completion.current === completion.total;
 
   function removeGoal(): void {
     const undoChange = updateProgress((progress) => untrackGoal(progress, goal));

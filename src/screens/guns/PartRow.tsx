@@ -41,13 +41,11 @@ export function PartRow({ part }: PartRowProps): ReactNode {
         </View>
       }
       control={
-        (goal !== undefined || !isOwned) && (
-          <TrackGoalButton
-            goal={createPartGoal(part.id)}
-            goalName={localizeText(part.name)}
-            isTracked={goal !== undefined}
-          />
-        )
+        <TrackGoalButton
+          goal={createPartGoal(part.id)}
+          goalName={localizeText(part.name)}
+          isTracked={goal !== undefined}
+        />
       }
     />
   );

@@ -19,8 +19,7 @@ export function TrackPartsButton({ partIds }: TrackPartsButtonProps): ReactNode 
 
   function trackBuildParts(): void {
     playSuccessHaptic();
-    const updatedAt = new Date().toISOString();
-    const undoChange = updateProgress((progress) => trackParts(progress, partIds, updatedAt));
+    const undoChange = updateProgress((progress) => trackParts(progress, partIds));
     showUndo(t('guns.parts.trackedToast', { count: untrackedCount }), undoChange);
   }
 
