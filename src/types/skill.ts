@@ -12,7 +12,7 @@ export type SkillNode = {
   branchId: string;
   name: LocalizedText;
   /** Shown when the translations have no `skills.effects` key for the node. */
-  englishEffect?: string;
+  effect?: LocalizedText;
   icon: keyof typeof MaterialCommunityIcons.glyphMap;
   /** 0 is the root row. The nodes of a row are drawn left to right in list order. */
   rowIndex: number;

@@ -2,6 +2,7 @@ import { getLocale } from '@/i18n/locale';
 import { en } from '@/i18n/locales/en';
 
 import { formatEffect, formatRankValue, formatRefusal } from './skillText';
+import { SAMPLE_SKILL_TREES } from '../../../dev/sample/skillTrees';
 import { GAME_TREE, getGameNode } from '../../../tests/support/skillTree';
 
 const locale = getLocale('en');
@@ -10,6 +11,12 @@ it('has exactly one effect text for each skill of the game', () => {
   expect(GAME_TREE.nodes.map((node) => formatEffect(locale, node)).sort()).toEqual(
     Object.values(en.skills.effects).sort(),
   );
+});
+
+it('localizes an effect text that the tree supplies', () => {
+  const porter = SAMPLE_SKILL_TREES[0].nodes.find(({ id }) => id === 'porter');
+
+  expect(formatEffect(getLocale('de'), porter)).toBe('Dein Rucksack fasst mehr Gewicht.');
 });
 
 it.each([

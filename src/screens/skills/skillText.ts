@@ -5,9 +5,9 @@ import type { SkillRefusal } from '@/domain/skills/skillRules';
 import type { Locale } from '@/i18n/locale';
 import type { RankValues, SkillNode, SkillTree } from '@/types/skill';
 
-export function formatEffect({ t }: Locale, node: SkillNode): string {
+export function formatEffect({ t, localizeText }: Locale, node: SkillNode): string {
   return t(`skills.effects.${camelCase(node.name.en)}`, {
-    defaultValue: node.englishEffect ?? t('skills.unlistedEffect'),
+    defaultValue: node.effect ? localizeText(node.effect) : t('skills.unlistedEffect'),
   });
 }
 

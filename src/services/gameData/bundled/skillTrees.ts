@@ -5,15 +5,15 @@ import { LANGUAGES } from '@/types/language';
 import { RANK_VALUE_KINDS, type SkillNode, type SkillTree } from '@/types/skill';
 
 const countSchema = z.int().nonnegative();
-const nameSchema = z.record(z.enum(LANGUAGES), z.string());
+const textSchema = z.record(z.enum(LANGUAGES), z.string());
 // A test checks the names against the icon font, so that no service imports React Native.
 const iconSchema = z.custom<SkillNode['icon']>((icon) => typeof icon === 'string');
 
 const nodeSchema = z.strictObject({
   id: z.string(),
   branchId: z.string(),
-  name: nameSchema,
-  englishEffect: z.string().optional(),
+  name: textSchema,
+  effect: textSchema.optional(),
   icon: iconSchema,
   rowIndex: countSchema,
   isMajor: z.boolean(),
@@ -27,7 +27,7 @@ export const skillTreeSchema: z.ZodType<SkillTree> = z.strictObject({
   id: z.string(),
   basePointCap: countSchema,
   maxBonusPoints: countSchema,
-  branches: z.array(z.object({ id: z.string(), name: nameSchema })),
+  branches: z.array(z.object({ id: z.string(), name: textSchema })),
   choiceGroups: z.array(
     z.object({ nodeIds: z.array(z.string()), minBranchPointsPerPick: z.array(countSchema) }),
   ),
