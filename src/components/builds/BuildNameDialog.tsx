@@ -1,4 +1,5 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 
 import { MAX_BUILD_NAME_LENGTH, parseBuildName } from '@/domain/builds/buildName';
 import { useLocale } from '@/hooks/useLocale';
@@ -6,6 +7,9 @@ import { countCharacters } from '@/utils/textLength';
 
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { TextField } from '../ui/TextField';
+
+/** Android shows no keyboard for a field that is focused before its modal's window, as by `autoFocus`. */
+const FOCUS_DELAY_MS = 250;
 
 type BuildNameDialogProps = {
   title: string;
@@ -24,10 +28,16 @@ export function BuildNameDialog({
   onClose,
 }: BuildNameDialogProps): ReactNode {
   const { t } = useLocale();
+  const inputRef = useRef<TextInput>(null);
   const [text, setText] = useState(initialName);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const { name, error } = parseBuildName(text, otherNames);
   const visibleError = isSubmitted || error === 'tooLong' ? error : undefined;
+
+  useEffect(() => {
+    const timer = setTimeout(() => inputRef.current?.focus(), FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   function submitName(): void {
     setIsSubmitted(true);
@@ -45,6 +55,7 @@ export function BuildNameDialog({
       onClose={onClose}
     >
       <TextField
+        ref={inputRef}
         label={t('builds.nameLabel')}
         detail={t('forms.characterCount', {
           current: countCharacters(text.trim()),
@@ -57,7 +68,7 @@ export function BuildNameDialog({
         onChangeText={setText}
         onSubmitEditing={submitName}
         returnKeyType="done"
-        autoFocus
+        submitBehavior="submit"
         selectTextOnFocus
       />
     </ConfirmDialog>

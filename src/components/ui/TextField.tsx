@@ -1,11 +1,11 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { COLORS } from '@/constants/theme';
 
 import { FormField, type FormFieldProps } from './FormField';
 
-type TextFieldProps = FormFieldProps & TextInputProps;
+type TextFieldProps = FormFieldProps & TextInputProps & { ref?: Ref<TextInput> };
 
 export function TextField({
   label,
