@@ -45,6 +45,12 @@ test('deallocates a node on a long press, and adds no rank on release', async ({
 test.describe('at 320×568', () => {
   test.use({ viewport: { width: 320, height: 568 } });
 
+  test('opens on the five lowest rows', async ({ page }) => {
+    await openPlanner(page);
+
+    await expect(page.getByTestId('skill-node-fast_charge')).toBeInViewport(FULLY_VISIBLE);
+  });
+
   test('pans to the top row', async ({ page }) => {
     await openPlanner(page);
 

@@ -91,6 +91,13 @@ describe('deallocating a skill', () => {
     await longPressSkill('Porter');
 
     expect(getPointsCounter()).toHaveTextContent('3 / 70 points');
+  });
+
+  it('reports the number of deallocated skills', async () => {
+    await renderPlanner(SEVEN_POINTS);
+
+    await longPressSkill('Porter');
+
     expect(screen.getByText('Freed 2 skills')).toBeOnTheScreen();
   });
 

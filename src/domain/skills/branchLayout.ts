@@ -1,17 +1,23 @@
 import groupBy from 'lodash/groupBy';
+import sumBy from 'lodash/sumBy';
 
 import type { Point } from '@/types/geometry';
 import type { SkillNode } from '@/types/skill';
 
 /** The diameter of a major node. */
 export const NODE_SIZE = 46;
-/** Two lines of text. */
-const LABEL_HEIGHT = 26;
-const ROW_GAP = 8;
-const ROW_HEIGHT = NODE_SIZE + LABEL_HEIGHT + ROW_GAP;
-const TOP_PADDING = 12;
+const LABEL_LINE_HEIGHT = 13;
+/** In a row with more nodes, a label can need a second line. */
+const MAX_SINGLE_LINE_NODE_COUNT = 2;
+const ROW_GAP = 11;
+const PADDING_Y = 4;
 
-export type PositionedNode = { node: SkillNode; center: Point; cellWidth: number };
+export type PositionedNode = {
+  node: SkillNode;
+  center: Point;
+  cellWidth: number;
+  labelLineCount: number;
+};
 
 export type BranchLayout = {
   /** Ordered by row, root first, which is the order for screen readers. */
@@ -20,24 +26,37 @@ export type BranchLayout = {
   gates: { y: number; minBranchPoints: number }[];
 };
 
-export function computeBranchHeight(nodes: SkillNode[]): number {
-  const lastRowIndex = Math.max(0, ...nodes.map(({ rowIndex }) => rowIndex));
-  return TOP_PADDING + lastRowIndex * ROW_HEIGHT + NODE_SIZE + LABEL_HEIGHT;
+type Row = { rowNodes: SkillNode[]; labelLineCount: number; height: number };
+
+/** Returns the rows of a branch, root first. Each `height` includes the gap above the row. */
+function listRows(branchNodes: SkillNode[]): Row[] {
+  return Object.values(groupBy(branchNodes, 'rowIndex')).map((rowNodes) => {
+    const labelLineCount = rowNodes.length > MAX_SINGLE_LINE_NODE_COUNT ? 2 : 1;
+    return {
+      rowNodes,
+      labelLineCount,
+      height: ROW_GAP + NODE_SIZE + labelLineCount * LABEL_LINE_HEIGHT,
+    };
+  });
+}
+
+export function computeBranchHeight(branchNodes: SkillNode[]): number {
+  return sumBy(listRows(branchNodes), 'height') + 2 * PADDING_Y;
 }
 
 /** Lays out one branch with its root at the bottom. The nodes of a row share `width` equally. */
 export function computeBranchLayout(branchNodes: SkillNode[], width: number): BranchLayout {
-  const rootY = computeBranchHeight(branchNodes) - LABEL_HEIGHT - NODE_SIZE / 2;
-  const rows = Object.entries(groupBy(branchNodes, 'rowIndex')).map(([rowIndex, rowNodes]) => ({
-    rowNodes,
-    y: rootY - Number(rowIndex) * ROW_HEIGHT,
+  const rows = listRows(branchNodes).map((row, index, allRows) => ({
+    ...row,
+    y: PADDING_Y + sumBy(allRows.slice(index + 1), 'height') + ROW_GAP + NODE_SIZE / 2,
   }));
 
-  const nodes = rows.flatMap(({ rowNodes, y }) => {
+  const nodes = rows.flatMap(({ rowNodes, labelLineCount, y }) => {
     const cellWidth = width / rowNodes.length;
     return rowNodes.map((node, columnIndex) => ({
       node,
       cellWidth,
+      labelLineCount,
       center: { x: (columnIndex + 0.5) * cellWidth, y },
     }));
   });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ItemIcon } from '@/components/items/ItemIcon';
@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { CatalogAttachment } from '@/domain/guns/gunCatalog';
 import { getModifierKey } from '@/domain/guns/gunStats';
-import { getInventoryQuantity } from '@/domain/progress';
+import { isPartOwned } from '@/domain/guns/partGoals';
 import { useLocale } from '@/hooks/useLocale';
 import { describeModifier, formatStatName } from '@/i18n/gunText';
 import { useProgressStore } from '@/stores/progressStore';
@@ -22,10 +22,10 @@ type AttachmentOptionProps = {
   /** Absent for the option that empties the slot. */
   attachment?: CatalogAttachment;
   isSelected: boolean;
-  onSelect(): void;
+  onSelect(attachmentId: string | undefined): void;
 };
 
-export function AttachmentOption({
+export const AttachmentOption = memo(function AttachmentOption({
   attachment,
   isSelected,
   onSelect,
@@ -33,7 +33,7 @@ export function AttachmentOption({
   const locale = useLocale();
   const { t } = locale;
   const isOwned = useProgressStore(
-    (progress) => attachment !== undefined && getInventoryQuantity(progress, attachment.id) > 0,
+    (progress) => attachment !== undefined && isPartOwned(progress, attachment.id),
   );
   const name = attachment ? locale.localizeText(attachment.item.name) : t('guns.noAttachment');
   const modifiers = attachment?.modifiers ?? [];
@@ -49,7 +49,7 @@ export function AttachmentOption({
         weightText,
         isOwned && t('guns.parts.owned'),
       )}
-      onPress={() => onSelect()}
+      onPress={() => onSelect(attachment?.id)}
       className={`flex-row items-center gap-3 rounded-row border p-2.5 pr-3 ${isSelected ? 'border-primary/40 bg-primary/10' : 'border-transparent bg-foreground/5'}`}
     >
       {attachment ? (
@@ -86,4 +86,4 @@ export function AttachmentOption({
       </View>
     </Touchable>
   );
-}
+});

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Sheet } from '@/components/ui/Sheet';
 import type { CatalogWeapon } from '@/domain/guns/gunCatalog';
@@ -9,7 +8,7 @@ import { formatSlotName } from '@/i18n/gunText';
 import { gunBuildStore } from '@/stores/gunBuildStore';
 import { playSelectionHaptic } from '@/utils/haptics';
 
-import { AttachmentOption } from './AttachmentOption';
+import { AttachmentList } from './AttachmentList';
 import { useGunCatalog } from './useGunCatalog';
 
 type AttachmentPickerProps = {
@@ -45,20 +44,12 @@ export function AttachmentPicker({
       isOpen={isOpen}
       onClose={onClose}
     >
-      <View role="radiogroup" aria-label={title} className="gap-2">
-        <AttachmentOption
-          isSelected={selectedId === undefined}
-          onSelect={() => selectAttachment(undefined)}
-        />
-        {attachments.map((attachment) => (
-          <AttachmentOption
-            key={attachment.id}
-            attachment={attachment}
-            isSelected={attachment.id === selectedId}
-            onSelect={() => selectAttachment(attachment.id)}
-          />
-        ))}
-      </View>
+      <AttachmentList
+        slotName={title}
+        attachments={attachments}
+        selectedId={selectedId}
+        onSelect={selectAttachment}
+      />
     </Sheet>
   );
 }

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
 import { SaveBuildButton } from '@/components/builds/SaveBuildButton';
-import { useBuildLibrary } from '@/components/builds/useBuildLibrary';
+import { useActiveBuildName, useBuildDraft } from '@/components/builds/useBuildLibrary';
 import { NotFoundState } from '@/components/NotFoundState';
 import { Screen } from '@/components/Screen';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
@@ -32,7 +32,8 @@ const REQUIRED_DATASETS = [DATASETS.items, DATASETS.weapons, DATASETS.attachment
 export function GunBuilderScreen({ route, navigation }: StackScreenProps<'GunBuilder'>): ReactNode {
   const { t, localizeText } = useLocale();
   const gunCatalog = useGunCatalog();
-  const { draft, activeBuild } = useBuildLibrary(gunBuildStore);
+  const draft = useBuildDraft(gunBuildStore);
+  const buildName = useActiveBuildName(gunBuildStore);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const openPicker = (): void => setIsPickerOpen(true);
   const requestedWeaponId = route.params?.weaponId;
@@ -51,7 +52,7 @@ export function GunBuilderScreen({ route, navigation }: StackScreenProps<'GunBui
 
   return (
     <Screen
-      title={activeBuild?.name ?? t('guns.title')}
+      title={buildName ?? t('guns.title')}
       {...frameProps}
       headerRight={<SavedGunBuildsButton />}
       footer={

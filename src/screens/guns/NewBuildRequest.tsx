@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 
-import { useBuildLibrary } from '@/components/builds/useBuildLibrary';
+import { useBuildDraft, useBuildLibrary } from '@/components/builds/useBuildLibrary';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { countAttachments } from '@/domain/guns/loadout';
 import { useLocale } from '@/hooks/useLocale';
@@ -11,7 +11,8 @@ type NewBuildRequestProps = { weaponId: string; onFinish(): void };
 /** Starts a new build with `weaponId`, unless the draft has it. Asks before discarding unsaved changes. */
 export function NewBuildRequest({ weaponId, onFinish }: NewBuildRequestProps): ReactNode {
   const { t } = useLocale();
-  const { draft, activeBuild, hasUnsavedChanges } = useBuildLibrary(gunBuildStore);
+  const draft = useBuildDraft(gunBuildStore);
+  const { activeBuild, hasUnsavedChanges } = useBuildLibrary(gunBuildStore);
   const isDraftReplaced = draft.weaponId !== weaponId;
   // Viewing a weapon leaves such a draft behind, and asking about it would interrupt every link.
   const isWeaponOnlyDraft = !activeBuild && countAttachments(draft) === 0;

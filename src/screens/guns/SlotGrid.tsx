@@ -25,6 +25,7 @@ export function SlotGrid({ weapon, slots }: SlotGridProps): ReactNode {
   const isNarrow = useIsNarrow();
   // The slot outlives `isOpen`, so that the sheet keeps its content while it closes.
   const [picker, setPicker] = useState<{ slotId: string; isOpen: boolean }>();
+  const openPicker = (slotId: string): void => setPicker({ slotId, isOpen: true });
   const columnCount = getColumnCount(slots, isNarrow);
 
   if (weapon && slots.length === 0) {
@@ -33,12 +34,7 @@ export function SlotGrid({ weapon, slots }: SlotGridProps): ReactNode {
   return (
     <View className="flex-row flex-wrap gap-2">
       {slots.map((slot) => (
-        <SlotTile
-          key={slot.id}
-          slot={slot}
-          columnCount={columnCount}
-          onPress={() => setPicker({ slotId: slot.id, isOpen: true })}
-        />
+        <SlotTile key={slot.id} slot={slot} columnCount={columnCount} onPress={openPicker} />
       ))}
       {picker && (
         <AttachmentPicker

@@ -37,7 +37,11 @@ const LAYOUTS_BY_COLUMN_COUNT = {
 
 export type SlotColumnCount = keyof typeof LAYOUTS_BY_COLUMN_COUNT;
 
-type SlotTileProps = { slot: ResolvedSlot; columnCount: SlotColumnCount; onPress(): void };
+type SlotTileProps = {
+  slot: ResolvedSlot;
+  columnCount: SlotColumnCount;
+  onPress(slotId: string): void;
+};
 
 export function SlotTile({ slot, columnCount, onPress }: SlotTileProps): ReactNode {
   const locale = useLocale();
@@ -53,7 +57,7 @@ export function SlotTile({ slot, columnCount, onPress }: SlotTileProps): ReactNo
         slot.status === 'removed' && t('common.removedFromGame'),
         slot.status === 'incompatible' && t('guns.incompatible'),
       )}
-      onPress={() => onPress()}
+      onPress={() => onPress(slot.id)}
       className={`grow items-center rounded-row bg-surface ${classes}`}
     >
       {slot.status === 'empty' ? (

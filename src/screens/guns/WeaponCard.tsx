@@ -13,11 +13,12 @@ import { Touchable } from '@/components/ui/Touchable';
 import type { CatalogWeapon } from '@/domain/guns/gunCatalog';
 import { parseWeaponName } from '@/domain/guns/weaponFamilies';
 import { useCatalog } from '@/hooks/useCatalog';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useLocale } from '@/hooks/useLocale';
 import { useOpenScreen } from '@/hooks/useOpenScreen';
 import { joinDetails } from '@/utils/joinDetails';
 
-const PICTURE_SIZE = 172;
+const PICTURE_SIZES = { regular: 168, narrow: 132 };
 
 type WeaponCardProps = { weapon: CatalogWeapon; onChangeWeapon(): void };
 
@@ -27,21 +28,32 @@ export function WeaponCard({
 }: WeaponCardProps): ReactNode {
   const { t, localizeText, translateTerm } = useLocale();
   const openScreen = useOpenScreen();
+  const isNarrow = useIsNarrow();
   const { itemsById } = useCatalog();
   const ammo = ammoItemId ? itemsById.get(ammoItemId) : undefined;
   const { title, perkNames } = parseWeaponName(localizeText(item.name));
-  // Amplified names have long words, so on a narrow phone the button wraps below them.
   const isAmplified = tier === undefined;
   const color = item.rarity ?? 'common';
+  const pictureSize = PICTURE_SIZES[isNarrow ? 'narrow' : 'regular'];
+  // On a narrow screen the name needs the whole width, so the button is beside the picture.
+  const changeButton = (
+    <Button
+      label={t('guns.change')}
+      accessibilityLabel={t('guns.changeWeapon')}
+      variant="secondary"
+      size="small"
+      onPress={onChangeWeapon}
+    />
+  );
   return (
     <Card>
       <Glow color={color} centerY={58} />
-      <View className="flex-row flex-wrap items-start justify-end gap-x-3 gap-y-1 px-4 pt-3.5">
+      <View className="flex-row items-start gap-3 px-4 pt-3.5">
         <Touchable
           role="link"
           aria-label={localizeText(item.name)}
           onPress={() => openScreen('ItemDetail', { itemId: item.id })}
-          className={`min-h-11 grow ${isAmplified ? 'basis-52' : 'basis-32'}`}
+          className="min-h-11 flex-1"
         >
           <Text variant={isAmplified ? 'heading' : 'title'}>{title}</Text>
           {perkNames !== undefined && (
@@ -56,37 +68,33 @@ export function WeaponCard({
             )}
           </Text>
         </Touchable>
-        <Button
-          label={t('guns.change')}
-          accessibilityLabel={t('guns.changeWeapon')}
-          variant="secondary"
-          size="small"
-          onPress={onChangeWeapon}
-        />
+        {!isNarrow && changeButton}
       </View>
-      <View
-        className="pointer-events-none -mt-1 items-center justify-center"
-        style={{ height: PICTURE_SIZE }}
-      >
-        <Picture
-          url={item.iconUrl}
-          contentFit="contain"
-          style={{ width: PICTURE_SIZE, height: PICTURE_SIZE }}
-          fallback={
-            <Icon name={getCategoryIcon(item.category)} color={color} size={PICTURE_SIZE / 2} />
-          }
-        />
+      <View className="flex-row items-end px-3">
+        <View className="mb-3 w-12">
+          {ammo && (
+            <Touchable
+              role="link"
+              aria-label={localizeText(ammo.name)}
+              onPress={() => openScreen('ItemDetail', { itemId: ammo.id })}
+              className="p-1"
+            >
+              <ItemIcon item={ammo} />
+            </Touchable>
+          )}
+        </View>
+        <View className="flex-1 items-center justify-center" style={{ height: pictureSize }}>
+          <Picture
+            url={item.iconUrl}
+            contentFit="contain"
+            style={{ width: '100%', height: pictureSize }}
+            fallback={
+              <Icon name={getCategoryIcon(item.category)} color={color} size={pictureSize / 2} />
+            }
+          />
+        </View>
+        <View className="mb-3.5 min-w-12">{isNarrow && changeButton}</View>
       </View>
-      {ammo && (
-        <Touchable
-          role="link"
-          aria-label={localizeText(ammo.name)}
-          onPress={() => openScreen('ItemDetail', { itemId: ammo.id })}
-          className="absolute bottom-3 left-3 p-1"
-        >
-          <ItemIcon item={ammo} />
-        </Touchable>
-      )}
     </Card>
   );
 }

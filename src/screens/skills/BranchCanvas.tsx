@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { PanZoomView } from '@/components/PanZoomView';
@@ -19,8 +19,8 @@ type BranchCanvasProps = {
   branchId: string;
   build: SkillBuild;
   selectedNodeId: string | undefined;
-  onPressNode(node: SkillNode): void;
-  onLongPressNode(node: SkillNode): void;
+  onAddRank(node: SkillNode): void;
+  onRemoveRanks(node: SkillNode, rankCount: number): void;
 };
 
 export function BranchCanvas({
@@ -28,36 +28,46 @@ export function BranchCanvas({
   branchId,
   build,
   selectedNodeId,
-  onPressNode,
-  onLongPressNode,
+  onAddRank,
+  onRemoveRanks,
 }: BranchCanvasProps): ReactNode {
   const { t } = useLocale();
-  const branchNodes = tree.nodes.filter((node) => node.branchId === branchId);
+  const branchNodes = useMemo(
+    () => tree.nodes.filter((node) => node.branchId === branchId),
+    [tree, branchId],
+  );
   const { panZoom, contentSize, panBounds, isOverflowing, isOverview, toggleOverview } =
     useBranchViewport(branchId, computeBranchHeight(branchNodes));
-  const layout = computeBranchLayout(branchNodes, contentSize.width);
+  const layout = useMemo(
+    () => computeBranchLayout(branchNodes, contentSize.width),
+    [branchNodes, contentSize.width],
+  );
   const color = getBranchColor(tree, branchId);
   const branchPoints = countBranchPoints(tree, build.ranks, branchId);
   return (
     <View className="flex-1">
       <PanZoomView panZoom={panZoom} contentSize={contentSize} panBounds={panBounds}>
         <BranchGraph layout={layout} size={contentSize} ranks={build.ranks} color={color} />
-        {layout.nodes.map(({ node, center, cellWidth }) => (
+        {layout.nodes.map(({ node, ...geometry }) => (
           <SkillNodeButton
             key={node.id}
             node={node}
-            center={center}
-            cellWidth={cellWidth}
+            {...geometry}
             rank={getRank(build.ranks, node.id)}
             color={color}
             isRefused={findRefusal(tree, build, node) !== undefined}
             isSelected={node.id === selectedNodeId}
-            onPress={() => onPressNode(node)}
-            onLongPress={() => onLongPressNode(node)}
+            onAddRank={onAddRank}
+            onRemoveRanks={onRemoveRanks}
           />
         ))}
         {layout.gates.map((gate) => (
-          <GateMarker key={gate.y} {...gate} branchPoints={branchPoints} color={color} />
+          <GateMarker
+            key={gate.y}
+            {...gate}
+            isOpen={branchPoints >= gate.minBranchPoints}
+            color={color}
+          />
         ))}
       </PanZoomView>
       {/* Separates panned content from the branch tabs without shrinking the viewport. */}
@@ -68,7 +78,7 @@ export function BranchCanvas({
           icon={isOverview ? 'magnify-plus-outline' : 'magnify-minus-outline'}
           accessibilityLabel={isOverview ? t('skills.zoomIn') : t('skills.showWholeBranch')}
           onPress={toggleOverview}
-          className="absolute bottom-6 right-4 bg-control"
+          className="absolute bottom-2 right-4 bg-control"
         />
       )}
     </View>

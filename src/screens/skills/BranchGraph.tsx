@@ -10,7 +10,7 @@ import type { SkillNode, SkillRanks } from '@/types/skill';
 
 const GLOW_RADIUS = 38;
 const CORNER_RADIUS = 8;
-/** From a prerequisite's centre up to the horizontal segment of its edges, below a two-line label. */
+/** From a prerequisite's centre up to the horizontal segment of its edges, below the labels of the next row. */
 const JUNCTION_OFFSET = NODE_SIZE / 2 + 4;
 
 /** The edges between two rows share one horizontal segment, so they merge instead of crossing. */

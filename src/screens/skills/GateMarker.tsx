@@ -11,19 +11,13 @@ const MARKER_HEIGHT = 28;
 type GateMarkerProps = {
   y: number;
   minBranchPoints: number;
-  branchPoints: number;
+  isOpen: boolean;
   color: ColorName;
 };
 
 /** Hidden from screen readers: a refused tap announces the gate. */
-export function GateMarker({
-  y,
-  minBranchPoints,
-  branchPoints,
-  color,
-}: GateMarkerProps): ReactNode {
+export function GateMarker({ y, minBranchPoints, isOpen, color }: GateMarkerProps): ReactNode {
   const { formatNumber } = useLocale();
-  const isOpen = branchPoints >= minBranchPoints;
   const markerColor = isOpen ? color : 'muted';
   return (
     <View

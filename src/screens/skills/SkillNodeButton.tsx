@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
@@ -7,6 +7,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { type ColorName, COLORS } from '@/constants/theme';
 import { NODE_SIZE, type PositionedNode } from '@/domain/skills/branchLayout';
 import { useLocale } from '@/hooks/useLocale';
+import type { SkillNode } from '@/types/skill';
 
 const MINOR_NODE_SIZE = 42;
 
@@ -34,20 +35,21 @@ type SkillNodeButtonProps = PositionedNode & {
   color: ColorName;
   isRefused: boolean;
   isSelected: boolean;
-  onPress(): void;
-  onLongPress(): void;
+  onAddRank(node: SkillNode): void;
+  onRemoveRanks(node: SkillNode, rankCount: number): void;
 };
 
-export function SkillNodeButton({
+export const SkillNodeButton = memo(function SkillNodeButton({
   node,
   center,
   cellWidth,
+  labelLineCount,
   rank,
   color,
   isRefused,
   isSelected,
-  onPress,
-  onLongPress,
+  onAddRank,
+  onRemoveRanks,
 }: SkillNodeButtonProps): ReactNode {
   const { t, localizeText } = useLocale();
   const name = localizeText(node.name);
@@ -59,8 +61,8 @@ export function SkillNodeButton({
     <Touchable
       testID={`skill-node-${node.id}`}
       aria-label={t(labelKey, { name, rank, maxRank: node.maxRank })}
-      onPress={() => onPress()}
-      onLongPress={() => onLongPress()}
+      onPress={() => onAddRank(node)}
+      onLongPress={() => onRemoveRanks(node, node.maxRank)}
       className="absolute items-center"
       style={{ left: center.x - cellWidth / 2, top: center.y - diameter / 2, width: cellWidth }}
     >
@@ -85,11 +87,11 @@ export function SkillNodeButton({
         variant="micro"
         color={colors.text}
         allowFontScaling={false}
-        numberOfLines={2}
+        numberOfLines={labelLineCount}
         className="mx-0.5 mt-0.5 bg-background text-center"
       >
         {name}
       </Text>
     </Touchable>
   );
-}
+});

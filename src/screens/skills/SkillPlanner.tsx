@@ -1,11 +1,8 @@
-import clamp from 'lodash/clamp';
 import { type ReactNode, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { countBranchPoints } from '@/domain/skills/skillRules';
-import { useBottomInset } from '@/hooks/useBottomInset';
-import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useLocale } from '@/hooks/useLocale';
 import type { SkillTree } from '@/types/skill';
 
@@ -16,19 +13,13 @@ import { GestureHints } from './GestureHints';
 import { InvalidSkillsBanner } from './InvalidSkillsBanner';
 import { PointsToolbar } from './PointsToolbar';
 import { SkillDetails } from './SkillDetails';
+import { SkillPanelLayout } from './SkillPanelLayout';
 import { useSkillPlanner } from './useSkillPlanner';
-
-/** A taller panel overlaps the canvas instead of resizing it, so that no node moves between taps. */
-const PANEL_HEIGHTS = { regular: 106, narrow: 124 };
 
 type SkillPlannerProps = { tree: SkillTree };
 
 export function SkillPlanner({ tree }: SkillPlannerProps): ReactNode {
   const { localizeText, formatNumber } = useLocale();
-  const bottomInset = useBottomInset();
-  const { fontScale } = useWindowDimensions();
-  const isNarrow = useIsNarrow();
-  const panelHeight = PANEL_HEIGHTS[isNarrow ? 'narrow' : 'regular'] * clamp(fontScale, 1, 1.5);
   const planner = useSkillPlanner(tree);
   const { build, invalidSkills, selectedNode, deallocation } = planner;
   const [branchId, setBranchId] = useState(tree.branches[0]?.id ?? '');
@@ -62,7 +53,7 @@ export function SkillPlanner({ tree }: SkillPlannerProps): ReactNode {
   }
 
   return (
-    <View className="flex-1" style={{ paddingBottom: bottomInset + panelHeight }}>
+    <SkillPanelLayout panel={renderPanelContent()}>
       <InvalidSkillsBanner invalidSkills={invalidSkills} onClear={planner.clearInvalidSkills} />
       <View className="gap-1.5 px-4 pt-1.5">
         <PointsToolbar tree={tree} build={build} onChangeBonusPoints={planner.changeBonusPoints} />
@@ -73,16 +64,9 @@ export function SkillPlanner({ tree }: SkillPlannerProps): ReactNode {
         branchId={branchId}
         build={build}
         selectedNodeId={selectedNode?.id}
-        onPressNode={planner.allocateRank}
-        onLongPressNode={(node) => planner.deallocateRanks(node, node.maxRank)}
+        onAddRank={planner.allocateRank}
+        onRemoveRanks={planner.deallocateRanks}
       />
-      <View
-        testID="skill-panel"
-        className="absolute inset-x-4 justify-center rounded-row border border-foreground/10 bg-surface px-3.5 py-2"
-        style={{ bottom: bottomInset, minHeight: panelHeight }}
-      >
-        {renderPanelContent()}
-      </View>
-    </View>
+    </SkillPanelLayout>
   );
 }

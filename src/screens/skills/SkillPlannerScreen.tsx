@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { SavedBuildsButton } from '@/components/builds/SavedBuildsButton';
-import { useBuildLibrary } from '@/components/builds/useBuildLibrary';
+import { useActiveBuildName } from '@/components/builds/useBuildLibrary';
 import { DatasetGate } from '@/components/DatasetGate';
 import { Screen } from '@/components/Screen';
 import { useDataset } from '@/hooks/useDataset';
@@ -19,10 +19,10 @@ const REQUIRED_DATASETS = [DATASETS.skillTrees];
 export function SkillPlannerScreen(): ReactNode {
   const { t } = useLocale();
   const [tree] = useDataset(DATASETS.skillTrees);
-  const { activeBuild } = useBuildLibrary(skillBuildStore);
+  const buildName = useActiveBuildName(skillBuildStore);
   return (
     <Screen
-      title={activeBuild?.name ?? t('skills.title')}
+      title={buildName ?? t('skills.title')}
       headerRight={
         tree && (
           <SavedBuildsButton

@@ -5,8 +5,10 @@ import type { Bounds, Size } from '@/types/geometry';
 
 const SCALE_LIMITS = { minScale: 0.35, maxScale: 1.6 };
 /** Below this scale the labels are not legible. */
-const MIN_INITIAL_SCALE = 0.82;
+const MIN_INITIAL_SCALE = 0.8;
 const MAX_INITIAL_SCALE = 1.15;
+/** In a narrower branch, the longest skill names are truncated. */
+const MIN_BRANCH_WIDTH = 360;
 
 type BranchViewport = {
   panZoom: PanZoom;
@@ -18,14 +20,17 @@ type BranchViewport = {
   toggleOverview(): void;
 };
 
-/** Fits a branch to the viewport, or shows its root at scale 1 when that would be illegible. */
+/** Fits a branch to the viewport, or shows its lowest rows when that would be illegible. */
 export function useBranchViewport(branchId: string, branchHeight: number): BranchViewport {
   const panZoom = usePanZoom(SCALE_LIMITS);
   const [isOverview, setIsOverview] = useState(false);
-  const { width, height } = panZoom.viewportSize ?? { width: 0, height: branchHeight };
-  const fittedScale = Math.min(height / branchHeight, MAX_INITIAL_SCALE);
+  const { width, height } = panZoom.viewportSize ?? {
+    width: MIN_BRANCH_WIDTH,
+    height: branchHeight,
+  };
+  const fittedScale = Math.min(height / branchHeight, width / MIN_BRANCH_WIDTH, MAX_INITIAL_SCALE);
   const isOverflowing = fittedScale < MIN_INITIAL_SCALE;
-  const initialScale = isOverflowing ? 1 : fittedScale;
+  const initialScale = Math.max(fittedScale, MIN_INITIAL_SCALE);
   const branchWidth = width / initialScale;
 
   function moveToRoot(isFitted: boolean, durationMs?: number): void {

@@ -1,13 +1,18 @@
 import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-import { useBuildLibrary } from '@/components/builds/useBuildLibrary';
+import { useBuildDraft } from '@/components/builds/useBuildLibrary';
 import {
   type InvalidSkill,
   retainRemovedSkills,
   validateStoredBuild,
 } from '@/domain/skills/invalidSkills';
-import { addRank, removeRanks, setBonusPoints } from '@/domain/skills/skillAllocation';
+import {
+  addRank,
+  computeLegalBuild,
+  removeRanks,
+  setBonusPoints,
+} from '@/domain/skills/skillAllocation';
 import { countSpentPoints, findRefusal, getRank } from '@/domain/skills/skillRules';
 import { useLocale } from '@/hooks/useLocale';
 import { skillBuildStore } from '@/stores/skillBuildStore';
@@ -38,18 +43,24 @@ type SkillPlannerState = {
   clearInvalidSkills(): void;
 };
 
+function getDraft(): SkillBuild {
+  return skillBuildStore.library.getState().draft;
+}
+
+/** Applies `edit` to the legal part of the draft, and returns its result. */
+function editDraft(tree: SkillTree, edit: (build: SkillBuild) => SkillBuild): SkillBuild {
+  const { build, invalidSkills } = validateStoredBuild(tree, getDraft());
+  const nextBuild = edit(build);
+  skillBuildStore.updateDraft(() => retainRemovedSkills(nextBuild, invalidSkills));
+  return nextBuild;
+}
+
+/** The actions read the draft from the store, so that their identity survives an edit. */
 export function useSkillPlanner(tree: SkillTree): SkillPlannerState {
   const locale = useLocale();
-  const { draft } = useBuildLibrary(skillBuildStore);
+  const draft = useBuildDraft(skillBuildStore);
   const [selectedNode, setSelectedNode] = useState<SkillNode>();
   const [deallocation, setDeallocation] = useState<Deallocation>();
-  const { build, invalidSkills } = validateStoredBuild(tree, draft);
-
-  function writeDraft(nextBuild: SkillBuild): SkillBuild {
-    const nextDraft = retainRemovedSkills(nextBuild, invalidSkills);
-    skillBuildStore.updateDraft(() => nextDraft);
-    return nextDraft;
-  }
 
   function selectNode(node: SkillNode | undefined): void {
     setSelectedNode(node);
@@ -58,42 +69,45 @@ export function useSkillPlanner(tree: SkillTree): SkillPlannerState {
 
   function allocateRank(node: SkillNode): void {
     selectNode(node);
-    const refusal = findRefusal(tree, build, node);
+    const currentBuild = computeLegalBuild(tree, getDraft());
+    const refusal = findRefusal(tree, currentBuild, node);
     if (refusal) {
       playErrorHaptic();
       AccessibilityInfo.announceForAccessibility(formatRefusal(locale, tree, refusal));
-    } else if (getRank(build.ranks, node.id) < node.maxRank) {
+    } else if (getRank(currentBuild.ranks, node.id) < node.maxRank) {
       playSelectionHaptic();
-      writeDraft(addRank(tree, build, node));
+      editDraft(tree, (build) => addRank(tree, build, node));
     }
   }
 
   function deallocateRanks(node: SkillNode, rankCount: number): void {
     selectNode(node);
-    if (getRank(build.ranks, node.id) === 0) return;
+    const previousDraft = getDraft();
+    const { ranks } = computeLegalBuild(tree, previousDraft);
+    if (getRank(ranks, node.id) === 0) return;
     playSelectionHaptic();
-    const nextBuild = removeRanks(tree, build, node, rankCount);
-    const resultingDraft = writeDraft(nextBuild);
-    const nodeCount = Object.keys(build.ranks).length - Object.keys(nextBuild.ranks).length;
+    const nextBuild = editDraft(tree, (build) => removeRanks(tree, build, node, rankCount));
+    const nodeCount = Object.keys(ranks).length - Object.keys(nextBuild.ranks).length;
     if (nodeCount === 0) return;
     AccessibilityInfo.announceForAccessibility(locale.t('skills.freed', { count: nodeCount }));
     setDeallocation({
       nodeCount,
-      refundedPoints: countSpentPoints(build.ranks) - countSpentPoints(nextBuild.ranks),
-      resultingDraft,
-      undoChange: () => skillBuildStore.updateDraft(() => draft),
+      refundedPoints: countSpentPoints(ranks) - countSpentPoints(nextBuild.ranks),
+      resultingDraft: getDraft(),
+      undoChange: () => skillBuildStore.updateDraft(() => previousDraft),
     });
   }
 
   return {
-    build,
-    invalidSkills,
+    ...validateStoredBuild(tree, draft),
     selectedNode,
     deallocation: deallocation?.resultingDraft === draft ? deallocation : undefined,
     selectNode,
     allocateRank,
     deallocateRanks,
-    changeBonusPoints: (bonusPoints) => void writeDraft(setBonusPoints(tree, build, bonusPoints)),
-    clearInvalidSkills: () => skillBuildStore.updateDraft(() => build),
+    changeBonusPoints: (bonusPoints) =>
+      void editDraft(tree, (build) => setBonusPoints(tree, build, bonusPoints)),
+    clearInvalidSkills: () =>
+      skillBuildStore.updateDraft((storedBuild) => computeLegalBuild(tree, storedBuild)),
   };
 }

@@ -1,4 +1,4 @@
-import { useBuildLibrary } from '@/components/builds/useBuildLibrary';
+import { useBuildDraft } from '@/components/builds/useBuildLibrary';
 import { computeLegalBuild } from '@/domain/skills/skillAllocation';
 import { countSpentPoints, getPointCap } from '@/domain/skills/skillRules';
 import { useDataset } from '@/hooks/useDataset';
@@ -10,7 +10,7 @@ import { skillBuildStore } from '@/stores/skillBuildStore';
 export function useSkillsSummary(): string {
   const { t } = useLocale();
   const [tree] = useDataset(DATASETS.skillTrees);
-  const { draft } = useBuildLibrary(skillBuildStore);
+  const draft = useBuildDraft(skillBuildStore);
   if (!tree || countSpentPoints(draft.ranks) === 0) return t('skills.emptySummary');
 
   const build = computeLegalBuild(tree, draft);
