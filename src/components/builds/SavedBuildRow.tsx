@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useLocale } from '@/hooks/useLocale';
 
 import { IconButton } from '../ui/IconButton';
@@ -28,6 +29,7 @@ export function SavedBuildRow({
   onDelete,
 }: SavedBuildRowProps): ReactNode {
   const { t } = useLocale();
+  const isNarrow = useIsNarrow();
   return (
     <View
       className={`mx-4 mt-2 flex-row items-center rounded-row border pr-1 ${isActive ? 'border-primary/30 bg-primary/10' : 'border-transparent bg-foreground/5'}`}
@@ -48,18 +50,20 @@ export function SavedBuildRow({
           {summary}
         </View>
       </Touchable>
-      <IconButton
-        icon="pencil-outline"
-        color="muted"
-        accessibilityLabel={t('builds.renameNamed', { name })}
-        onPress={onRename}
-      />
-      <IconButton
-        icon="trash-can-outline"
-        color="muted"
-        accessibilityLabel={t('common.deleteNamed', { name })}
-        onPress={onDelete}
-      />
+      <View className={isNarrow ? '' : 'flex-row'}>
+        <IconButton
+          icon="pencil-outline"
+          color="muted"
+          accessibilityLabel={t('builds.renameNamed', { name })}
+          onPress={onRename}
+        />
+        <IconButton
+          icon="trash-can-outline"
+          color="muted"
+          accessibilityLabel={t('common.deleteNamed', { name })}
+          onPress={onDelete}
+        />
+      </View>
     </View>
   );
 }

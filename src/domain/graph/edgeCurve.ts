@@ -4,7 +4,7 @@ export const ARROW_LENGTH = 6;
 /** The most height that the turn into or out of a gutter takes. A taller turn would cross a label. */
 const MAX_TURN_HEIGHT = 44;
 /** The share of a gutter's width that an edge leaves free on each side. */
-const GUTTER_INSET = 0.42;
+const GUTTER_INSET_SHARE = 0.42;
 
 /** A quadratic Bézier curve. */
 export type CurveSegment = { start: Point; control: Point; end: Point };
@@ -31,7 +31,7 @@ export function computeEdgeCurve(
   to: Point,
   gutter: { left: number; right: number },
 ): CurveSegment[] {
-  const inset = (gutter.right - gutter.left) * GUTTER_INSET;
+  const inset = (gutter.right - gutter.left) * GUTTER_INSET_SHARE;
   const firstCorner = { x: gutter.left + inset, y: from.y };
   const secondCorner = { x: gutter.right - inset, y: to.y };
   const turnShare = Math.min(0.5, MAX_TURN_HEIGHT / Math.abs(to.y - from.y));

@@ -10,7 +10,7 @@ const LABEL_LINE_HEIGHT = 13;
 /** In a row with more nodes, a label can need a second line. */
 const MAX_SINGLE_LINE_NODE_COUNT = 2;
 const ROW_GAP = 11;
-const PADDING_Y = 4;
+const BOTTOM_PADDING = 6;
 
 export type PositionedNode = {
   node: SkillNode;
@@ -41,14 +41,14 @@ function listRows(branchNodes: SkillNode[]): Row[] {
 }
 
 export function computeBranchHeight(branchNodes: SkillNode[]): number {
-  return sumBy(listRows(branchNodes), 'height') + 2 * PADDING_Y;
+  return sumBy(listRows(branchNodes), 'height') + BOTTOM_PADDING;
 }
 
 /** Lays out one branch with its root at the bottom. The nodes of a row share `width` equally. */
 export function computeBranchLayout(branchNodes: SkillNode[], width: number): BranchLayout {
   const rows = listRows(branchNodes).map((row, index, allRows) => ({
     ...row,
-    y: PADDING_Y + sumBy(allRows.slice(index + 1), 'height') + ROW_GAP + NODE_SIZE / 2,
+    y: sumBy(allRows.slice(index + 1), 'height') + ROW_GAP + NODE_SIZE / 2,
   }));
 
   const nodes = rows.flatMap(({ rowNodes, labelLineCount, y }) => {

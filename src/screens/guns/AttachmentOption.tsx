@@ -8,6 +8,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import type { CatalogAttachment } from '@/domain/guns/gunCatalog';
 import { getModifierKey } from '@/domain/guns/gunStats';
 import { isPartOwned } from '@/domain/guns/partGoals';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useLocale } from '@/hooks/useLocale';
 import { describeModifier, formatStatName } from '@/i18n/gunText';
 import { useProgressStore } from '@/stores/progressStore';
@@ -32,6 +33,7 @@ export const AttachmentOption = memo(function AttachmentOption({
 }: AttachmentOptionProps): ReactNode {
   const locale = useLocale();
   const { t } = locale;
+  const isNarrow = useIsNarrow();
   const isOwned = useProgressStore(
     (progress) => attachment !== undefined && isPartOwned(progress, attachment.id),
   );
@@ -39,6 +41,14 @@ export const AttachmentOption = memo(function AttachmentOption({
   const modifiers = attachment?.modifiers ?? [];
   const weight = attachment?.item.weightKg;
   const weightText = weight === undefined ? undefined : t('common.weight', { weight });
+  const modifierRows = modifiers.map((modifier) => (
+    <View key={getModifierKey(modifier)} className="flex-row items-start gap-2">
+      <Text variant="secondary" className="flex-1">
+        {formatStatName(modifier.statId, locale)}
+      </Text>
+      <ModifierAmount modifier={modifier} variant="label" />
+    </View>
+  ));
   return (
     <Touchable
       role="radio"
@@ -50,7 +60,7 @@ export const AttachmentOption = memo(function AttachmentOption({
         isOwned && t('guns.parts.owned'),
       )}
       onPress={() => onSelect(attachment?.id)}
-      className={`flex-row items-center gap-3 rounded-row border p-2.5 pr-3 ${isSelected ? 'border-primary/40 bg-primary/10' : 'border-transparent bg-foreground/5'}`}
+      className={`flex-row flex-wrap items-center gap-x-3 gap-y-2 rounded-row border p-2.5 pr-3 ${isSelected ? 'border-primary/40 bg-primary/10' : 'border-transparent bg-foreground/5'}`}
     >
       {attachment ? (
         <ItemIcon item={attachment.item} size={ICON_SIZE} />
@@ -67,23 +77,16 @@ export const AttachmentOption = memo(function AttachmentOption({
             {weightText}
           </Text>
         </View>
-        {modifiers.map((modifier) => (
-          <View
-            key={getModifierKey(modifier)}
-            className="flex-row flex-wrap items-center justify-end gap-x-2"
-          >
-            <Text variant="secondary" className="shrink grow">
-              {formatStatName(modifier.statId, locale)}
-            </Text>
-            <ModifierAmount modifier={modifier} variant="label" />
-          </View>
-        ))}
+        {!isNarrow && modifierRows}
         {isOwned && (
           <Text variant="caption" color="info">
             {t('guns.parts.owned')}
           </Text>
         )}
       </View>
+      {isNarrow && modifiers.length > 0 && (
+        <View className="w-full gap-0.5 pl-0.5">{modifierRows}</View>
+      )}
     </Touchable>
   );
 });

@@ -70,7 +70,7 @@ export function WeaponCard({
         </Touchable>
         {!isNarrow && changeButton}
       </View>
-      <View className="flex-row items-end px-3">
+      <View className="flex-row items-end gap-1.5 px-3">
         <View className="mb-3 w-12">
           {ammo && (
             <Touchable

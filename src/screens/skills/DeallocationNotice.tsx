@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useLocale } from '@/hooks/useLocale';
 
 import type { Deallocation } from './useSkillPlanner';
@@ -12,11 +13,12 @@ type DeallocationNoticeProps = { deallocation: Deallocation };
 
 export function DeallocationNotice({ deallocation }: DeallocationNoticeProps): ReactNode {
   const { t } = useLocale();
+  const isNarrow = useIsNarrow();
   const { nodeCount, refundedPoints, undoChange } = deallocation;
   return (
-    <View className="flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1">
-      <IconTile icon="backup-restore" color="planner" />
-      <View className="grow basis-36">
+    <View className="flex-row items-center gap-3">
+      {!isNarrow && <IconTile icon="backup-restore" color="planner" />}
+      <View className="flex-1">
         <Text variant="row">{t('skills.freed', { count: nodeCount })}</Text>
         <Text variant="secondary">{t('skills.refunded', { count: refundedPoints })}</Text>
       </View>

@@ -88,7 +88,7 @@ export const SkillNodeButton = memo(function SkillNodeButton({
         color={colors.text}
         allowFontScaling={false}
         numberOfLines={labelLineCount}
-        className="mx-0.5 mt-0.5 bg-background text-center"
+        className="mx-2 mt-0.5 bg-background text-center"
       >
         {name}
       </Text>

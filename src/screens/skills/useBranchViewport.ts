@@ -8,7 +8,7 @@ const SCALE_LIMITS = { minScale: 0.35, maxScale: 1.6 };
 const MIN_INITIAL_SCALE = 0.8;
 const MAX_INITIAL_SCALE = 1.15;
 /** In a narrower branch, the longest skill names are truncated. */
-const MIN_BRANCH_WIDTH = 360;
+const MIN_BRANCH_WIDTH = 375;
 
 type BranchViewport = {
   panZoom: PanZoom;
