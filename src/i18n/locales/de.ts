@@ -433,8 +433,6 @@ export const de = {
       track: 'Verfolgen',
       trackedToast_one: '{{count, number}} Teil zur Merkliste hinzugefügt',
       trackedToast_other: '{{count, number}} Teile zur Merkliste hinzugefügt',
-      ownedHint:
-        'Verfolgen setzt Teile in deinem Lager auf „Behalten“, bis du beim Gegenstand etwas anderes wählst.',
     },
     materials: { title: 'Materialien', openKeepList: 'Merkliste' },
   },

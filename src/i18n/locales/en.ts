@@ -425,8 +425,6 @@ export const en = {
       track: 'Track parts',
       trackedToast_one: 'Added {{count, number}} part to your keep list',
       trackedToast_other: 'Added {{count, number}} parts to your keep list',
-      ownedHint:
-        'Tracking sets parts in your stash to Keep, until you choose otherwise on the item’s page.',
     },
     materials: { title: 'Materials', openKeepList: 'Keep list' },
   },

@@ -457,8 +457,6 @@ export const es = {
       trackedToast_one: '{{count, number}} pieza añadida a tu lista Conservar',
       trackedToast_many: '{{count, number}} piezas añadidas a tu lista Conservar',
       trackedToast_other: '{{count, number}} piezas añadidas a tu lista Conservar',
-      ownedHint:
-        'Al seguirlas, las piezas de tu alijo pasan a Conservar hasta que elijas otra cosa en la ficha del objeto.',
     },
     materials: { title: 'Materiales', openKeepList: 'Conservar' },
   },

@@ -460,8 +460,6 @@ export const fr = {
       trackedToast_one: '{{count, number}} élément ajouté à votre liste À garder',
       trackedToast_many: '{{count, number}} éléments ajoutés à votre liste À garder',
       trackedToast_other: '{{count, number}} éléments ajoutés à votre liste À garder',
-      ownedHint:
-        'Le suivi passe les éléments en réserve sur « Garder », sauf autre choix de votre part sur la fiche de l’objet.',
     },
     materials: { title: 'Matériaux', openKeepList: 'À garder' },
   },

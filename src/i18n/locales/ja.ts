@@ -399,7 +399,6 @@ export const ja = {
       notCraftable: 'レシピなし（探索か購入で入手）',
       track: 'パーツを追跡',
       trackedToast_other: 'パーツ{{count, number}}個をキープリストに追加しました',
-      ownedHint: '追跡すると、保管庫にあるパーツはアイテム画面で変更するまで「キープ」になります。',
     },
     materials: { title: '素材', openKeepList: 'キープリスト' },
   },

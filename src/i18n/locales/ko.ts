@@ -393,7 +393,6 @@ export const ko = {
       notCraftable: '제작법 없음, 파밍 또는 구매 필요',
       track: '부품 추적',
       trackedToast_other: '부품 {{count, number}}개를 보관 목록에 추가했습니다',
-      ownedHint: '추적하면 보관함에 있는 부품은 아이템 화면에서 바꿀 때까지 ‘보관’으로 표시됩니다.',
     },
     materials: { title: '재료', openKeepList: '보관 목록' },
   },

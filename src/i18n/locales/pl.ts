@@ -463,8 +463,6 @@ export const pl = {
       trackedToast_few: 'Dodano {{count, number}} części do listy zapasów',
       trackedToast_many: 'Dodano {{count, number}} części do listy zapasów',
       trackedToast_other: 'Dodano {{count, number}} części do listy zapasów',
-      ownedHint:
-        'Śledzenie ustawia części w skrytce na „Zachowaj”, dopóki nie zmienisz tego na stronie przedmiotu.',
     },
     materials: { title: 'Materiały', openKeepList: 'Lista zapasów' },
   },

@@ -446,8 +446,6 @@ export const ptBR = {
       trackedToast_one: '{{count, number}} peça adicionada à sua lista Guardar',
       trackedToast_many: '{{count, number}} peças adicionadas à sua lista Guardar',
       trackedToast_other: '{{count, number}} peças adicionadas à sua lista Guardar',
-      ownedHint:
-        'Ao seguir, as peças do seu estoque ficam como Guardar até você mudar isso na página do item.',
     },
     materials: { title: 'Materiais', openKeepList: 'Lista Guardar' },
   },

@@ -468,8 +468,6 @@ export const ru = {
       trackedToast_few: 'В список запасов добавлены {{count, number}} детали',
       trackedToast_many: 'В список запасов добавлено {{count, number}} деталей',
       trackedToast_other: 'В список запасов добавлено {{count, number}} детали',
-      ownedHint:
-        'При отслеживании детали в хранилище отмечаются как «Оставить», пока вы не выберете другое на странице предмета.',
     },
     materials: { title: 'Материалы', openKeepList: 'Запасы' },
   },

@@ -357,7 +357,6 @@ export const zhCN = {
       notCraftable: '无配方，需搜刮或购买',
       track: '追踪部件',
       trackedToast_other: '已将{{count, number}}个部件加入保留清单',
-      ownedHint: '追踪后，储备箱中的部件会设为“保留”，直到你在物品页面更改。',
     },
     materials: { title: '材料', openKeepList: '保留清单' },
   },
