@@ -13,7 +13,7 @@ import { createSampleTrials } from './sample/trials';
 import { SAMPLE_ATTACHMENTS, SAMPLE_WEAPONS } from './sample/weapons';
 import { useScenarioStore } from './scenario';
 
-const SAMPLE_PATCH = '0.1 (sample data)';
+const SAMPLE_PATCH = '0.1 (demo)';
 const RESPONSE_DELAY_MS = 5000;
 
 /** Answers with `records`, or fails, according to the current scenario. */

@@ -7,15 +7,16 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useLocale } from '@/hooks/useLocale';
 import { useOpenScreen } from '@/hooks/useOpenScreen';
 
-import type { SECTIONS } from './sections';
+import { SECTIONS } from './sections';
 
-type SectionTileProps = { section: (typeof SECTIONS)[number]; summary: string };
+type SectionTileProps = { sectionId: keyof typeof SECTIONS; summary: string };
 
 /** Three tiles fit in a row, or two on a phone narrower than 360 pt. */
-export function SectionTile({ section, summary }: SectionTileProps): ReactNode {
+export function SectionTile({ sectionId, summary }: SectionTileProps): ReactNode {
   const { t } = useLocale();
   const openScreen = useOpenScreen();
-  const title = t(`home.tiles.${section.id}`);
+  const section = SECTIONS[sectionId];
+  const title = t(`home.tiles.${sectionId}`);
 
   function openSection(): void {
     if ('tab' in section) openScreen('Tabs', { screen: section.tab });

@@ -8,12 +8,17 @@ import { useLocale } from '@/hooks/useLocale';
 import { useNow } from '@/hooks/useNow';
 import { useSyncMeta } from '@/hooks/useSyncMeta';
 import { LAUNCH_DATASETS } from '@/services/sync/datasets';
+import { useNetworkStore } from '@/stores/networkStore';
 import { joinDetails } from '@/utils/joinDetails';
 
 export function SyncStatusLine(): ReactNode {
   const { t, formatPastTime } = useLocale();
   const nowMs = useNow(MINUTE_MS);
   const { status, lastSyncedAt, patch, isFetching } = useSyncMeta(LAUNCH_DATASETS);
+  const isOnline = useNetworkStore((network) => network.isOnline);
+  // The sync banner gives the time of the last sync in these states.
+  if (!isOnline || status === 'stale') return null;
+
   const isCurrent = status === 'ok' && !isFetching;
   const syncText =
     isFetching || !lastSyncedAt
@@ -26,7 +31,7 @@ export function SyncStatusLine(): ReactNode {
         color={isCurrent ? 'primary' : 'muted'}
         size={14}
       />
-      <Text variant="secondary" className="shrink">
+      <Text variant="secondary" className="shrink text-center">
         {joinDetails(syncText, patch && t('sync.patch', { patch }))}
       </Text>
     </View>
