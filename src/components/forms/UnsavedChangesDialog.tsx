@@ -1,4 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { useLocale } from '@/hooks/useLocale';
 import type { NavigationGuard } from '@/hooks/useNavigationGuard';
@@ -22,9 +23,15 @@ export function UnsavedChangesDialog({
       message={t('forms.unsavedChanges.message')}
       onClose={guard.cancelNavigation}
     >
-      <Button label={t('forms.unsavedChanges.keepEditing')} onPress={guard.cancelNavigation} />
-      {children}
-      <Button label={t('forms.unsavedChanges.discard')} variant="destructive" onPress={onDiscard} />
+      <View className="gap-2">
+        <Button label={t('forms.unsavedChanges.keepEditing')} onPress={guard.cancelNavigation} />
+        {children}
+        <Button
+          label={t('forms.unsavedChanges.discard')}
+          variant="destructive"
+          onPress={onDiscard}
+        />
+      </View>
     </Dialog>
   );
 }

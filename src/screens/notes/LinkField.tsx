@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { NoteLinkIcon } from '@/components/notes/NoteLinkIcon';
 import { NoteLinkName } from '@/components/notes/NoteLinkName';
+import { useLinkTargets } from '@/components/notes/useLinkTargets';
 import { FormField } from '@/components/ui/FormField';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
@@ -19,6 +20,7 @@ type LinkFieldProps = { link: NoteLink | undefined; onChange(link: NoteLink | un
 export function LinkField({ link, onChange }: LinkFieldProps): ReactNode {
   const { t } = useLocale();
   const openScreen = useOpenScreen();
+  const targets = useLinkTargets();
   // The picker indexes every item, so it is not mounted until it is first opened.
   const [pickerState, setPickerState] = useState<'unmounted' | 'open' | 'closed'>('unmounted');
 
@@ -35,9 +37,10 @@ export function LinkField({ link, onChange }: LinkFieldProps): ReactNode {
           <Touchable
             role="link"
             onPress={() => openLinkedRecord(link)}
-            className="flex-1 flex-row items-center gap-3 py-2 pl-2"
+            className="flex-1 flex-row items-center gap-3 py-2.5 pl-3"
           >
-            <NoteLinkIcon link={link} />
+            {/* A removed record has no picture, and its chip needs the width. */}
+            {targets[link.linkType].has(link.linkId) && <NoteLinkIcon link={link} />}
             <View className="flex-1 gap-1">
               <NoteLinkName link={link} variant="row" />
             </View>

@@ -1,4 +1,4 @@
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { NoteLinkIcon } from '@/components/notes/NoteLinkIcon';
 import { ChipButton } from '@/components/ui/ChipButton';
@@ -19,7 +19,7 @@ export function LinkPickerSheet({ isOpen, onClose, onSelect }: LinkPickerSheetPr
   const { t, localizeText } = useLocale();
   const [query, setQuery] = useState('');
   const [selectedType, setSelectedType] = useState<NoteLinkType>();
-  const appliedQuery = useDeferredValue(query.trim());
+  const appliedQuery = query.trim();
   const options = useLinkOptions(appliedQuery, selectedType);
 
   function clearFilters(): void {

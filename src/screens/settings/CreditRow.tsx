@@ -19,6 +19,7 @@ export function CreditRow({ creditId, icon, color }: CreditRowProps): ReactNode 
   const { showError } = useToast();
   const { name, url } = CREDITS[creditId];
   const address = url.replace('https://', '');
+  const [hostname] = address.split('/');
 
   function openLink(): void {
     Linking.openURL(url).catch(() => showError(t('settings.sources.linkFailed', { address })));
@@ -36,7 +37,7 @@ export function CreditRow({ creditId, icon, color }: CreditRowProps): ReactNode 
         </View>
         <Text variant="secondary">{t(`settings.sources.${creditId}`)}</Text>
         <Text variant="caption" color="primary" className="mt-0.5">
-          {address}
+          {hostname}
         </Text>
       </View>
     </Touchable>

@@ -5,6 +5,7 @@ import { OfferItemIcon } from '@/components/traders/OfferItemIcon';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { ResolvedOffer } from '@/domain/traders/offerIndex';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useLocale } from '@/hooks/useLocale';
 import { formatOfferItem } from '@/i18n/offerText';
 
@@ -18,7 +19,10 @@ type BarterCostPreviewProps = { offer: ResolvedOffer };
 export function BarterCostPreview({ offer }: BarterCostPreviewProps): ReactNode {
   const locale = useLocale();
   const { costItems, requiredValue } = offer;
-  const hiddenCount = costItems.length - MAX_ICON_COUNT;
+  // In a narrow window the hidden count replaces the last icon.
+  const iconCount =
+    useIsNarrow() && costItems.length > MAX_ICON_COUNT ? MAX_ICON_COUNT - 1 : MAX_ICON_COUNT;
+  const hiddenCount = costItems.length - iconCount;
   const phrases =
     requiredValue === undefined
       ? costItems.map((costItem) => formatOfferItem(costItem, locale))
@@ -30,7 +34,7 @@ export function BarterCostPreview({ offer }: BarterCostPreviewProps): ReactNode 
         <DetailPhrases phrases={phrases} color="foreground" />
       </View>
       <View aria-hidden className="flex-row items-center gap-1">
-        {costItems.slice(0, MAX_ICON_COUNT).map((costItem, index) => (
+        {costItems.slice(0, iconCount).map((costItem, index) => (
           <OfferItemIcon key={index} offerItem={costItem} size={28} />
         ))}
         {hiddenCount > 0 && (

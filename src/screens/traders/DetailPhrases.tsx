@@ -13,15 +13,25 @@ export type DetailPhrasesProps = {
 
 /** Secondary text separated by middle dots, which wraps between phrases and not inside one. */
 export function DetailPhrases({ phrases, color }: DetailPhrasesProps): ReactNode {
-  const visiblePhrases = compact(phrases);
-  if (visiblePhrases.length === 0) return null;
+  const phraseTexts = compact(phrases).map((phrase, index) => (
+    <Text key={index} variant="secondary" color={color} className="shrink">
+      {phrase}
+    </Text>
+  ));
+  if (phraseTexts.length <= 1) return phraseTexts;
+  // Each phrase follows a dot. The negative margin clips the dot at the start of each line.
   return (
-    <View className="flex-row flex-wrap gap-x-1">
-      {visiblePhrases.map((phrase, index) => (
-        <Text key={index} variant="secondary" color={color} className="shrink">
-          {index < visiblePhrases.length - 1 ? `${phrase}\u00A0·` : phrase}
-        </Text>
-      ))}
+    <View className="overflow-hidden">
+      <View className="-ml-2.5 flex-row flex-wrap">
+        {phraseTexts.map((phraseText) => (
+          <View key={phraseText.key} className="max-w-full flex-row">
+            <Text aria-hidden variant="secondary" color={color} className="w-2.5 text-center">
+              ·
+            </Text>
+            {phraseText}
+          </View>
+        ))}
+      </View>
     </View>
   );
 }

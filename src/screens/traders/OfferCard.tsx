@@ -44,6 +44,9 @@ export function OfferCard({
   const { kind, trader, tradedItem } = offer;
   const limits = formatOfferLimits(offer, locale);
   const comparisons = formatOfferComparisons(listOfferComparisons(offer, useCatalog()), locale);
+  const hasDetails = limits !== '' || comparisons.length > 0;
+  const price = <OfferPrice offer={offer} />;
+
   return (
     <Touchable
       testID={`offer-${offer.key}`}
@@ -59,8 +62,9 @@ export function OfferCard({
                 {formatOfferItem(tradedItem, locale)}
               </Text>
               {tradedItem.item && <DemandChip item={tradedItem.item} />}
+              {isNarrow && !hasDetails && <View className="ml-auto">{price}</View>}
             </View>
-            {!isNarrow && <OfferPrice offer={offer} />}
+            {!isNarrow && price}
           </View>
           {isTraderVisible && (
             <View className="flex-row items-center gap-1.5">
@@ -70,12 +74,14 @@ export function OfferCard({
               </Text>
             </View>
           )}
-          <View className="flex-row items-end gap-2">
-            <View className="flex-1">
-              <DetailPhrases phrases={[limits, ...comparisons]} />
+          {hasDetails && (
+            <View className="flex-row items-end gap-2">
+              <View className="flex-1">
+                <DetailPhrases phrases={[limits, ...comparisons]} />
+              </View>
+              {isNarrow && price}
             </View>
-            {isNarrow && <OfferPrice offer={offer} />}
-          </View>
+          )}
           {isStale && <StaleOfferChip />}
         </View>
       </View>

@@ -1,5 +1,5 @@
 import sortBy from 'lodash/sortBy';
-import { type ReactNode, useDeferredValue } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ScreenList } from '@/components/ScreenList';
@@ -32,7 +32,7 @@ export function OfferSearch({
   onOpenOffer,
 }: OfferSearchProps): ReactNode {
   const { t } = useLocale();
-  const appliedQuery = useDeferredValue(search.query.trim());
+  const appliedQuery = search.query.trim();
   const matches = useSearch(useOfferIndex().offers, appliedQuery, getOfferNames);
   return (
     <>

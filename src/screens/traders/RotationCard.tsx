@@ -31,7 +31,10 @@ export function RotationCard({ endsAt, rotationSync }: RotationCardProps): React
   }
 
   return (
-    <Card tint="warning" className={`flex-row items-center gap-3 p-2.5 ${hasIcon ? '' : 'pl-4'}`}>
+    <Card
+      tint="warning"
+      className={`flex-row items-center gap-3 py-3 pr-2.5 ${hasIcon ? 'pl-2.5' : 'pl-4'}`}
+    >
       {hasIcon && <IconTile icon="clock-alert-outline" color="warning" size={42} />}
       <View className="flex-1">
         <Text variant="label">{t('traders.rotation.staleTitle')}</Text>

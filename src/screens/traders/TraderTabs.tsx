@@ -1,11 +1,16 @@
+import clamp from 'lodash/clamp';
 import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import type { TraderIdentity } from '@/types/trader';
 
-import { MIN_TAB_WIDTH, TraderTab } from './TraderTab';
+import { TraderTab } from './TraderTab';
 
-const HORIZONTAL_PADDING = 7;
+const HORIZONTAL_PADDING = 4;
+const MIN_PORTRAIT_SIZE = 38;
+const MAX_PORTRAIT_SIZE = 52;
+/** The selection ring and the gaps inside and outside it, on both sides. */
+const PORTRAIT_MARGIN = 14;
 
 type TraderTabsProps = {
   traders: readonly TraderIdentity[];
@@ -13,24 +18,25 @@ type TraderTabsProps = {
   onSelect(traderId: string): void;
 };
 
-/** The tabs share the screen's width, and scroll only if they would fall below `MIN_TAB_WIDTH`. */
+/** The tabs share the screen's width, and scroll only if their portraits or names do not fit. */
 export function TraderTabs({ traders, selectedId, onSelect }: TraderTabsProps): ReactNode {
   const { width } = useWindowDimensions();
-  const tabWidth = Math.max(MIN_TAB_WIDTH, (width - 2 * HORIZONTAL_PADDING) / traders.length);
+  const tabWidth = Math.round((width - 2 * HORIZONTAL_PADDING) / traders.length);
+  const portraitSize = clamp(tabWidth - PORTRAIT_MARGIN, MIN_PORTRAIT_SIZE, MAX_PORTRAIT_SIZE);
   return (
     <View>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
         alwaysBounceHorizontal={false}
-        contentContainerStyle={{ paddingHorizontal: HORIZONTAL_PADDING }}
+        contentContainerStyle={{ flexGrow: 1, paddingHorizontal: HORIZONTAL_PADDING }}
       >
-        <View role="tablist" className="flex-row">
+        <View role="tablist" className="grow flex-row">
           {traders.map((trader) => (
             <TraderTab
               key={trader.id}
               trader={trader}
-              width={tabWidth}
+              portraitSize={portraitSize}
               isSelected={trader.id === selectedId}
               onSelect={onSelect}
             />

@@ -53,7 +53,7 @@ export function TrialCard({ week, trial }: TrialCardProps): ReactNode {
           size={28}
         />
       </Touchable>
-      <MentionLinks className="-mt-2.5 ml-[72px] pb-1.5 pr-2.5" mentions={mentions} />
+      <MentionLinks className="-mt-2 ml-[74px] pb-1.5 pr-2.5" mentions={mentions} />
       {trial.target > 1 && (
         <TrialCounter
           trial={trial}

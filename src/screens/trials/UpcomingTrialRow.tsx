@@ -15,14 +15,12 @@ export function UpcomingTrialRow({ trial }: UpcomingTrialRowProps): ReactNode {
   const { localizeText } = useLocale();
   const mentions = useMentions([trial.text.en, ...trial.mapNames]);
   return (
-    <View testID="upcoming-trial">
-      <View className="flex-row items-center gap-3 p-2.5">
-        <TrialPicture trial={trial} mentions={mentions} />
-        <Text variant="row" className="flex-1">
-          {localizeText(trial.text)}
-        </Text>
+    <View testID="upcoming-trial" className="flex-row gap-3 p-2.5">
+      <TrialPicture trial={trial} mentions={mentions} />
+      <View className="flex-1 justify-center">
+        <Text variant="row">{localizeText(trial.text)}</Text>
+        <MentionLinks className="mt-1" mentions={mentions} />
       </View>
-      <MentionLinks className="-mt-2.5 ml-[72px] pb-1.5 pr-2.5" mentions={mentions} />
     </View>
   );
 }
