@@ -21,7 +21,10 @@ const SOURCE_SCENES: Record<keyof typeof FIXTURES, Scene[]> = {
       prepare: (page, t) => scrollToHeading(page, t('common.showOnMap')),
     },
   ],
-  recorded: [{ name: 'enemy-without-data', path: '/bestiary/frigate' }],
+  recorded: [
+    { name: 'enemy-without-data', path: '/bestiary/frigate' },
+    { name: 'enemy-mentions', path: '/bestiary/firefly' },
+  ],
 };
 
 export const listBestiaryScenes: ListScenes = (dataSource) => {

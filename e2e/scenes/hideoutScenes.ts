@@ -80,7 +80,13 @@ const SAMPLE_ONLY_SCENES: Scene[] = [
     name: 'hideout-removed',
     path: '/hideout',
     playerValues: REMOVED_STATION,
-    prepare: (page) => page.getByTestId('removed-station-greenhouse').scrollIntoViewIfNeeded(),
+    async prepare(page) {
+      const removedRow = page.getByTestId('removed-station-greenhouse');
+      await removedRow.scrollIntoViewIfNeeded();
+      // The row moves once the virtualized cards above it have been measured.
+      await page.getByTestId('station-card-field_bench').waitFor();
+      await removedRow.scrollIntoViewIfNeeded();
+    },
   },
   { name: 'hideout-project-ended', path: '/hideout?projectId=storm_shutters' },
 ];

@@ -116,6 +116,16 @@ describe('a tracked quest that disappears', () => {
   });
 });
 
+it.each([
+  ['a map', 'nothing_ventured', 'Stella Montis'],
+  ['another trader', 'ss10a', 'Tian Wen'],
+  ['a weapon without its tier', 'ss7', 'Ferro I'],
+])('links %s that the quest text names', async (_title, questId, name) => {
+  await renderRecordedApp(`/quests/${questId}`);
+
+  expect(screen.getByRole('link', { name })).toBeOnTheScreen();
+});
+
 it('opens an enemy that an objective names', async () => {
   await renderRecordedApp('/quests/ss9');
 

@@ -63,6 +63,16 @@ describe('stations', () => {
     expect(useProgressStore.getState()).toEqual(createProgress({ inventory: ARMORY_MATERIALS }));
   });
 
+  it('opens the station of a buildable level from the Missing tab', async () => {
+    const goals = [{ kind: 'hideout', refId: 'armory', targetLevel: 2 }];
+    await renderApp({ path: '/hideout', progress: { inventory: ARMORY_MATERIALS, goals } });
+    await pressRole('tab', /^Missing/);
+
+    await pressRole('link', 'Armory 1');
+
+    expect(screen.getByTestId('station-level-armory-1')).toBeOnTheScreen();
+  });
+
   it('marks a built station that left the game as removed', async () => {
     await renderApp({ path: '/hideout', progress: { builtLevels: { greenhouse: 2 } } });
 
@@ -102,6 +112,14 @@ describe('projects', () => {
     await renderApp({ path });
 
     expect(screen.getAllByTestId(/^project-phase-/)[0]).toHaveTextContent(/Scrap Metal60 short/);
+  });
+
+  it('expands a phase when it is pressed', async () => {
+    await renderApp({ path });
+
+    await pressRole('button', /^Turn the Screw/);
+
+    expect(screen.getByText('Bronze Propeller')).toBeOnTheScreen();
   });
 
   it('adds a tracked phase to the tracked demand', async () => {

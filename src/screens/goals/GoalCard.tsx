@@ -61,7 +61,15 @@ export function GoalCard({
       <View className="bg-foreground/5 pt-1">
         <ListRow
           title={goalName}
-          subtitle={name ? subtitle : <RemovedChip />}
+          subtitle={
+            name ? (
+              subtitle
+            ) : (
+              <View className="py-1">
+                <RemovedChip />
+              </View>
+            )
+          }
           leading={<GoalIcon goal={goal} />}
           control={
             <IconButton

@@ -29,7 +29,7 @@ export function HideoutTabs({ stationId, projectId }: HideoutTabsProps): ReactNo
 
   return (
     <>
-      <View className="px-4 pb-1 pt-3">
+      <View className="px-4 py-3">
         <SegmentedControl<HideoutTab>
           segments={[
             { value: 'stations', label: t('hideout.tabs.stations') },

@@ -8,7 +8,6 @@ import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
-import { SPACING } from '@/constants/theme';
 import { listRemovedRecordIds } from '@/domain/goals/removedRecords';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useKeepSelector } from '@/hooks/useKeepDecisions';
@@ -47,7 +46,6 @@ export function ProjectList({ linkedProjectId, onShowStations }: ProjectListProp
           onTogglePhase={(phase) => togglePhase(project.id, phase)}
         />
       )}
-      paddingTop={SPACING.blockGap}
       ListHeaderComponent={
         linkedProject && !openProjects.includes(linkedProject) ? (
           <Card tint="warning" className="mb-2">

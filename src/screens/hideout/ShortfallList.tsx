@@ -7,7 +7,6 @@ import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListGroupRow } from '@/components/ui/ListGroupRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { SPACING } from '@/constants/theme';
 import type { HideoutPlan } from '@/domain/hideout/hideoutPlan';
 import { useLocale } from '@/hooks/useLocale';
 
@@ -65,7 +64,6 @@ export function ShortfallList({
         </ListGroupRow>
       )}
       ItemSeparatorComponent={null}
-      paddingTop={SPACING.blockGap}
       ListHeaderComponent={
         <View className="gap-1">
           <TargetsCard plan={plan} onSelectStation={onShowStations} />

@@ -6,7 +6,6 @@ import { ScreenList } from '@/components/ScreenList';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
-import { SPACING } from '@/constants/theme';
 import { listRemovedRecordIds } from '@/domain/goals/removedRecords';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useKeepSelector } from '@/hooks/useKeepDecisions';
@@ -47,7 +46,6 @@ export function StationList({ linkedStationId, isFullyBuilt }: StationListProps)
           onToggle={() => setExpandedIds(toggleValue(expandedIds, station.id))}
         />
       )}
-      paddingTop={SPACING.blockGap}
       ListHeaderComponent={
         isFullyBuilt ? (
           <Card tint="primary" className="mb-2 py-1.5">

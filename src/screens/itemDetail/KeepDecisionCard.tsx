@@ -34,7 +34,6 @@ export function KeepDecisionCard({ item }: KeepDecisionCardProps): ReactNode {
           <KeepReason item={item} isEmphasized />
         </View>
       </View>
-      <KeepHintList item={item} />
       <KeepOverrideControl itemId={item.id} />
       <View className="flex-row items-center gap-3">
         <Text variant="row" className="flex-1">
@@ -42,6 +41,7 @@ export function KeepDecisionCard({ item }: KeepDecisionCardProps): ReactNode {
         </Text>
         <InventoryStepper item={item} />
       </View>
+      <KeepHintList item={item} />
     </Card>
   );
 }

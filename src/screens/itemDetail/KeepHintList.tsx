@@ -14,7 +14,7 @@ export function KeepHintList({ item }: KeepHintListProps): ReactNode {
   const hints = useDeepKeepSelector((context) => listKeepHints(item, context));
   if (hints.length === 0) return null;
   return (
-    <View className="rounded-control bg-foreground/5">
+    <View className="-mb-2 border-t border-foreground/10 pt-0.5">
       {hints.map((hint) => (
         <KeepHintRow key={hint.kind} hint={hint} />
       ))}

@@ -31,7 +31,7 @@ type KeepHintRowProps = { hint: KeepHint };
 export function KeepHintRow({ hint }: KeepHintRowProps): ReactNode {
   const locale = useLocale();
   const openHint = useOpenHint(hint);
-  const rowClasses = 'min-h-11 flex-row items-center gap-2 py-1.5 pl-3 pr-2';
+  const rowClasses = 'min-h-11 flex-row items-center gap-2 py-1.5';
   const content = (
     <>
       <Icon name="information-outline" color="planner" size={16} />

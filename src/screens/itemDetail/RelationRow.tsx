@@ -6,6 +6,7 @@ import { ItemListRow } from '@/components/items/ItemListRow';
 import { QuantityText } from '@/components/items/QuantityText';
 import { ListRow } from '@/components/ui/ListRow';
 import type { ItemRelation } from '@/domain/items/itemRelations';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useLocale } from '@/hooks/useLocale';
 import { useOpenGoal } from '@/hooks/useOpenGoal';
 import { formatGoalName } from '@/i18n/keepText';
@@ -19,6 +20,7 @@ export function RelationRow({ relation }: RelationRowProps): ReactNode {
   const locale = useLocale();
   const { t } = locale;
   const openGoal = useOpenGoal();
+  const isNarrow = useIsNarrow();
   if (relation.kind === 'barter') return <BarterUseRow barterUse={relation} />;
 
   const quantity = <QuantityText quantity={relation.quantity} />;
@@ -36,23 +38,27 @@ export function RelationRow({ relation }: RelationRowProps): ReactNode {
 
   const { goal } = relation;
   const goalName = formatGoalName(relation, locale);
-  const isRequirement = relation.kind === 'requirement';
+  const rowProps = {
+    title: goalName,
+    leading: <GoalIcon goal={goal} />,
+    onPress: () => openGoal(goal),
+  };
+  if (relation.kind !== 'requirement') {
+    const subtitle = t(`itemDetail.relations.${relation.kind}`);
+    return <ListRow {...rowProps} subtitle={subtitle} trailing={quantity} />;
+  }
+
+  // A narrow row has no room for both the quantity and the button, so the subtitle takes the quantity.
   return (
     <ListRow
-      title={goalName}
-      subtitle={
-        isRequirement
-          ? joinDetails(t(`goals.kinds.${goal.kind}`), relation.isTracked && t('goals.tracked'))
-          : t(`itemDetail.relations.${relation.kind}`)
-      }
-      leading={<GoalIcon goal={goal} />}
-      trailing={quantity}
-      control={
-        isRequirement && (
-          <TrackGoalButton goal={goal} goalName={goalName} isTracked={relation.isTracked} />
-        )
-      }
-      onPress={() => openGoal(goal)}
+      {...rowProps}
+      subtitle={joinDetails(
+        isNarrow && `×${locale.formatNumber(relation.quantity)}`,
+        t(`goals.kinds.${goal.kind}`),
+        relation.isTracked && t('goals.tracked'),
+      )}
+      trailing={!isNarrow && quantity}
+      control={<TrackGoalButton goal={goal} goalName={goalName} isTracked={relation.isTracked} />}
     />
   );
 }

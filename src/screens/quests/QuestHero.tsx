@@ -26,14 +26,14 @@ export function QuestHero({ quest, status }: QuestHeroProps): ReactNode {
       <QuestTraderPortrait trader={quest.trader} size={72} />
       <View className="flex-1">
         <Headline text={localizeText(quest.name)} />
-        <View className="flex-row flex-wrap items-center gap-x-2">
+        <View className="flex-row flex-wrap items-center gap-x-2 py-2">
           <QuestStatusChip status={status} />
           <Touchable
             role="link"
             aria-label={traderName}
             disabled={!openTrader}
             onPress={openTrader}
-            className="min-h-11 min-w-11 max-w-full flex-row items-center"
+            className="-my-2 min-h-11 min-w-11 max-w-full flex-row items-center"
           >
             <Text variant="label" className="shrink">
               {traderName}

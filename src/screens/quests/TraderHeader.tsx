@@ -6,6 +6,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { TraderProgress } from '@/domain/quests/questListRows';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useLocale } from '@/hooks/useLocale';
 
 import { QuestTraderPortrait } from './QuestTraderPortrait';
@@ -19,6 +20,7 @@ export function TraderHeader({
   onToggle,
 }: TraderHeaderProps): ReactNode {
   const { t, formatNumber } = useLocale();
+  const isNarrow = useIsNarrow();
   const { name, openTrader } = useQuestTrader(trader);
 
   return (
@@ -49,7 +51,7 @@ export function TraderHeader({
           key={trader.id}
           value={doneCount}
           total={questCount}
-          className="max-w-[72px] flex-1"
+          className={`flex-1 ${isNarrow ? 'max-w-10' : 'max-w-[72px]'}`}
         />
         <Text variant="secondary" isNumeric>
           {formatNumber(doneCount)}/{formatNumber(questCount)}
