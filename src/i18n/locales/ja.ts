@@ -398,7 +398,7 @@ export const ja = {
       craftable: '要製作',
       notCraftable: 'レシピなし（探索か購入で入手）',
       track: 'パーツを追跡',
-      trackedToast_other: 'パーツ{{count, number}}個をキープリストに追加しました',
+      trackedToast_other: 'パーツ{{count, number}}個を追跡中',
     },
     materials: { title: '素材', openKeepList: 'キープリスト' },
   },

@@ -392,7 +392,7 @@ export const ko = {
       craftable: '제작 필요',
       notCraftable: '제작법 없음, 파밍 또는 구매 필요',
       track: '부품 추적',
-      trackedToast_other: '부품 {{count, number}}개를 보관 목록에 추가했습니다',
+      trackedToast_other: '부품 {{count, number}}개 추적 중',
     },
     materials: { title: '재료', openKeepList: '보관 목록' },
   },

@@ -356,7 +356,7 @@ export const zhCN = {
       craftable: '待制作',
       notCraftable: '无配方，需搜刮或购买',
       track: '追踪部件',
-      trackedToast_other: '已将{{count, number}}个部件加入保留清单',
+      trackedToast_other: '正在追踪{{count, number}}个部件',
     },
     materials: { title: '材料', openKeepList: '保留清单' },
   },
