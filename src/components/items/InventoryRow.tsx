@@ -19,7 +19,7 @@ export function InventoryRow({ item, subtitle }: InventoryRowProps): ReactNode {
       <ItemListRow
         item={item}
         hasChevron={false}
-        subtitle={<View className="min-h-11 justify-center pr-[108px]">{subtitle}</View>}
+        subtitle={<View className="mt-1 min-h-11 justify-center pr-[108px]">{subtitle}</View>}
       />
       <View className="absolute bottom-2 right-1.5 px-2.5">{stepper}</View>
     </View>

@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 
 import { MAX_QUANTITY } from '@/constants/limits';
 import { getInventoryQuantity, setInventoryQuantity } from '@/domain/progress';
+import { useFocusedProgress } from '@/hooks/useFocusedProgress';
 import { useLocale } from '@/hooks/useLocale';
-import { updateProgress, useProgressStore } from '@/stores/progressStore';
+import { updateProgress } from '@/stores/progressStore';
 import type { Item } from '@/types/item';
 
 import { Stepper } from '../ui/Stepper';
@@ -12,7 +13,7 @@ type InventoryStepperProps = { item: Item };
 
 export function InventoryStepper({ item }: InventoryStepperProps): ReactNode {
   const { t, localizeText } = useLocale();
-  const quantity = useProgressStore((progress) => getInventoryQuantity(progress, item.id));
+  const quantity = useFocusedProgress((progress) => getInventoryQuantity(progress, item.id));
   return (
     <Stepper
       name={t('keep.inventoryOf', { name: localizeText(item.name) })}

@@ -10,7 +10,7 @@ import type { Item } from '@/types/item';
 
 import { CoinAmount } from '../CoinAmount';
 import { ItemIcon } from './ItemIcon';
-import { KeepHints } from '../keep/KeepHints';
+import { KeepHintLine } from '../keep/KeepHintLine';
 import { KeepLabelChip } from '../keep/KeepLabelChip';
 import { KeepReason } from '../keep/KeepReason';
 import { FittedText } from '../ui/FittedText';
@@ -68,7 +68,7 @@ export function ItemRow({ item, isReasonVisible = false, detail }: ItemRowProps)
       {(isReasonVisible || hasConflict) && (
         <View className="gap-0.5 border-t border-foreground/5 px-1 pt-2">
           <KeepReason item={item} isEmphasized />
-          <KeepHints item={item} maxCount={1} />
+          <KeepHintLine item={item} />
         </View>
       )}
     </Touchable>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { InventoryStepper } from '@/components/items/InventoryStepper';
-import { KeepHints } from '@/components/keep/KeepHints';
+import { KeepHintLine } from '@/components/keep/KeepHintLine';
 import { KeepLabelChip } from '@/components/keep/KeepLabelChip';
 import { KeepReason } from '@/components/keep/KeepReason';
 import { Touchable } from '@/components/ui/Touchable';
@@ -48,7 +48,7 @@ export function KeepRow({ item }: KeepRowProps): ReactNode {
             <KeepLabelChip item={item} />
           </View>
         )}
-        <KeepHints item={item} maxCount={1} />
+        <KeepHintLine item={item} />
       </View>
     </View>
   );

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { KeepHints } from '@/components/keep/KeepHints';
+import { KeepHintLine } from '@/components/keep/KeepHintLine';
 import { KeepLabelChip } from '@/components/keep/KeepLabelChip';
 import { KeepReason } from '@/components/keep/KeepReason';
 import { Icon } from '@/components/ui/Icon';
@@ -37,7 +37,7 @@ export function ValueRow({ item, coveredShortfalls }: ValueRowProps): ReactNode 
           </KeepItemSummary>
           <Icon name="chevron-right" color="muted" size={20} />
         </View>
-        <KeepHints item={item} maxCount={1} />
+        <KeepHintLine item={item} />
       </Touchable>
       {coveredShortfalls?.map((shortfall) => (
         <CoveredShortfallRow key={shortfall.material.id} shortfall={shortfall} />
