@@ -1,5 +1,6 @@
 import type { HideoutStation, Project } from '@/types/hideout';
 import type { Quest } from '@/types/quest';
+import type { DataGap } from '@/types/record';
 import type { Trader } from '@/types/trader';
 import { indexById } from '@/utils/collections';
 
@@ -17,8 +18,10 @@ export type Catalog = ItemIndex & {
   openProjects: readonly Project[];
   traders: readonly Trader[];
   barterUsesByItemId: ReadonlyMap<string, BarterUse[]>;
-  /** False until quests, stations and projects have each been loaded. */
+  /** False until quests, stations and projects have each been loaded, and while a gap can affect any item. */
   isDemandKnown: boolean;
+  /** The items that cannot be labelled Sell or Scrap, because a record that affects them is invalid. */
+  undecidableItemIds: ReadonlySet<string>;
 };
 
 /** A dataset is `undefined` until it has been loaded. */
@@ -27,6 +30,7 @@ export type CatalogDatasets = {
   stations: readonly HideoutStation[] | undefined;
   projects: readonly Project[] | undefined;
   traders: readonly Trader[];
+  gaps: readonly DataGap[];
 };
 
 function isProjectOpen({ startsAt, endsAt, isDisabled }: Project, nowMs: number): boolean {
@@ -40,7 +44,9 @@ export function buildCatalog(
   datasets: CatalogDatasets,
   nowMs: number,
 ): Catalog {
-  const { quests = [], stations = [], projects = [], traders } = datasets;
+  const { quests = [], stations = [], projects = [], traders, gaps } = datasets;
+  const isLoaded = Boolean(datasets.quests && datasets.stations && datasets.projects);
+  const hasUnboundedGap = gaps.some((gap) => gap.isIncomplete && !gap.affectedItemIds);
   return {
     ...itemIndex,
     quests,
@@ -51,7 +57,8 @@ export function buildCatalog(
     openProjects: projects.filter((project) => isProjectOpen(project, nowMs)),
     traders,
     barterUsesByItemId: indexBarterUses(traders, itemIndex),
-    isDemandKnown: Boolean(datasets.quests && datasets.stations && datasets.projects),
+    isDemandKnown: isLoaded && !hasUnboundedGap,
+    undecidableItemIds: new Set(gaps.flatMap(({ affectedItemIds = [] }) => affectedItemIds)),
   };
 }
 

@@ -1,18 +1,25 @@
 import { useQuery } from '@tanstack/react-query';
 
-import type { DatasetDefinition } from '@/services/sync/datasets';
+import type { DatasetDefinition, DatasetSnapshot } from '@/services/sync/datasets';
 import type { IdentifiedRecord } from '@/types/record';
 
 import { useRuntime } from './useRuntime';
 
 const NO_RECORDS: readonly never[] = [];
 
+/** Returns the snapshot of `dataset`, or `undefined` until it has been loaded. */
+export function useDatasetSnapshot<T extends IdentifiedRecord>(
+  dataset: DatasetDefinition<T>,
+): DatasetSnapshot<T> | undefined {
+  const { datasetSync } = useRuntime();
+  return useQuery(datasetSync.getQueryOptions(dataset)).data;
+}
+
 /** Returns the records of `dataset`, or `undefined` until it has been loaded. */
 export function useLoadedDataset<T extends IdentifiedRecord>(
   dataset: DatasetDefinition<T>,
 ): readonly T[] | undefined {
-  const { datasetSync } = useRuntime();
-  return useQuery(datasetSync.getQueryOptions(dataset)).data?.records;
+  return useDatasetSnapshot(dataset)?.records;
 }
 
 /** Returns the records of `dataset`; none until it has been loaded. */

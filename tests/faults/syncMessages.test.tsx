@@ -63,6 +63,14 @@ describe('with a quest that arrives invalid', () => {
     expect(screen.getByText(/^Some game data is missing/)).toBeOnTheScreen();
   });
 
+  it('does not label the item that it needs, also after a restart', async () => {
+    const { restartApp } = await renderApp({ services });
+
+    await restartApp({ path: '/items/lantern' });
+
+    expect(screen.getByText('Not sure yet')).toBeOnTheScreen();
+  });
+
   it('does not warn when the quest has a cached copy', async () => {
     await renderApp({ path: '/settings', storage: await createSyncedStorage(), services });
 

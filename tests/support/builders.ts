@@ -83,7 +83,7 @@ export function createCatalog({
 }: Partial<CatalogDatasets> & { items?: Item[] }) {
   return buildCatalog(
     buildItemIndex(items),
-    { quests: [], stations: [], projects: [], traders: [], ...datasets },
+    { quests: [], stations: [], projects: [], traders: [], gaps: [], ...datasets },
     Date.parse(RECORDING_TIME),
   );
 }

@@ -30,8 +30,9 @@ function selectLabel({ id, sellValue }: Item, context: KeepContext): KeepLabel |
   const override = context.progress.overrides[id];
   if (override) return override.label;
   if (getRemainingDemand(id, context) > 0) return 'keep';
-  if (!context.catalog.isDemandKnown) return undefined;
-  return selectValueLabel(sellValue, context.catalog.recycleValuesById.get(id));
+  const { isDemandKnown, undecidableItemIds, recycleValuesById } = context.catalog;
+  if (!isDemandKnown || undecidableItemIds.has(id)) return undefined;
+  return selectValueLabel(sellValue, recycleValuesById.get(id));
 }
 
 /** Returns the label of `item` with the figures that explain it. */
@@ -57,7 +58,8 @@ function listLabels(context: KeepContext): (KeepLabel | undefined)[] {
   const { catalog, progress, scopedDemand } = context;
   const labels: (KeepLabel | undefined)[] = catalog.valueLabels.slice();
   if (!catalog.isDemandKnown) labels.fill(undefined);
-  for (const itemId of [...Object.keys(progress.overrides), ...scopedDemand.keys()]) {
+  const itemIds = [...Object.keys(progress.overrides), ...scopedDemand.keys(), ...catalog.undecidableItemIds];
+  for (const itemId of itemIds) {
     const index = catalog.itemIndexesById.get(itemId);
     if (index !== undefined) labels[index] = selectLabel(catalog.items[index]!, context);
   }

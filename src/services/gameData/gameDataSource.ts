@@ -13,6 +13,8 @@ export type FetchedDataset<T> = {
   records: T[];
   /** One entry for each record that failed validation: its id, or `null` if the id is unreadable. */
   invalidRecordIds?: (string | null)[];
+  /** The items that an invalid quest, station or project requires, if they are still readable. */
+  requiredItemIdsByInvalidId?: ReadonlyMap<string, string[]>;
   patch?: string;
 };
 

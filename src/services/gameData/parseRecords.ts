@@ -10,6 +10,11 @@ export const recordIdSchema = z.string().refine((id) => id !== '' && !(id in Obj
 
 const identifiedRecordSchema = z.object({ id: recordIdSchema });
 
+/** Returns the id of an unvalidated `wireRecord`, or `null` if the id is unreadable. */
+export function readRecordId(wireRecord: unknown): string | null {
+  return identifiedRecordSchema.safeParse(wireRecord).data?.id ?? null;
+}
+
 /** Validates the outer shape of a response body. */
 export function parseEnvelope<T>(datasetName: string, body: unknown, schema: z.ZodType<T>): T {
   const result = schema.safeParse(body);
@@ -42,7 +47,7 @@ export function parseRecords<Wire, T>(
   for (const wireRecord of wireRecords) {
     const result = schema.safeParse(wireRecord);
     if (result.success) records.push(mapRecord(result.data));
-    else invalidRecordIds.push(identifiedRecordSchema.safeParse(wireRecord).data?.id ?? null);
+    else invalidRecordIds.push(readRecordId(wireRecord));
   }
 
   if (records.length === 0 || invalidRecordIds.length > records.length) {

@@ -21,6 +21,7 @@ const pointerSchema = z.object({
   lastSyncedAt: z.iso.datetime(),
   patch: z.string().optional(),
   isIncomplete: z.boolean().optional(),
+  affectedItemIds: z.array(z.string()).optional(),
 });
 
 type Pointer = z.infer<typeof pointerSchema>;
@@ -72,8 +73,8 @@ export async function readCachedDataset<T extends IdentifiedRecord>(
       return JSON.parse(chunk);
     });
     const records = codec ? storedRecords.map(codec.decodeRecord) : storedRecords;
-    const { lastSyncedAt, patch, isIncomplete } = pointer;
-    return { records, lastSyncedAt, patch, isIncomplete };
+    const { lastSyncedAt, patch, isIncomplete, affectedItemIds } = pointer;
+    return { records, lastSyncedAt, patch, isIncomplete, affectedItemIds };
   } catch {
     return undefined;
   }
@@ -86,7 +87,7 @@ export async function readCachedDataset<T extends IdentifiedRecord>(
 export async function writeCachedDataset<T extends IdentifiedRecord>(
   storage: KeyValueStorage,
   { name, codec }: DatasetDefinition<T>,
-  { records, lastSyncedAt, patch, isIncomplete }: DatasetSnapshot<T>,
+  { records, lastSyncedAt, patch, isIncomplete, affectedItemIds }: DatasetSnapshot<T>,
 ): Promise<void> {
   const previousPointer = await readPointer(storage, POINTER_PREFIX + name).catch(() => undefined);
   const generationId = createRecordId();
@@ -99,6 +100,7 @@ export async function writeCachedDataset<T extends IdentifiedRecord>(
     lastSyncedAt,
     patch,
     isIncomplete,
+    affectedItemIds,
   };
 
   try {

@@ -11,10 +11,9 @@ import { deleteOrphanedChunks, readCachedDataset, writeCachedDataset } from './d
 import {
   type DatasetDefinition,
   type DatasetSnapshot,
-  KEEP_RULE_DATASETS,
   LAUNCH_DATASETS,
 } from './datasets';
-import { hasMissingRecords, mergeCachedRecords } from './mergeCachedRecords';
+import { mergeCachedRecords } from './mergeCachedRecords';
 import { getDatasetFailure } from './syncMeta';
 
 const SYNC_INTERVAL_MS = 6 * HOUR_MS;
@@ -66,7 +65,7 @@ export function createDatasetSync({
       records,
       lastSyncedAt: new Date().toISOString(),
       patch: fetched.patch,
-      isIncomplete: KEEP_RULE_DATASETS.includes(dataset) && hasMissingRecords(fetched, records),
+      ...dataset.findGap?.(fetched, records),
     };
     if (dataset.sourceId === 'bundled') return snapshot;
     try {

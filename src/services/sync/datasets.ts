@@ -1,5 +1,6 @@
-import type { IdentifiedRecord } from '@/types/record';
+import type { DataGap, IdentifiedRecord } from '@/types/record';
 
+import { findItemGap, findProjectGap, findQuestGap, findStationGap } from './dataGaps';
 import type { FetchedDataset, GameDataSource } from '../gameData/gameDataSource';
 
 /** A `bundled` dataset ships with the app, so it is never cached. */
@@ -10,17 +11,17 @@ export type DatasetDefinition<T extends IdentifiedRecord = IdentifiedRecord> = {
   name: string;
   sourceId: SourceId;
   fetchDataset(source: GameDataSource): Promise<FetchedDataset<T> | null>;
+  /** For a dataset that the keep rule reads. `mergedRecords` include the cached copies of invalid records. */
+  findGap?(fetched: FetchedDataset<T>, mergedRecords: T[]): DataGap;
   /** A compact JSON form for the cache. */
   codec?: { encodeRecord(record: T): unknown; decodeRecord(encodedRecord: unknown): T };
 };
 
-export type DatasetSnapshot<T extends IdentifiedRecord = IdentifiedRecord> = {
+export type DatasetSnapshot<T extends IdentifiedRecord = IdentifiedRecord> = DataGap & {
   records: T[];
   /** ISO 8601 date-time. */
   lastSyncedAt: string;
   patch?: string;
-  /** True when a record that the keep rule needs was invalid and had no cached copy. */
-  isIncomplete?: boolean;
   /** True when the cache write failed, so the records are lost when the app exits. */
   isMemoryOnly?: boolean;
 };
@@ -29,17 +30,18 @@ function defineDataset<T extends IdentifiedRecord>(
   name: string,
   sourceId: SourceId,
   fetchDataset: (source: GameDataSource) => Promise<FetchedDataset<T> | null>,
+  findGap?: DatasetDefinition<T>['findGap'],
 ): DatasetDefinition<T> {
-  return { name, sourceId, fetchDataset };
+  return { name, sourceId, fetchDataset, findGap };
 }
 
 /** The datasets that sync at launch. Map points are separate and load on demand. */
 export const DATASETS = {
-  items: defineDataset('items', 'arctracker', (source) => source.fetchItems()),
+  items: defineDataset('items', 'arctracker', (source) => source.fetchItems(), findItemGap),
   statLabels: defineDataset('statLabels', 'arctracker', (source) => source.fetchStatLabels()),
-  quests: defineDataset('quests', 'arctracker', (source) => source.fetchQuests()),
-  stations: defineDataset('stations', 'arctracker', (source) => source.fetchStations()),
-  projects: defineDataset('projects', 'arctracker', (source) => source.fetchProjects()),
+  quests: defineDataset('quests', 'arctracker', (source) => source.fetchQuests(), findQuestGap),
+  stations: defineDataset('stations', 'arctracker', (source) => source.fetchStations(), findStationGap),
+  projects: defineDataset('projects', 'arctracker', (source) => source.fetchProjects(), findProjectGap),
   traders: defineDataset('traders', 'arctracker', (source) => source.fetchTraders()),
   weapons: defineDataset('weapons', 'arctracker', (source) => source.fetchWeapons()),
   attachments: defineDataset('attachments', 'arctracker', (source) => source.fetchAttachments()),

@@ -18,12 +18,3 @@ export function mergeCachedRecords<T extends IdentifiedRecord>(
   );
   return uniqBy([...records, ...retainedRecords], 'id');
 }
-
-/** Returns true when `mergedRecords` may lack a record that failed validation. */
-export function hasMissingRecords(
-  { invalidRecordIds = [] }: FetchedDataset<IdentifiedRecord>,
-  mergedRecords: IdentifiedRecord[],
-): boolean {
-  const mergedIds = new Set<string | null>(mergedRecords.map(({ id }) => id));
-  return invalidRecordIds.some((id) => !mergedIds.has(id));
-}

@@ -11,6 +11,11 @@ export const ingredientListSchema = z.array(
   z.object({ itemId: recordIdSchema, quantity: quantitySchema }),
 );
 
+/** Reads only the item ids of an ingredient list. */
+export const ingredientIdsSchema = z.array(
+  z.object({ itemId: recordIdSchema }).transform(({ itemId }) => itemId),
+);
+
 /** `{<itemId>: quantity}`, as items list ingredients. */
 export const quantityMapSchema = z.record(recordIdSchema, quantitySchema);
 

@@ -5,9 +5,10 @@ import type { Project, ProjectPhase, ProjectTask } from '@/types/hideout';
 import { epochSecondsSchema } from '../epochSeconds';
 import type { FetchedDataset } from '../gameDataSource';
 import type { JsonClient } from '../jsonClient';
-import { parseEnvelope, parseRecords, recordIdSchema } from '../parseRecords';
-import { ingredientListSchema } from './ingredients';
+import { parseEnvelope, recordIdSchema } from '../parseRecords';
+import { ingredientIdsSchema, ingredientListSchema } from './ingredients';
 import { mapOptionalText, mapText, wireNameSchema, wireTextSchema } from './localizedText';
+import { parseDemandRecords } from './parseDemandRecords';
 import { API_URL } from './urls';
 
 /** The source gives a permanent project an end date in 2049. */
@@ -42,6 +43,18 @@ const wireProjectSchema = z.object({
   endDate: epochSecondsSchema.nullish(),
   phases: z.array(wirePhaseSchema),
 });
+
+const closedProjectSchema = z.union([
+  z.object({ disabled: z.literal(true) }),
+  z.object({ endDate: epochSecondsSchema.refine((endDate) => Date.parse(endDate) <= Date.now()) }),
+]);
+
+const requiredItemIdsSchema = z.union([
+  closedProjectSchema.transform(() => []),
+  z
+    .object({ phases: z.array(z.object({ requirementItemIds: ingredientIdsSchema })) })
+    .transform(({ phases }) => phases.flatMap((phase) => phase.requirementItemIds)),
+]);
 
 type WirePhase = z.infer<typeof wirePhaseSchema>;
 
@@ -83,5 +96,5 @@ function mapProject(wireProject: z.infer<typeof wireProjectSchema>): Project {
 export async function fetchProjects(client: JsonClient): Promise<FetchedDataset<Project>> {
   const body = await client.getJson(`${API_URL}/projects`);
   const { projects } = parseEnvelope('projects', body, envelopeSchema);
-  return parseRecords('projects', Object.values(projects), wireProjectSchema, mapProject);
+  return parseDemandRecords('projects', projects, { schema: wireProjectSchema, mapRecord: mapProject, requiredItemIdsSchema });
 }

@@ -4,9 +4,10 @@ import type { Quest } from '@/types/quest';
 
 import type { FetchedDataset } from '../gameDataSource';
 import type { JsonClient } from '../jsonClient';
-import { parseEnvelope, parseRecords, recordIdSchema } from '../parseRecords';
-import { ingredientListSchema } from './ingredients';
+import { parseEnvelope, recordIdSchema } from '../parseRecords';
+import { ingredientIdsSchema, ingredientListSchema } from './ingredients';
 import { mapOptionalText, mapText, wireNameSchema, wireTextSchema } from './localizedText';
+import { parseDemandRecords } from './parseDemandRecords';
 import { mapObjectives, wireObjectiveNodeSchema } from './questObjectives';
 import { getTraderIdentity } from './traderIdentity';
 import { API_URL } from './urls';
@@ -32,6 +33,12 @@ const wireQuestSchema = z.object({
   previousQuestIds: z.array(z.string()),
 });
 
+const requiredItemIdsSchema = z.union([
+  z.object({ requiredItemIds: ingredientIdsSchema }).transform((quest) => quest.requiredItemIds),
+  // Most quests have no list. That means "no items" only if the record is more than a stub.
+  z.object({ requiredItemIds: z.null().optional(), objectives: z.array(z.unknown()) }).transform(() => []),
+]);
+
 function mapQuest(wireQuest: z.infer<typeof wireQuestSchema>): Quest {
   return {
     id: wireQuest.id,
@@ -52,5 +59,5 @@ function mapQuest(wireQuest: z.infer<typeof wireQuestSchema>): Quest {
 export async function fetchQuests(client: JsonClient): Promise<FetchedDataset<Quest>> {
   const body = await client.getJson(`${API_URL}/quests`);
   const { quests } = parseEnvelope('quests', body, envelopeSchema);
-  return parseRecords('quests', Object.values(quests), wireQuestSchema, mapQuest);
+  return parseDemandRecords('quests', quests, { schema: wireQuestSchema, mapRecord: mapQuest, requiredItemIdsSchema });
 }

@@ -5,9 +5,10 @@ import type { HideoutLevel, HideoutStation } from '@/types/hideout';
 
 import type { FetchedDataset } from '../gameDataSource';
 import type { JsonClient } from '../jsonClient';
-import { parseEnvelope, parseRecords, recordIdSchema } from '../parseRecords';
-import { ingredientListSchema } from './ingredients';
+import { parseEnvelope, recordIdSchema } from '../parseRecords';
+import { ingredientIdsSchema, ingredientListSchema } from './ingredients';
 import { mapText, wireNameSchema } from './localizedText';
+import { parseDemandRecords } from './parseDemandRecords';
 import { API_URL, IMAGES_URL } from './urls';
 
 const IMAGE_FILES = new Map([
@@ -40,6 +41,10 @@ const wireStationSchema = z.object({
   levels: z.array(wireLevelSchema),
 });
 
+const requiredItemIdsSchema = z
+  .object({ levels: z.array(z.object({ requirementItemIds: ingredientIdsSchema })) })
+  .transform(({ levels }) => levels.flatMap((level) => level.requirementItemIds));
+
 function extractNumber(text: string | null | undefined, pattern: RegExp): number | undefined {
   const digits = text?.match(pattern)?.[1];
   return digits === undefined ? undefined : Number(digits.replaceAll(',', ''));
@@ -68,5 +73,5 @@ function mapStation({ id, name, levels }: z.infer<typeof wireStationSchema>): Hi
 export async function fetchStations(client: JsonClient): Promise<FetchedDataset<HideoutStation>> {
   const body = await client.getJson(`${API_URL}/hideout`);
   const { hideoutModules } = parseEnvelope('stations', body, envelopeSchema);
-  return parseRecords('stations', Object.values(hideoutModules), wireStationSchema, mapStation);
+  return parseDemandRecords('stations', hideoutModules, { schema: wireStationSchema, mapRecord: mapStation, requiredItemIdsSchema });
 }
