@@ -2,7 +2,7 @@ import type { HideoutStation, Project } from '@/types/hideout';
 import type { Quest } from '@/types/quest';
 import type { DataGap } from '@/types/record';
 import type { Trader } from '@/types/trader';
-import { indexById } from '@/utils/collections';
+import { appendToList, indexById } from '@/utils/collections';
 
 import { type BarterUse, indexBarterUses } from './items/barterUses';
 import type { ItemIndex } from './items/itemIndex';
@@ -11,6 +11,8 @@ import type { ItemIndex } from './items/itemIndex';
 export type Catalog = ItemIndex & {
   quests: readonly Quest[];
   questsById: ReadonlyMap<string, Quest>;
+  /** The quests that require or reward each item. */
+  questsByItemId: ReadonlyMap<string, Quest[]>;
   stations: readonly HideoutStation[];
   stationsById: ReadonlyMap<string, HideoutStation>;
   /** Every project, ended ones included. */
@@ -39,6 +41,16 @@ function isProjectOpen({ startsAt, endsAt, isDisabled }: Project, nowMs: number)
   return hasStarted && !hasEnded && !isDisabled;
 }
 
+function indexQuestsByItemId(quests: readonly Quest[]): Map<string, Quest[]> {
+  const questsByItemId = new Map<string, Quest[]>();
+  for (const quest of quests) {
+    const ingredients = [...quest.requiredItems, ...quest.rewards, ...quest.optionalRewards];
+    const itemIds = new Set(ingredients.map(({ itemId }) => itemId));
+    for (const itemId of itemIds) appendToList(questsByItemId, itemId, quest);
+  }
+  return questsByItemId;
+}
+
 export function buildCatalog(
   itemIndex: ItemIndex,
   datasets: CatalogDatasets,
@@ -51,6 +63,7 @@ export function buildCatalog(
     ...itemIndex,
     quests,
     questsById: indexById(quests),
+    questsByItemId: indexQuestsByItemId(quests),
     stations,
     stationsById: indexById(stations),
     projectsById: indexById(projects),

@@ -1,8 +1,13 @@
+import { buildItemIndex } from './items/itemIndex';
 import { buildMentionIndex, listMentions } from './mentions';
 import { createItem } from '../../tests/support/builders';
 
 const INDEX = buildMentionIndex(
-  [createItem('burner', { name: { en: 'Fireball Burner' } })],
+  buildItemIndex([
+    createItem('burner', { name: { en: 'Fireball Burner' } }),
+    createItem('berries', { name: { en: 'Candleberries' } }),
+    createItem('key', { name: { en: 'Spaceport East Control Tower Key' } }),
+  ]),
   ['Fireball', 'Firefly', 'Colossus', 'Snitch'].map((name) => ({
     id: name.toLowerCase(),
     name: { en: name },
@@ -16,6 +21,9 @@ it.each([
   ['Open crates', ['Spaceport', 'Unknown Map'], ['spaceport']],
   ['Open crates in the Spaceport', ['Spaceport'], ['spaceport']],
   ['Destroy 2 Snitches', [], ['snitch']],
+  ['Pick a Candleberry', [], ['berries']],
+  ['Pick Candleberries, then eat Candleberries', [], ['berries']],
+  ['Find the Spaceport East Control Tower Key', [], ['key']],
   ['Light fireworks', [], []],
 ])('resolves "%s" on the maps %j to %j', (text, mapNames, expectedIds) => {
   expect(listMentions([text, ...mapNames], INDEX).map(({ id }) => id)).toEqual(expectedIds);

@@ -1,14 +1,17 @@
 import snakeCase from 'lodash/snakeCase';
 
+import { buildItemIndex } from './items/itemIndex';
 import { buildMentionIndex } from './mentions';
 import { listProseMentions } from './proseMentions';
+import { createItem } from '../../tests/support/builders';
 
 function createRecords(...englishNames: string[]) {
   return englishNames.map((name) => ({ id: snakeCase(name), name: { en: name } }));
 }
 
+const ITEM_NAMES = ['Oil', 'Olives', 'Wires', 'Ferro I', 'Patrol Car Key', 'Surveyor Vault'];
 const INDEX = buildMentionIndex(
-  createRecords('Oil', 'Olives', 'Wires', 'Ferro I', 'Patrol Car Key', 'Surveyor Vault'),
+  buildItemIndex(createRecords(...ITEM_NAMES).map(({ id, name }) => createItem(id, { name }))),
   createRecords('Pop', 'Hornet', 'ARC Surveyor'),
   createRecords('The Blue Gate'),
 );

@@ -17,10 +17,10 @@ import { useDataset } from './useDataset';
 const getMentionIndex = memoizeOne(buildMentionIndex);
 
 function useMentionIndex(): MentionIndex {
-  const { items } = useCatalog();
+  const catalog = useCatalog();
   const enemies = useDataset(DATASETS.enemies);
   const maps = useDataset(DATASETS.maps);
-  return getMentionIndex(items, enemies, maps);
+  return getMentionIndex(catalog, enemies, maps);
 }
 
 export function useMentions(englishTexts: readonly string[]): Mention[] {

@@ -1,5 +1,6 @@
 import { groupUnlocksByLevel } from './levelUnlocks';
 import { createItem, createRecipe } from '../../../tests/support/builders';
+import { buildItemIndex } from '../items/itemIndex';
 
 const RECIPE = { ...createRecipe({}), stationIds: ['bench'] };
 const RESEARCH = { stationId: 'bench', stationLevel: 3, points: 1, cost: [] };
@@ -11,11 +12,11 @@ it.each([
 ])('assigns %s to its level', (_, fields, expectedLevel, kind) => {
   const item = createItem('item', fields);
 
-  expect([...groupUnlocksByLevel([item], 'bench')]).toEqual([[expectedLevel, [{ item, kind }]]]);
+  expect([...groupUnlocksByLevel(buildItemIndex([item]), 'bench')]).toEqual([[expectedLevel, [{ item, kind }]]]);
 });
 
 it('ignores the items of other stations', () => {
-  expect(
-    groupUnlocksByLevel([createItem('item', { recipe: RECIPE, research: RESEARCH })], 'lab').size,
-  ).toBe(0);
+  const index = buildItemIndex([createItem('item', { recipe: RECIPE, research: RESEARCH })]);
+
+  expect(groupUnlocksByLevel(index, 'lab').size).toBe(0);
 });

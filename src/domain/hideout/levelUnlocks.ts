@@ -1,6 +1,8 @@
 import type { Item } from '@/types/item';
 import { appendToList } from '@/utils/collections';
 
+import type { ItemIndex } from '../items/itemIndex';
+
 /** A recipe that names no station level is available from this one. */
 export const FIRST_STATION_LEVEL = 1;
 
@@ -8,11 +10,11 @@ export type LevelUnlock = { item: Item; kind: 'craft' | 'research' };
 
 /** Returns the crafts and research that each level of `stationId` makes available. */
 export function groupUnlocksByLevel(
-  items: readonly Item[],
+  { itemsByStationId }: ItemIndex,
   stationId: string,
 ): ReadonlyMap<number, LevelUnlock[]> {
   const unlocksByLevel = new Map<number, LevelUnlock[]>();
-  for (const item of items) {
+  for (const item of itemsByStationId.get(stationId) ?? []) {
     const { recipe, research } = item;
     if (recipe?.stationIds.includes(stationId)) {
       const level = recipe.stationLevel || FIRST_STATION_LEVEL;

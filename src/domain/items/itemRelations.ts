@@ -1,9 +1,9 @@
-import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 
 import type { Item } from '@/types/item';
 import type { LocalizedText } from '@/types/language';
 import type { TrackedGoal } from '@/types/progress';
+import { bucketSortBy } from '@/utils/collections';
 
 import type { Catalog } from '../catalog';
 import { listRequirements, type Requirement } from '../goals/requirements';
@@ -31,7 +31,9 @@ function listLinkRelations(
   end: 'input' | 'output',
 ): ItemRelation[] {
   const matchingLinks = links.filter(({ kind }) => kind === linkKind);
-  return uniqBy(matchingLinks, (link) => link[end].id).map((link) => ({
+  // Several lower tiers can upgrade into one item with the same material.
+  const distinctLinks = linkKind === 'upgrade' ? uniqBy(matchingLinks, end) : matchingLinks;
+  return distinctLinks.map((link) => ({
     kind: 'link',
     linkKind,
     otherItem: link[end],
@@ -42,11 +44,13 @@ function listLinkRelations(
 /** Returns the requirements of `itemId` that the player has finished or skipped. */
 function listInactiveRequirements(
   itemId: string,
-  active: Requirement[],
+  activeRequirements: Requirement[],
   catalog: Catalog,
 ): Requirement[] {
-  return listRequirements(catalog, EMPTY_PROGRESS).filter(
-    ({ cost }) => sumQuantity(cost, itemId) > 0 && !active.some((other) => other.cost === cost),
+  const activeCosts = new Set(activeRequirements.map(({ cost }) => cost));
+  const quests = catalog.questsByItemId.get(itemId) ?? [];
+  return listRequirements({ ...catalog, quests }, EMPTY_PROGRESS).filter(
+    ({ cost }) => sumQuantity(cost, itemId) > 0 && !activeCosts.has(cost),
   );
 }
 
@@ -59,8 +63,11 @@ export function listItemUses(
     ({ goal }) => goal.kind !== 'research',
   );
   const links = catalog.linksByInputId.get(id) ?? [];
+  const trackedCrafts = progress.goals
+    .filter(({ kind }) => kind === 'craft')
+    .map(({ refId }) => catalog.itemsById.get(refId));
   // A tracked craft is listed as a requirement instead.
-  const untrackedLinks = links.filter(({ output }) => !findGoal(progress, 'craft', output.id));
+  const untrackedLinks = links.filter(({ output }) => !trackedCrafts.includes(output));
   const researchRelations = links
     .filter(({ kind }) => kind === 'research')
     .map(({ output, quantity }): ItemRelation => ({
@@ -99,8 +106,8 @@ export function listItemUses(
 
 /** Returns the rewards that include `item`, then the items that break down into it, best yield first. */
 export function listItemSources({ id }: Item, catalog: Catalog): ItemRelation[] {
-  const links = sortBy(catalog.linksByOutputId.get(id), ({ quantity }) => -quantity);
-  const questRewards = catalog.quests.map((quest): ItemRelation => ({
+  const links = bucketSortBy(catalog.linksByOutputId.get(id) ?? [], ({ quantity }) => -quantity);
+  const questRewards = (catalog.questsByItemId.get(id) ?? []).map((quest): ItemRelation => ({
     kind: 'questReward',
     goal: { kind: 'quest', refId: quest.id },
     name: quest.name,

@@ -1,6 +1,5 @@
-import sortBy from 'lodash/sortBy';
-
 import { type Item, RARITIES } from '@/types/item';
+import { bucketSortBy } from '@/utils/collections';
 
 export const ITEM_SORT_ORDERS = ['name', 'value', 'valuePerKg', 'rarity'] as const;
 
@@ -26,5 +25,5 @@ const SORT_KEY_GETTERS: Record<
  */
 export function sortItems(items: readonly Item[], sortOrder: ItemSortOrder): readonly Item[] {
   if (sortOrder === 'name') return items;
-  return sortBy(items, (item) => -(SORT_KEY_GETTERS[sortOrder](item) ?? -1));
+  return bucketSortBy(items, (item) => -(SORT_KEY_GETTERS[sortOrder](item) ?? -1));
 }

@@ -12,7 +12,8 @@ export function computeDemand(requirements: readonly Requirement[]): Demand {
       const itemDemand = demand.get(itemId);
       if (itemDemand) {
         itemDemand.requiredQuantity += quantity;
-        itemDemand.requirements.push(requirement);
+        // A cost can name an item twice.
+        if (itemDemand.requirements.at(-1) !== requirement) itemDemand.requirements.push(requirement);
       } else {
         demand.set(itemId, { requiredQuantity: quantity, requirements: [requirement] });
       }

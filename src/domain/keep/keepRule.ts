@@ -20,7 +20,7 @@ export type KeepDecision = {
   recycleValue: number | undefined;
 };
 
-function getRemainingDemand(itemId: string, { progress, scopedDemand }: KeepContext): number {
+export function getRemainingDemand(itemId: string, { progress, scopedDemand }: KeepContext): number {
   const demand = scopedDemand.get(itemId);
   return demand ? Math.max(0, demand.requiredQuantity - (progress.inventory[itemId] ?? 0)) : 0;
 }

@@ -14,8 +14,8 @@ type StationLevelListProps = { station: HideoutStation; plan: StationPlan };
 
 export function StationLevelList({ station, plan }: StationLevelListProps): ReactNode {
   const { localizeText } = useLocale();
-  const { items } = useCatalog();
-  const unlocksByLevel = useMemo(() => groupUnlocksByLevel(items, station.id), [items, station.id]);
+  const catalog = useCatalog();
+  const unlocksByLevel = useMemo(() => groupUnlocksByLevel(catalog, station.id), [catalog, station.id]);
 
   if (station.levels.length === 0) {
     return (
