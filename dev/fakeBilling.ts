@@ -5,10 +5,10 @@ import type {
 } from '@/services/billing/billingService';
 
 import { type Scenario, setScenario, useScenarioStore } from './scenario';
+import { simulateDelay } from './simulateDelay';
 
 const PRICE = '$2.99';
 const PURCHASE_TOKEN = 'sample-purchase';
-const RESPONSE_DELAY_MS = 5000;
 
 const OWNERSHIP_RESULTS: Record<Scenario['ownership'], OwnershipResult> = {
   none: { status: 'notFound' },
@@ -23,7 +23,7 @@ async function simulateRequest<T>(respond: (scenario: Scenario) => T): Promise<T
   const { store, network } = useScenarioStore.getState();
   if (store === 'unavailable') return { status: 'unavailable' };
   if (store === 'unreachable' || network === 'offline') return { status: 'unreachable' };
-  if (store === 'delay') await new Promise((resolve) => setTimeout(resolve, RESPONSE_DELAY_MS));
+  if (store === 'delay') await simulateDelay();
   return respond(useScenarioStore.getState());
 }
 

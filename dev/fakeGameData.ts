@@ -12,14 +12,14 @@ import { createSampleRotatingTraders, SAMPLE_TRADERS } from './sample/traders';
 import { createSampleTrials } from './sample/trials';
 import { SAMPLE_ATTACHMENTS, SAMPLE_WEAPONS } from './sample/weapons';
 import { useScenarioStore } from './scenario';
+import { simulateDelay } from './simulateDelay';
 
 const SAMPLE_PATCH = '0.1 (demo)';
-const RESPONSE_DELAY_MS = 5000;
 
 /** Answers with `records`, or fails, according to the current scenario. */
 async function simulateRequest<T>(records: T[]): Promise<FetchedDataset<T>> {
   const { source, network } = useScenarioStore.getState();
-  if (source === 'delay') await new Promise((resolve) => setTimeout(resolve, RESPONSE_DELAY_MS));
+  if (source === 'delay') await simulateDelay();
   if (source === 'networkError' || network === 'offline') {
     throw new SourceError('unreachable', `Scenario source="${source}", network="${network}"`);
   }

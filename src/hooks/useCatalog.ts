@@ -31,7 +31,16 @@ export function useCatalogValue(): Catalog {
       gaps: [itemSnapshot, quests, stations, projects].filter((snapshot) => snapshot !== undefined),
     };
     return buildCatalog(itemIndex, datasets, projectTimeMs);
-  }, [itemIndex, itemSnapshot, quests, stations, projects, fixedTraders, rotatingTraders, projectTimeMs]);
+  }, [
+    itemIndex,
+    itemSnapshot,
+    quests,
+    stations,
+    projects,
+    fixedTraders,
+    rotatingTraders,
+    projectTimeMs,
+  ]);
 }
 
 export function useCatalog(): Catalog {

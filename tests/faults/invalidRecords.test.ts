@@ -41,7 +41,11 @@ describe('without a cached copy', () => {
   it.each([
     ['a quest with an invalid trader', ['lantern'], { [`${QUEST}.trader`]: null }],
     ['a quest with an invalid id', ['lantern'], { [`${QUEST}.id`]: null }],
-    ['a quest with an invalid quantity', ['lantern'], { [`${QUEST}.requiredItemIds.0.quantity`]: 'two' }],
+    [
+      'a quest with an invalid quantity',
+      ['lantern'],
+      { [`${QUEST}.requiredItemIds.0.quantity`]: 'two' },
+    ],
     ['an invalid quest that requires nothing', [], { 'quests.quests.greeting.trader': null }],
     [
       'an invalid station',
@@ -63,7 +67,11 @@ describe('without a cached copy', () => {
       [],
       { [`${PROJECT}.phases`]: null, [`${PROJECT}.endDate`]: Date.UTC(2026, 5, 1) / 1000 },
     ],
-    ['an invalid project that is disabled', [], { [`${PROJECT}.phases`]: null, [`${PROJECT}.disabled`]: true }],
+    [
+      'an invalid project that is disabled',
+      [],
+      { [`${PROJECT}.phases`]: null, [`${PROJECT}.disabled`]: true },
+    ],
     [
       'an invalid item in a recycle yield',
       ['lantern'],

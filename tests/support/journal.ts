@@ -3,6 +3,7 @@ import type { FieldNote } from '@/types/note';
 import type { IdentifiedRecord } from '@/types/record';
 
 import { createMemoryStorage, type MemoryStorage } from './memoryStorage';
+import { encodePlayerEntries } from './playerEntries';
 
 const PAST_TIME = '2026-11-03T05:00:00.000Z';
 
@@ -35,12 +36,7 @@ export function createCollectionValues(name: string, records: IdentifiedRecord[]
 }
 
 export function createSeededStorage(playerValues: Record<string, unknown>) {
-  return createMemoryStorage(
-    Object.entries(playerValues).map(([name, value]) => [
-      `player/${name}`,
-      JSON.stringify({ version: 1, value }),
-    ]),
-  );
+  return createMemoryStorage(encodePlayerEntries(playerValues));
 }
 
 export function readCollection(storage: MemoryStorage, name: string) {

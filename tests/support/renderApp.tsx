@@ -9,6 +9,7 @@ import type { PlayerProgress } from '@/types/progress';
 
 import { createProgress } from './builders';
 import { createMemoryStorage, type MemoryStorage } from './memoryStorage';
+import { encodePlayerEntries } from './playerEntries';
 import { RECORDING_TIME } from './recordings';
 import { createFakeServices } from '../../dev/fakeServices';
 import { parseScenario, type Scenario, setScenario } from '../../dev/scenario';
@@ -59,11 +60,10 @@ export async function renderApp({
   toast.dismiss();
   jest.mocked(Linking.getInitialURL).mockResolvedValue(`keepsack:/${path}`);
   jest.mocked(AppState.addEventListener).mockClear();
-  if (progress)
-    storage.values.set(
-      'player/progress',
-      JSON.stringify({ version: 1, value: createProgress(progress) }),
-    );
+  if (progress) {
+    const [[key, json]] = encodePlayerEntries({ progress: createProgress(progress) });
+    storage.values.set(key, json);
+  }
 
   render(<App services={{ ...createFakeServices(storage), ...services }} />);
   await settleApp();

@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import type { SkillBuild } from '@/types/skill';
 
 import { createMemoryStorage } from './memoryStorage';
+import { encodePlayerEntries } from './playerEntries';
 import { pressElement, settleApp } from './renderApp';
 
 /** Returns a storage that holds `draft`, and `savedBuilds` by name. */
@@ -16,9 +17,7 @@ export function createSkillStorage(
     createdAt: '2026-11-01T12:00:00Z',
     content,
   }));
-  return createMemoryStorage([
-    ['player/skillBuilds', JSON.stringify({ version: 1, value: { builds, draft } })],
-  ]);
+  return createMemoryStorage(encodePlayerEntries({ skillBuilds: { builds, draft } }));
 }
 
 export function getSkillButton(name: string) {

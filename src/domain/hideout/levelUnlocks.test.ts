@@ -12,7 +12,9 @@ it.each([
 ])('assigns %s to its level', (_, fields, expectedLevel, kind) => {
   const item = createItem('item', fields);
 
-  expect([...groupUnlocksByLevel(buildItemIndex([item]), 'bench')]).toEqual([[expectedLevel, [{ item, kind }]]]);
+  expect([...groupUnlocksByLevel(buildItemIndex([item]), 'bench')]).toEqual([
+    [expectedLevel, [{ item, kind }]],
+  ]);
 });
 
 it('ignores the items of other stations', () => {

@@ -1,10 +1,8 @@
-import union from 'lodash/union';
-
 import type { Ingredient, Item, ItemReference } from '@/types/item';
-import { appendToList, indexById } from '@/utils/collections';
+import { appendToList } from '@/utils/collections';
 
 import { computeIngredientValue } from './ingredients';
-import { selectValueLabel, type ValueLabel } from '../keep/valueLabel';
+import { appendValueRow, createValueTable, type ValueTable } from '../keep/valueTable';
 
 /** `tier` joins a weapon to its next tier; `upgrade` joins a material to the tier that it pays for. */
 export type ItemLinkKind =
@@ -20,97 +18,133 @@ export type ItemLink = {
   quantity: number;
 };
 
+type Lookup<T> = { get(itemId: string): T | undefined };
+
 /** Lookup tables that depend only on the items dataset. */
 export type ItemIndex = {
   items: readonly Item[];
   itemsById: ReadonlyMap<string, Item>;
-  /** The index of each item in `items`. */
-  itemIndexesById: ReadonlyMap<string, number>;
+  itemsByLowerCaseName: ReadonlyMap<string, Item>;
   /** The items that each hideout station crafts or researches. */
   itemsByStationId: ReadonlyMap<string, Item[]>;
-  itemsByLowerCaseName: ReadonlyMap<string, Item>;
-  linksByInputId: ReadonlyMap<string, ItemLink[]>;
-  linksByOutputId: ReadonlyMap<string, ItemLink[]>;
+  /** The index of each item in `items`. */
+  itemIndexesById: Lookup<number>;
+  linksByInputId: Lookup<ItemLink[]>;
+  linksByOutputId: Lookup<ItemLink[]>;
   /** Absent for an item with no recycle yield. */
-  recycleValuesById: ReadonlyMap<string, number>;
-  /** The value label of each of `items`. */
-  valueLabels: readonly ValueLabel[];
+  recycleValuesById: Lookup<number>;
+  valueTable: ValueTable;
 };
 
-function indexLinks(
-  items: readonly Item[],
-  itemsById: ReadonlyMap<string, Item>,
-): Pick<ItemIndex, 'linksByInputId' | 'linksByOutputId'> {
-  const linksByInputId = new Map<string, ItemLink[]>();
-  const linksByOutputId = new Map<string, ItemLink[]>();
+/** One map of these entries serves every `Lookup`, which is faster to build than a map for each. */
+type ItemEntry = {
+  item: Item;
+  index: number;
+  linksAsInput: ItemLink[];
+  linksAsOutput: ItemLink[];
+  recycleValue: number | undefined;
+};
 
-  function addLink(
-    kind: ItemLinkKind,
-    input: Item | undefined,
-    output: Item | undefined,
-    quantity: number,
-  ): void {
-    if (!input || !output) return;
-    const link = { kind, input, output, quantity };
-    appendToList(linksByInputId, input.id, link);
-    appendToList(linksByOutputId, output.id, link);
-  }
-
-  function addCostLinks(kind: ItemLinkKind, cost: Ingredient[], output: Item | undefined): void {
-    cost.forEach(({ itemId, quantity }) => addLink(kind, itemsById.get(itemId), output, quantity));
-  }
-
-  function addYieldLinks(kind: 'recycle' | 'salvage', input: Item): void {
-    input[kind].forEach(({ itemId, quantity }) =>
-      addLink(kind, input, itemsById.get(itemId), quantity),
-    );
-  }
-
-  for (const item of items) {
-    if (item.recipe) addCostLinks('craft', item.recipe.ingredients, item);
-    if (item.research) addCostLinks('research', item.research.cost, item);
-    addCostLinks('repair', item.repair, item);
-    for (const { toItemId, cost } of item.upgrades) {
-      const nextTier = itemsById.get(toItemId);
-      addLink('tier', item, nextTier, 1);
-      addCostLinks('upgrade', cost, nextTier);
-    }
-    addYieldLinks('recycle', item);
-    addYieldLinks('salvage', item);
-  }
-  return { linksByInputId, linksByOutputId };
+function addLink(
+  kind: ItemLinkKind,
+  input: ItemEntry | undefined,
+  output: ItemEntry | undefined,
+  quantity: number,
+): void {
+  if (!input || !output) return;
+  const link = { kind, input: input.item, output: output.item, quantity };
+  input.linksAsInput.push(link);
+  output.linksAsOutput.push(link);
 }
 
-function listStationIds({ recipe, research }: Item): string[] {
-  const stationIds = recipe?.stationIds ?? [];
-  return research ? union(stationIds, [research.stationId]) : stationIds;
+// The loops below count instead of using an iterator or a closure, which is faster without a JIT.
+
+function addCostLinks(
+  kind: ItemLinkKind,
+  cost: Ingredient[],
+  output: ItemEntry | undefined,
+  entriesById: Lookup<ItemEntry>,
+): void {
+  for (let index = 0; index < cost.length; index++) {
+    const { itemId, quantity } = cost[index]!;
+    addLink(kind, entriesById.get(itemId), output, quantity);
+  }
+}
+
+function addYieldLinks(
+  kind: ItemLinkKind,
+  yields: Ingredient[],
+  input: ItemEntry,
+  entriesById: Lookup<ItemEntry>,
+): void {
+  for (let index = 0; index < yields.length; index++) {
+    const { itemId, quantity } = yields[index]!;
+    addLink(kind, input, entriesById.get(itemId), quantity);
+  }
+}
+
+function addItemLinks(entry: ItemEntry, entriesById: Lookup<ItemEntry>): void {
+  const { recipe, research, repair, upgrades, recycle, salvage } = entry.item;
+  if (recipe) addCostLinks('craft', recipe.ingredients, entry, entriesById);
+  if (research) addCostLinks('research', research.cost, entry, entriesById);
+  addCostLinks('repair', repair, entry, entriesById);
+  for (let index = 0; index < upgrades.length; index++) {
+    const { toItemId, cost } = upgrades[index]!;
+    const nextTier = entriesById.get(toItemId);
+    addLink('tier', entry, nextTier, 1);
+    addCostLinks('upgrade', cost, nextTier, entriesById);
+  }
+  addYieldLinks('recycle', recycle, entry, entriesById);
+  addYieldLinks('salvage', salvage, entry, entriesById);
+}
+
+function addStationItem(itemsByStationId: Map<string, Item[]>, item: Item): void {
+  const { recipe, research } = item;
+  recipe?.stationIds.forEach((stationId) => appendToList(itemsByStationId, stationId, item));
+  if (research && !recipe?.stationIds.includes(research.stationId)) {
+    appendToList(itemsByStationId, research.stationId, item);
+  }
 }
 
 export function buildItemIndex(items: readonly Item[]): ItemIndex {
-  const itemsById = indexById(items);
-  const itemIndexesById = new Map<string, number>();
-  const itemsByStationId = new Map<string, Item[]>();
+  const entriesById = new Map<string, ItemEntry>();
+  const itemsById = new Map<string, Item>();
   const itemsByLowerCaseName = new Map<string, Item>();
-  const recycleValuesById = new Map<string, number>();
-  const valueLabels: ValueLabel[] = [];
+  const itemsByStationId = new Map<string, Item[]>();
+  const valueTable = createValueTable();
 
-  items.forEach((item, index) => {
-    itemIndexesById.set(item.id, index);
-    for (const stationId of listStationIds(item)) appendToList(itemsByStationId, stationId, item);
-    itemsByLowerCaseName.set(item.name.en.toLowerCase(), item);
-    const recycleValue = computeIngredientValue(item.recycle, itemsById);
-    if (item.recycle.length > 0) recycleValuesById.set(item.id, recycleValue);
-    valueLabels.push(selectValueLabel(item.sellValue, recycleValue));
+  const entries = items.map((item, index) => {
+    const entry: ItemEntry = {
+      item,
+      index,
+      linksAsInput: [],
+      linksAsOutput: [],
+      recycleValue: undefined,
+    };
+    entriesById.set(item.id, entry);
+    itemsById.set(item.id, item);
+    return entry;
   });
+  for (const entry of entries) {
+    const { item } = entry;
+    itemsByLowerCaseName.set(item.name.en.toLowerCase(), item);
+    addStationItem(itemsByStationId, item);
+    addItemLinks(entry, entriesById);
+    if (item.recycle.length > 0)
+      entry.recycleValue = computeIngredientValue(item.recycle, itemsById);
+    appendValueRow(valueTable, item, entry.recycleValue);
+  }
+
   return {
     items,
     itemsById,
-    itemIndexesById,
-    itemsByStationId,
     itemsByLowerCaseName,
-    recycleValuesById,
-    valueLabels,
-    ...indexLinks(items, itemsById),
+    itemsByStationId,
+    itemIndexesById: { get: (itemId) => entriesById.get(itemId)?.index },
+    linksByInputId: { get: (itemId) => entriesById.get(itemId)?.linksAsInput },
+    linksByOutputId: { get: (itemId) => entriesById.get(itemId)?.linksAsOutput },
+    recycleValuesById: { get: (itemId) => entriesById.get(itemId)?.recycleValue },
+    valueTable,
   };
 }
 

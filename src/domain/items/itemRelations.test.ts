@@ -36,12 +36,18 @@ describe('listItemUses', () => {
     const items = [createItem('gear', { recipe: createRecipe({ metal: 2 }) })];
     const progress = { goals: [{ kind: 'craft', refId: 'gear', quantity: 3 }] };
 
-    expect(listMetalUses({ items, progress })).toMatchObject([{ kind: 'requirement', quantity: 6 }]);
+    expect(listMetalUses({ items, progress })).toMatchObject([
+      { kind: 'requirement', quantity: 6 },
+    ]);
   });
 
   it('lists an upgrade once when two tiers lead to it', () => {
     const upgrades = [{ toItemId: 'gun_both', cost: METAL_COST }];
-    const items = [createItem('gun_drum', { upgrades }), createItem('gun_scope', { upgrades }), createItem('gun_both')];
+    const items = [
+      createItem('gun_drum', { upgrades }),
+      createItem('gun_scope', { upgrades }),
+      createItem('gun_both'),
+    ];
 
     expect(listMetalUses({ items })).toMatchObject([{ otherItem: { id: 'gun_both' } }]);
   });

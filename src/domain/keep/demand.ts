@@ -13,7 +13,8 @@ export function computeDemand(requirements: readonly Requirement[]): Demand {
       if (itemDemand) {
         itemDemand.requiredQuantity += quantity;
         // A cost can name an item twice.
-        if (itemDemand.requirements.at(-1) !== requirement) itemDemand.requirements.push(requirement);
+        if (itemDemand.requirements.at(-1) !== requirement)
+          itemDemand.requirements.push(requirement);
       } else {
         demand.set(itemId, { requiredQuantity: quantity, requirements: [requirement] });
       }

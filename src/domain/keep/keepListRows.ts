@@ -4,7 +4,7 @@ import union from 'lodash/union';
 import type { Item } from '@/types/item';
 
 import type { KeepContext } from './keepContext';
-import type { ScrapAdvice } from './scrapAdvice';
+import { buildScrapAdvice, type ScrapAdvice } from './scrapAdvice';
 import { getInventoryQuantity } from '../progress';
 
 export const ADVICE_PREVIEW_COUNT = 3;
@@ -46,17 +46,20 @@ export function buildValueRows(items: readonly Item[]): KeepListRow[] {
 /** Returns the advice section, if there is any advice, followed by the rows of `scrapItems`. */
 export function buildScrapRows(
   scrapItems: readonly Item[],
-  advice: ScrapAdvice[],
+  advisedItems: readonly Item[],
   isAdviceExpanded: boolean,
+  context: KeepContext,
 ): KeepListRow[] {
-  if (advice.length === 0) return buildValueRows(scrapItems);
-  const visibleAdvice = isAdviceExpanded ? advice : advice.slice(0, ADVICE_PREVIEW_COUNT);
+  if (advisedItems.length === 0) return buildValueRows(scrapItems);
+  const visibleItems = isAdviceExpanded
+    ? advisedItems
+    : advisedItems.slice(0, ADVICE_PREVIEW_COUNT);
   const rows: KeepListRow[] = [
-    { key: 'header:advice', kind: 'adviceHeader', adviceCount: advice.length },
-    ...visibleAdvice.map((entry): KeepListRow => ({
-      key: entry.item.id,
+    { key: 'header:advice', kind: 'adviceHeader', adviceCount: advisedItems.length },
+    ...visibleItems.map((item): KeepListRow => ({
+      key: item.id,
       kind: 'advice',
-      advice: entry,
+      advice: buildScrapAdvice(item, context),
     })),
   ];
   if (scrapItems.length === 0) return rows;

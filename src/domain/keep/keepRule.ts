@@ -20,7 +20,10 @@ export type KeepDecision = {
   recycleValue: number | undefined;
 };
 
-export function getRemainingDemand(itemId: string, { progress, scopedDemand }: KeepContext): number {
+export function getRemainingDemand(
+  itemId: string,
+  { progress, scopedDemand }: KeepContext,
+): number {
   const demand = scopedDemand.get(itemId);
   return demand ? Math.max(0, demand.requiredQuantity - (progress.inventory[itemId] ?? 0)) : 0;
 }
@@ -56,9 +59,13 @@ export function decideKeepLabel(item: Item, context: KeepContext): KeepDecision 
 /** Returns the label of each of `catalog.items`. The rule runs only where it can change the value label. */
 function listLabels(context: KeepContext): (KeepLabel | undefined)[] {
   const { catalog, progress, scopedDemand } = context;
-  const labels: (KeepLabel | undefined)[] = catalog.valueLabels.slice();
+  const labels: (KeepLabel | undefined)[] = catalog.valueTable.valueLabels.slice();
   if (!catalog.isDemandKnown) labels.fill(undefined);
-  const itemIds = [...Object.keys(progress.overrides), ...scopedDemand.keys(), ...catalog.undecidableItemIds];
+  const itemIds = [
+    ...Object.keys(progress.overrides),
+    ...scopedDemand.keys(),
+    ...catalog.undecidableItemIds,
+  ];
   for (const itemId of itemIds) {
     const index = catalog.itemIndexesById.get(itemId);
     if (index !== undefined) labels[index] = selectLabel(catalog.items[index]!, context);

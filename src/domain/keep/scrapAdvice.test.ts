@@ -1,6 +1,5 @@
 import { buildKeepContext } from './keepContext';
-import { groupItemsByLabel } from './keepRule';
-import { listScrapAdvice } from './scrapAdvice';
+import { buildScrapAdvice, rankScrapCandidates } from './scrapAdvice';
 import {
   createCatalog,
   createIngredients,
@@ -18,17 +17,18 @@ function createSource(id: string, metalYield: number, fields = {}) {
 }
 
 /** The tracked level needs 5 metal; the untracked level above it needs the toaster. */
-function listAdvice(sources, progress = {}) {
+function listAdvice(sources, progress = {}, gaps = []) {
   const catalog = createCatalog({
     items: [createItem('metal', { sellValue: 10 }), ...sources],
     stations: [createStation('bench', [{ metal: 5 }, { toaster: 1 }])],
+    gaps,
   });
   const goals = [{ kind: 'hideout', refId: 'bench', targetLevel: 1 }];
   const context = buildKeepContext(
     catalog,
     createProgress({ demandScope: 'tracked', goals, ...progress }),
   );
-  return listScrapAdvice(groupItemsByLabel(context).sell, context);
+  return rankScrapCandidates(context).map((item) => buildScrapAdvice(item, context));
 }
 
 it('ranks the larger yield first', () => {
@@ -58,4 +58,23 @@ it('omits an item that an untracked goal needs', () => {
 
 it('gives no advice once the shortfall is covered', () => {
   expect(listAdvice([createSource('pipe', 4)], { inventory: { metal: 5 } })).toEqual([]);
+});
+
+it('omits an item with an override', () => {
+  const overrides = { pipe: { label: 'sell', updatedAt: '' } };
+
+  expect(listAdvice([createSource('pipe', 4)], { overrides })).toEqual([]);
+});
+
+it('omits an item that is labelled Scrap', () => {
+  expect(listAdvice([createSource('pipe', 4, { sellValue: 1 })])).toEqual([]);
+});
+
+it.each([
+  ['that item', ['pipe']],
+  ['any item', undefined],
+])('omits an item while an invalid record may need %s', (_, affectedItemIds) => {
+  const gaps = [{ isIncomplete: true, affectedItemIds }];
+
+  expect(listAdvice([createSource('pipe', 4)], {}, gaps)).toEqual([]);
 });

@@ -1,73 +1,85 @@
-import sumBy from 'lodash/sumBy';
+import sortBy from 'lodash/sortBy';
 
 import type { Item } from '@/types/item';
 import { bucketSortBy } from '@/utils/collections';
 
 import type { KeepContext } from './keepContext';
 import { getRemainingDemand } from './keepRule';
-import { isGear } from '../items/itemCategories';
 
 export type CoveredShortfall = { material: Item; coveredQuantity: number; remainingDemand: number };
 
-/** `coveredShortfalls` is not empty and is sorted by descending value. */
-export type ScrapAdvice = { item: Item; coveredShortfalls: CoveredShortfall[]; score: number };
+/** `coveredShortfalls` is sorted by descending value. */
+export type ScrapAdvice = { item: Item; coveredShortfalls: CoveredShortfall[] };
 
-type NeededMaterial = Pick<CoveredShortfall, 'material' | 'remainingDemand'>;
-
-function getCoveredValue({ material, coveredQuantity }: CoveredShortfall): number {
-  return coveredQuantity * (material.sellValue ?? 0);
-}
-
-function indexNeededMaterials(context: KeepContext): Map<string, NeededMaterial> {
-  const materialsById = new Map<string, NeededMaterial>();
-  for (const itemId of context.scopedDemand.keys()) {
+/** Returns `item` with the shortfalls that recycling it would reduce. */
+export function buildScrapAdvice(item: Item, context: KeepContext): ScrapAdvice {
+  const shortfalls = item.recycle.flatMap(({ itemId, quantity }) => {
     const material = context.catalog.itemsById.get(itemId);
     const remainingDemand = getRemainingDemand(itemId, context);
-    if (material && remainingDemand > 0) materialsById.set(itemId, { material, remainingDemand });
+    if (!material || remainingDemand === 0) return [];
+    return { material, coveredQuantity: Math.min(quantity, remainingDemand), remainingDemand };
+  });
+  const coveredShortfalls = sortBy(
+    shortfalls,
+    ({ material, coveredQuantity }) => -coveredQuantity * (material.sellValue ?? 0),
+  );
+  return { item, coveredShortfalls };
+}
+
+/** Returns, for each of `catalog.items`, the value of the needed materials that it yields, if any. */
+function computeCoveredValues(context: KeepContext): (number | undefined)[] {
+  const { items, itemsById, valueTable } = context.catalog;
+  const coveredValues = new Array<number | undefined>(items.length).fill(undefined);
+  for (const materialId of context.scopedDemand.keys()) {
+    const material = itemsById.get(materialId);
+    const sources = valueTable.sourcesByMaterialId.get(materialId);
+    const remainingDemand = getRemainingDemand(materialId, context);
+    if (!material || !sources || remainingDemand === 0) continue;
+    const { sellValue = 0 } = material;
+    sources.itemIndexes.forEach((itemIndex, sourceIndex) => {
+      const coveredQuantity = Math.min(sources.quantities[sourceIndex]!, remainingDemand);
+      coveredValues[itemIndex] = (coveredValues[itemIndex] ?? 0) + coveredQuantity * sellValue;
+    });
   }
-  return materialsById;
+  return coveredValues;
 }
 
-function listCoveredShortfalls(
-  item: Item,
-  neededMaterialsById: ReadonlyMap<string, NeededMaterial>,
-): CoveredShortfall[] {
-  const shortfalls: CoveredShortfall[] = [];
-  for (const { itemId, quantity } of item.recycle) {
-    const neededMaterial = neededMaterialsById.get(itemId);
-    if (!neededMaterial) continue;
-    const { material, remainingDemand } = neededMaterial;
-    shortfalls.push({ material, coveredQuantity: Math.min(quantity, remainingDemand), remainingDemand });
-  }
-  return shortfalls.sort((left, right) => getCoveredValue(right) - getCoveredValue(left));
-}
-
-/** Returns the value of the needed materials gained, minus the coins lost by recycling the item. */
-function scoreAdvice(item: Item, coveredShortfalls: CoveredShortfall[], { catalog }: KeepContext): number {
-  const lostValue = (item.sellValue ?? 0) - (catalog.recycleValuesById.get(item.id) ?? 0);
-  return sumBy(coveredShortfalls, getCoveredValue) - lostValue;
-}
-
-function sortByScore(advice: ScrapAdvice[]): ScrapAdvice[] {
-  return bucketSortBy(advice, ({ score }) => -score);
+function collectExcludedIndexes({
+  catalog,
+  progress,
+  totalDemand,
+}: KeepContext): Set<number | undefined> {
+  const itemIds = [
+    ...totalDemand.keys(),
+    ...Object.keys(progress.overrides),
+    ...catalog.undecidableItemIds,
+  ];
+  return new Set(itemIds.map((itemId) => catalog.itemIndexesById.get(itemId)));
 }
 
 /**
- * Returns those of `sellItems` that no unfinished goal needs and whose yield covers a shortfall,
- * by descending score, with gear last. The advice changes no label and skips overridden items.
+ * Returns the Sell items that have no override, that no unfinished goal needs, and whose yield covers
+ * a shortfall. They are ranked by the covered value minus the coins lost by recycling, with gear last.
  */
-export function listScrapAdvice(sellItems: readonly Item[], context: KeepContext): ScrapAdvice[] {
-  const { totalDemand, progress } = context;
-  const neededMaterialsById = indexNeededMaterials(context);
-  const gearAdvice: ScrapAdvice[] = [];
-  const otherAdvice: ScrapAdvice[] = [];
-  // One pass, so that each item is read from memory once.
-  for (const item of sellItems) {
-    const coveredShortfalls = listCoveredShortfalls(item, neededMaterialsById);
-    if (coveredShortfalls.length === 0) continue;
-    if (totalDemand.has(item.id) || progress.overrides[item.id]) continue;
-    const score = scoreAdvice(item, coveredShortfalls, context);
-    (isGear(item) ? gearAdvice : otherAdvice).push({ item, coveredShortfalls, score });
-  }
-  return [...sortByScore(otherAdvice), ...sortByScore(gearAdvice)];
+export function rankScrapCandidates(context: KeepContext): Item[] {
+  const { items, valueTable, isDemandKnown } = context.catalog;
+  if (!isDemandKnown) return [];
+  const { valueLabels, recycleLosses, gearFlags } = valueTable;
+  const coveredValues = computeCoveredValues(context);
+  const excludedIndexes = collectExcludedIndexes(context);
+
+  const gearIndexes: number[] = [];
+  const otherIndexes: number[] = [];
+  coveredValues.forEach((coveredValue, index) => {
+    if (coveredValue === undefined || valueLabels[index] !== 'sell' || excludedIndexes.has(index))
+      return;
+    if (gearFlags[index]) gearIndexes.push(index);
+    else otherIndexes.push(index);
+  });
+
+  const getNetLoss = (index: number): number => recycleLosses[index]! - coveredValues[index]!;
+  const rankedIndexes = bucketSortBy(otherIndexes, getNetLoss).concat(
+    bucketSortBy(gearIndexes, getNetLoss),
+  );
+  return rankedIndexes.map((index) => items[index]!);
 }

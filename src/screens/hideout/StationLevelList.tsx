@@ -15,7 +15,10 @@ type StationLevelListProps = { station: HideoutStation; plan: StationPlan };
 export function StationLevelList({ station, plan }: StationLevelListProps): ReactNode {
   const { localizeText } = useLocale();
   const catalog = useCatalog();
-  const unlocksByLevel = useMemo(() => groupUnlocksByLevel(catalog, station.id), [catalog, station.id]);
+  const unlocksByLevel = useMemo(
+    () => groupUnlocksByLevel(catalog, station.id),
+    [catalog, station.id],
+  );
 
   if (station.levels.length === 0) {
     return (

@@ -8,7 +8,7 @@ import {
   buildValueRows,
   type KeepListRow,
 } from '@/domain/keep/keepListRows';
-import { listScrapAdvice } from '@/domain/keep/scrapAdvice';
+import { rankScrapCandidates } from '@/domain/keep/scrapAdvice';
 import { useItemSearch } from '@/hooks/useItemSearch';
 import { useDeferredKeepContext, useItemsByLabel } from '@/hooks/useKeepDecisions';
 import type { Item } from '@/types/item';
@@ -41,11 +41,12 @@ export function useKeepListRows(
       ...(query === '' ? buildRemovedRows(context) : []),
     ];
   }
-  const sellItems = filterMatches(new Set(itemsByLabel.sell));
-  if (label === 'sell') return buildValueRows(sellItems);
+  if (label === 'sell') return buildValueRows(filterMatches(new Set(itemsByLabel.sell)));
+  const matchSet = new Set(matches);
   return buildScrapRows(
     filterMatches(new Set(itemsByLabel.scrap)),
-    listScrapAdvice(sellItems, context),
+    rankScrapCandidates(context).filter((item) => matchSet.has(item)),
     isAdviceExpanded,
+    context,
   );
 }

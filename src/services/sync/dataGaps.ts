@@ -51,10 +51,16 @@ export function findQuestGap(fetched: FetchedDataset<Quest>, mergedQuests: Quest
   return findDemandGap(fetched, mergedQuests, ({ requiredItems }) => requiredItems);
 }
 
-export function findStationGap(fetched: FetchedDataset<HideoutStation>, mergedStations: HideoutStation[]): DataGap {
+export function findStationGap(
+  fetched: FetchedDataset<HideoutStation>,
+  mergedStations: HideoutStation[],
+): DataGap {
   return findDemandGap(fetched, mergedStations, ({ levels }) => levels.flatMap(({ cost }) => cost));
 }
 
-export function findProjectGap(fetched: FetchedDataset<Project>, mergedProjects: Project[]): DataGap {
+export function findProjectGap(
+  fetched: FetchedDataset<Project>,
+  mergedProjects: Project[],
+): DataGap {
   return findDemandGap(fetched, mergedProjects, ({ phases }) => phases.flatMap(({ cost }) => cost));
 }

@@ -8,11 +8,7 @@ import type { IdentifiedRecord } from '@/types/record';
 import type { SourceFailure } from '../gameData/sourceError';
 import type { Services } from '../services';
 import { deleteOrphanedChunks, readCachedDataset, writeCachedDataset } from './datasetCache';
-import {
-  type DatasetDefinition,
-  type DatasetSnapshot,
-  LAUNCH_DATASETS,
-} from './datasets';
+import { type DatasetDefinition, type DatasetSnapshot, LAUNCH_DATASETS } from './datasets';
 import { mergeCachedRecords } from './mergeCachedRecords';
 import { getDatasetFailure } from './syncMeta';
 

@@ -23,9 +23,16 @@ it.each([
   [
     'an override',
     progressPersistence,
-    () => updateProgress((progress) => setKeepOverride(progress, 'rope', { label: 'keep', updatedAt: '' })),
+    () =>
+      updateProgress((progress) =>
+        setKeepOverride(progress, 'rope', { label: 'keep', updatedAt: '' }),
+      ),
   ],
-  ['a note', notePersistence, () => saveNote('note', { title: 'Knots', body: '', linkType: 'item', linkId: 'rope' })],
+  [
+    'a note',
+    notePersistence,
+    () => saveNote('note', { title: 'Knots', body: '', linkType: 'item', linkId: 'rope' }),
+  ],
 ])('saves the name of an id that %s adds', (_, persistence, addReference) => {
   const unsubscribe = trackReferenceNames(persistence, INDEXES);
 
@@ -38,7 +45,9 @@ it.each([
 it('visits only the changed entry of the inventory', () => {
   const visitor = jest.fn((_kind, id: string) => id);
   addToInventory('wire');
-  const unsubscribe = progressPersistence.subscribeReferences((visitReferences) => visitReferences(visitor));
+  const unsubscribe = progressPersistence.subscribeReferences((visitReferences) =>
+    visitReferences(visitor),
+  );
 
   addToInventory('rope');
   unsubscribe();

@@ -96,5 +96,9 @@ function mapProject(wireProject: z.infer<typeof wireProjectSchema>): Project {
 export async function fetchProjects(client: JsonClient): Promise<FetchedDataset<Project>> {
   const body = await client.getJson(`${API_URL}/projects`);
   const { projects } = parseEnvelope('projects', body, envelopeSchema);
-  return parseDemandRecords('projects', projects, { schema: wireProjectSchema, mapRecord: mapProject, requiredItemIdsSchema });
+  return parseDemandRecords('projects', projects, {
+    schema: wireProjectSchema,
+    mapRecord: mapProject,
+    requiredItemIdsSchema,
+  });
 }

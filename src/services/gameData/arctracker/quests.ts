@@ -36,7 +36,9 @@ const wireQuestSchema = z.object({
 const requiredItemIdsSchema = z.union([
   z.object({ requiredItemIds: ingredientIdsSchema }).transform((quest) => quest.requiredItemIds),
   // Most quests have no list. That means "no items" only if the record is more than a stub.
-  z.object({ requiredItemIds: z.null().optional(), objectives: z.array(z.unknown()) }).transform(() => []),
+  z
+    .object({ requiredItemIds: z.null().optional(), objectives: z.array(z.unknown()) })
+    .transform(() => []),
 ]);
 
 function mapQuest(wireQuest: z.infer<typeof wireQuestSchema>): Quest {
@@ -59,5 +61,9 @@ function mapQuest(wireQuest: z.infer<typeof wireQuestSchema>): Quest {
 export async function fetchQuests(client: JsonClient): Promise<FetchedDataset<Quest>> {
   const body = await client.getJson(`${API_URL}/quests`);
   const { quests } = parseEnvelope('quests', body, envelopeSchema);
-  return parseDemandRecords('quests', quests, { schema: wireQuestSchema, mapRecord: mapQuest, requiredItemIdsSchema });
+  return parseDemandRecords('quests', quests, {
+    schema: wireQuestSchema,
+    mapRecord: mapQuest,
+    requiredItemIdsSchema,
+  });
 }

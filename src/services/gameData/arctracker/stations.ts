@@ -73,5 +73,9 @@ function mapStation({ id, name, levels }: z.infer<typeof wireStationSchema>): Hi
 export async function fetchStations(client: JsonClient): Promise<FetchedDataset<HideoutStation>> {
   const body = await client.getJson(`${API_URL}/hideout`);
   const { hideoutModules } = parseEnvelope('stations', body, envelopeSchema);
-  return parseDemandRecords('stations', hideoutModules, { schema: wireStationSchema, mapRecord: mapStation, requiredItemIdsSchema });
+  return parseDemandRecords('stations', hideoutModules, {
+    schema: wireStationSchema,
+    mapRecord: mapStation,
+    requiredItemIdsSchema,
+  });
 }
