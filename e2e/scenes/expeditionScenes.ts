@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 
 import type { Expedition } from '@/types/expedition';
 
-import { createCollectionValues, createExpedition } from '../../tests/support/journal';
+import { createCollectionValues, createExpedition } from '../../tests/support/playerRecords';
 import type { ListScenes, Scene } from '../support/scene';
 import { tapButton } from '../support/tapButton';
 

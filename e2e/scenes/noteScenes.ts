@@ -1,4 +1,4 @@
-import { createCollectionValues, createNote } from '../../tests/support/journal';
+import { createCollectionValues, createNote } from '../../tests/support/playerRecords';
 import type { DataSource } from '../support/fixtures';
 import type { ListScenes, Scene } from '../support/scene';
 import { tapButton } from '../support/tapButton';

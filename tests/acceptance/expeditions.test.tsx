@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { readCollection } from '../support/journal';
+import { readCollection } from '../support/playerRecords';
 import { pressRole, renderApp } from '../support/renderApp';
 
 it('check 9: blocks saving an expedition with a future date', async () => {

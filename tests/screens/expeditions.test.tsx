@@ -9,7 +9,7 @@ import {
   createExpedition,
   createSeededStorage,
   readCollection,
-} from '../support/journal';
+} from '../support/playerRecords';
 import { pressElement, pressRole, renderApp, resumeAppAfter, typeText } from '../support/renderApp';
 
 const REMOVED_MAP_NAMES = { 'map:old_harbor': { englishName: 'Old Harbor', homonymIds: [] } };

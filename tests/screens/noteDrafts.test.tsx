@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createNote, createSeededStorage, readCollection } from '../support/journal';
+import { createNote, createSeededStorage, readCollection } from '../support/playerRecords';
 import { pressRole, renderApp, typeText } from '../support/renderApp';
 
 const BODY = 'Light shield, two smokes';

@@ -8,7 +8,7 @@ import {
   createNote,
   createSeededStorage,
   readCollection,
-} from '../support/journal';
+} from '../support/playerRecords';
 import { pressElement, pressRole, renderApp, typeText } from '../support/renderApp';
 
 const REMOVED_ITEM_NAMES = { 'item:old_lantern': { englishName: 'Old Lantern', homonymIds: [] } };

@@ -4,8 +4,8 @@ import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/constants/time';
 import { SourceError } from '@/services/gameData/sourceError';
 
 import { fakeGameData } from '../../dev/fakeGameData';
-import { createSeededStorage } from '../support/journal';
 import { openLink } from '../support/openLink';
+import { createSeededStorage } from '../support/playerRecords';
 import {
   advanceTime,
   pressElement,

@@ -8,7 +8,7 @@ import {
   parseFormValues,
 } from './expeditionForm';
 import { expeditionSchema } from './expeditionRules';
-import { createExpedition } from '../../../tests/support/journal';
+import { createExpedition } from '../../../tests/support/playerRecords';
 
 // A date-time without an offset is local time.
 const NOW_MS = Date.parse('2026-11-03T12:00');

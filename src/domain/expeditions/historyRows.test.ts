@@ -1,5 +1,5 @@
 import { buildHistoryRows } from './historyRows';
-import { createExpedition } from '../../../tests/support/journal';
+import { createExpedition } from '../../../tests/support/playerRecords';
 
 const EXPEDITIONS = ['2026-11-01T00:00', '2026-11-02T00:00', '2026-11-01T23:59'].map((localTime) =>
   createExpedition({ id: localTime, date: new Date(localTime).toISOString() }),

@@ -1,7 +1,7 @@
 import type { Expedition } from '@/types/expedition';
 
 import { summarizeWeek } from './weekSummary';
-import { createExpedition } from '../../../tests/support/journal';
+import { createExpedition } from '../../../tests/support/playerRecords';
 
 const NOW_MS = Date.parse('2026-11-05T12:00');
 

@@ -1,5 +1,5 @@
 import { listLatestRevisions, mapNoteReferences, parseNoteLink } from './noteContent';
-import { createNote } from '../../../tests/support/journal';
+import { createNote } from '../../../tests/support/playerRecords';
 
 it.each([{ linkType: 'constructor', linkId: 'docks' }, { linkType: 'map' }, { linkId: 'docks' }])(
   'parses no link from %j',

@@ -1,5 +1,5 @@
 import { noteDraftSchema, noteSchema, validateTitle } from './noteRules';
-import { createNote } from '../../../tests/support/journal';
+import { createNote } from '../../../tests/support/playerRecords';
 
 it.each([
   ['no characters', '', 'empty'],

@@ -1,7 +1,7 @@
 import times from 'lodash/times';
 
 import { cacheNoteBodies, searchNotes } from './noteSearch';
-import { createNote } from '../../../tests/support/journal';
+import { createNote } from '../../../tests/support/playerRecords';
 import { buildSearchIndex } from '../search/searchIndex';
 
 const NOTES = [
