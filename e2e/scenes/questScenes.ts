@@ -83,7 +83,7 @@ export const listQuestScenes: ListScenes = (dataSource) => {
     {
       name: 'quest-mentions',
       path: `/quests/${activeId}`,
-      prepare: (page, t) => scrollToHeading(page, t('common.showOnMap')),
+      prepare: (page, t) => scrollToHeading(page, t('quests.mentions')),
     },
     { name: 'quest-choice', path: `/quests/${choiceId}`, prepare: activateQuest },
     { name: 'quest-available', path: `/quests/${firstId}` },

@@ -80,9 +80,9 @@ export function QuestDetailScreen({ route }: StackScreenProps<'QuestDetail'>): R
         {status === 'locked' && <BlockingQuestsCard quest={quest} />}
         <ObjectivesSection quest={quest} status={status} />
         <RequiredItemsSection quest={quest} status={status} />
-        <MapLinks mapIds={quest.mapIds} focus={{ questId }} />
-        <MentionsSection quest={quest} />
         <RewardsSection quest={quest} />
+        <MentionsSection quest={quest} />
+        <MapLinks mapIds={quest.mapIds} focus={{ questId }} />
         <QuestChainSection quest={quest} />
         {status === 'active' && <ResetQuestButton quest={quest} />}
       </ScreenScrollView>
