@@ -18,6 +18,17 @@ const SPRING_CONFIG = { mass: 1, stiffness: 210, damping: 22 };
 /** Added to a node's width, so that a line wider than its measurement does not wrap again. */
 const WIDTH_TOLERANCE = 8;
 
+/** The share of its move that a tapped node covers in the first frame. */
+const FIRST_FRAME_PROGRESS = 0.15;
+
+/** A cubic ease-out. A standard one starts at 0, so the frame after the tap would show no motion. */
+function easeOutFromFirstFrame(time: number): number {
+  'worklet';
+  return 1 - (1 - FIRST_FRAME_PROGRESS) * (1 - Math.max(0, time)) ** 3;
+}
+
+const TAP_TIMING_CONFIG = { ...TIMING_CONFIG, easing: easeOutFromFirstFrame };
+
 type AnimatedNodeProps = {
   positionedNode: PositionedNode;
   origin: Point;
@@ -57,7 +68,7 @@ export const AnimatedNode = memo(function AnimatedNode({
   function handlePress(): void {
     // The move starts before the next layout exists, which then corrects its target.
     if (node.kind === 'item')
-      tile.set(withTiming({ ...origin, size: getTileSize(0) }, TIMING_CONFIG));
+      tile.set(withTiming({ ...origin, size: getTileSize(0) }, TAP_TIMING_CONFIG));
     onPress(node);
   }
 
