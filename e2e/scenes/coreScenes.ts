@@ -71,6 +71,10 @@ const SAMPLE_ONLY_SCENES: Scene[] = [
   { name: 'goals-mid-game', path: '/goals?player=midGame' },
 ];
 
+const RECORDED_ONLY_SCENES: Scene[] = [
+  { name: 'graph-long-names', path: '/items/aphelion_amplified_charged_burst/graph' },
+];
+
 export const listCoreScenes: ListScenes = (dataSource) => {
   const { materialId, hubId, weaponId, unlinkedId, query, progress } = FIXTURES[dataSource];
   const playerValues = { progress };
@@ -141,5 +145,5 @@ export const listCoreScenes: ListScenes = (dataSource) => {
     },
     { name: 'goals', path: '/goals', playerValues },
   ];
-  return dataSource === 'sample' ? [...scenes, ...SAMPLE_ONLY_SCENES] : scenes;
+  return [...scenes, ...(dataSource === 'sample' ? SAMPLE_ONLY_SCENES : RECORDED_ONLY_SCENES)];
 };
