@@ -1260,7 +1260,7 @@ export const de = {
       barter: 'Mit {{trader}} tauschen',
     },
     searchPlaceholder: 'Bei allen Händlern suchen',
-    bundle: '{{name}} ×{{quantity, number}}',
+    bundle: '{{name}} ×{{quantity, number}}',
     bundleSize: 'Paket mit {{quantity, number}} Stück',
     requiredLevel: 'Stufe {{level, number}}',
     dailyLimit: '{{limit, number}} pro Tag',

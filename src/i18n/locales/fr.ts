@@ -918,7 +918,7 @@ export const fr = {
   },
   purchase: {
     title: 'Retirer les pubs',
-    subtitle: 'Un seul achat. Sans abonnement.',
+    subtitle: 'Un seul achat. Sans abonnement.',
     buy: 'Acheter',
     buyFor: 'Acheter ({{price}})',
     restore: 'Restaurer',
@@ -1340,7 +1340,7 @@ export const fr = {
       barter: 'Troquer avec {{trader}}',
     },
     searchPlaceholder: 'Chercher chez les marchands',
-    bundle: '{{name}} ×{{quantity, number}}',
+    bundle: '{{name}} ×{{quantity, number}}',
     bundleSize: 'Lot de {{quantity, number}}',
     requiredLevel: 'Niveau {{level, number}}',
     dailyLimit: '{{limit, number}} par jour',
@@ -1368,7 +1368,7 @@ export const fr = {
       surplus: 'Le surplus de votre réserve couvre {{value, number}} sur {{total, number}}',
     },
     rotation: {
-      title: 'Nouvelles offres dans',
+      title: 'Rotation dans',
       stale: 'Peut-être périmé',
       staleTitle: 'Ces offres sont peut-être périmées',
       staleMessage:

@@ -810,7 +810,7 @@ export const ja = {
   },
   purchase: {
     title: '広告を削除',
-    subtitle: '買い切りです。継続課金はありません。',
+    subtitle: '買い切り・継続課金なし',
     buy: '購入',
     buyFor: '{{price}}で購入',
     restore: '復元',
@@ -1194,7 +1194,7 @@ export const ja = {
     barter: {
       reward: '受け取るもの',
       cost: '渡すもの',
-      requiredValue: '{{value, number}}相当のアイテムを渡す',
+      requiredValue: '{{value, number}}相当を渡す',
       forValue: '{{value, number}}相当のアイテムと交換',
       unitValue: '1個あたり{{value, number}}',
       valueShare: '1個あたり{{value, number}}（必要額{{total, number}}）',

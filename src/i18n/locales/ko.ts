@@ -1182,7 +1182,7 @@ export const ko = {
     barter: {
       reward: '받을 아이템',
       cost: '제출할 아이템',
-      requiredValue: '{{value, number}} 상당의 아이템 제출',
+      requiredValue: '{{value, number}} 상당 제출',
       forValue: '{{value, number}} 상당의 아이템과 교환',
       unitValue: '개당 {{value, number}}',
       valueShare: '개당 {{value, number}}(필요 가치 {{total, number}})',

@@ -458,7 +458,7 @@ export const pl = {
       owned: 'W skrytce',
       craftable: 'Do wytworzenia',
       notCraftable: 'Brak przepisu: znajdź lub kup',
-      track: 'Śledź części',
+      track: 'Śledź',
       trackedToast_one: 'Śledzisz {{count, number}} część',
       trackedToast_few: 'Śledzisz {{count, number}} części',
       trackedToast_many: 'Śledzisz {{count, number}} części',
@@ -1061,7 +1061,7 @@ export const pl = {
     general: 'Ogólne',
     language: 'Język',
     gameData: 'Dane gry',
-    syncNow: 'Synchronizuj',
+    syncNow: 'Odśwież',
     neverSynced: 'Nie było jeszcze pełnej synchronizacji',
     sourceStatus: {
       ok: 'Aktualne',
@@ -1230,7 +1230,7 @@ export const pl = {
     },
   },
   sync: {
-    syncing: 'Synchronizacja…',
+    syncing: 'Odświeżanie…',
     syncedAt: 'Odświeżono {{when}}',
     patch: 'Patch {{patch}}',
     banner: {
@@ -1370,7 +1370,7 @@ export const pl = {
       barter: 'Wymiana: {{trader}}',
     },
     searchPlaceholder: 'Szukaj u wszystkich handlarzy',
-    bundle: '{{name}} ×{{quantity, number}}',
+    bundle: '{{name}} ×{{quantity, number}}',
     bundleSize: 'Pakiet {{quantity, number}} szt.',
     requiredLevel: 'Poziom {{level, number}}',
     dailyLimit: '{{limit, number}} dziennie',

@@ -463,7 +463,7 @@ export const ru = {
       owned: 'В хранилище',
       craftable: 'Нужно создать',
       notCraftable: 'Рецепта нет: найдите или купите',
-      track: 'Отслеживать',
+      track: 'В цели',
       trackedToast_one: '{{count, number}} деталь в целях',
       trackedToast_few: '{{count, number}} детали в целях',
       trackedToast_many: '{{count, number}} деталей в целях',
@@ -682,7 +682,7 @@ export const ru = {
       opensDoor: 'Открывает запертую дверь',
       feedsResearch: 'Используется в исследованиях',
     },
-    onlyTracked: 'Только отслеживаемые цели',
+    onlyTracked: 'Только отслеживаемые',
     searchPlaceholder: 'Поиск по списку',
     inventoryOf: '{{name}} в хранилище',
     shortfall: {
@@ -1228,7 +1228,7 @@ export const ru = {
       stale: 'Не удалось обновить.',
       incomplete: 'Части данных игры не хватает.',
       memoryOnly: 'Не удалось сохранить данные игры для работы без сети.',
-      lastSynced: 'Обновлено {{when}}.',
+      lastSynced: 'Данные получены {{when}}.',
     },
     offline: {
       title: 'Вы не в сети',
@@ -1360,7 +1360,7 @@ export const ru = {
       barter: 'Обмен: {{trader}}',
     },
     searchPlaceholder: 'Поиск у всех торговцев',
-    bundle: '{{name}} ×{{quantity, number}}',
+    bundle: '{{name}} ×{{quantity, number}}',
     bundleSize: 'Набор: {{quantity, number}} шт.',
     requiredLevel: 'Уровень {{level, number}}',
     dailyLimit: '{{limit, number}} в день',
@@ -1376,7 +1376,7 @@ export const ru = {
     barter: {
       reward: 'Вы получите',
       cost: 'Вы отдадите',
-      requiredValue: 'Сдайте на сумму {{value, number}}',
+      requiredValue: 'Сдайте на сумму {{value, number}}',
       forValue: 'Обмен на предметы стоимостью {{value, number}}',
       unitValue: '{{value, number}} за шт.',
       valueShare: 'Дает {{value, number}}, нужно {{total, number}}',
@@ -1389,7 +1389,7 @@ export const ru = {
       surplus: 'Излишки в хранилище покрывают {{value, number}} из {{total, number}}',
     },
     rotation: {
-      title: 'Новые товары через',
+      title: 'Завоз через',
       stale: 'Могло устареть',
       staleTitle: 'Эти предложения могли устареть',
       staleMessage: 'Их неделя закончилась, а новые предложения еще не появились.',
@@ -1442,7 +1442,7 @@ export const ru = {
     unsavedChanges: {
       title: 'Выйти без сохранения?',
       message: 'Изменения еще не сохранены.',
-      keepEditing: 'Остаться',
+      keepEditing: 'Продолжить правку',
       discard: 'Не сохранять',
     },
   },
