@@ -80,6 +80,20 @@ it('names the condition when an ordinary raid has no source', () => {
   expect(rankMaps(driver, { dam: [stormSpawn] })[0]?.condition).toBe('Storm');
 });
 
+it('names the condition under which a map has the most sources', () => {
+  const nightSpawn = { ...stormSpawn, conditions: ['Night Raid'] };
+
+  expect(rankMaps(driver, { dam: [nightSpawn, stormSpawn, stormSpawn] })[0]?.condition).toBe(
+    'Storm',
+  );
+});
+
+it('ranks a map whose first source has no known condition', () => {
+  const unreachableSpawn = { ...stormSpawn, conditions: [] };
+
+  expect(rankMaps(driver, { dam: [unreachableSpawn, stormSpawn] })).toHaveLength(1);
+});
+
 it('does not count conditional spawns towards an ordinary raid', () => {
   expect(rankMaps(driver, { dam: [spawn, stormSpawn] })[0]?.enemyPoints).toEqual([spawn]);
 });

@@ -2,6 +2,7 @@ import orderBy from 'lodash/orderBy';
 
 import type { Item } from '@/types/item';
 import type { GameMap, MapArea, MapPoint } from '@/types/map';
+import { findMostFrequent } from '@/utils/findMostFrequent';
 
 import { type FarmingIndex, listAreaLootZones } from './farmingIndex';
 
@@ -14,7 +15,7 @@ export type MapSources = {
   questPoints: MapPoint[];
   itemPoints: MapPoint[];
   enemyPoints: MapPoint[];
-  /** The map condition that the points need; set only when an ordinary raid has no source. */
+  /** The map condition with the most points; set only when an ordinary raid has no source. */
   condition?: string;
 };
 
@@ -37,7 +38,9 @@ function findMapSources(item: Item, map: GameMap, index: FarmingIndex): MapSourc
   const points = [...itemPoints, ...enemyPoints];
   const isInOrdinaryRaid =
     areas.length > 0 || quest !== undefined || points.some(({ conditions }) => !conditions);
-  const condition = isInOrdinaryRaid ? undefined : points[0]?.conditions?.[0];
+  const condition = isInOrdinaryRaid
+    ? undefined
+    : findMostFrequent(points.flatMap(({ conditions = [] }) => conditions));
   const isPresent = ({ conditions }: MapPoint): boolean =>
     !conditions || conditions.some((name) => name === condition);
 

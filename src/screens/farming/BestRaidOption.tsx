@@ -5,6 +5,7 @@ import { ItemIcon } from '@/components/items/ItemIcon';
 import { MapThumbnail } from '@/components/MapThumbnail';
 import { Badge } from '@/components/ui/Badge';
 import { ChipButton } from '@/components/ui/ChipButton';
+import { FittedText } from '@/components/ui/FittedText';
 import { Icon } from '@/components/ui/Icon';
 import { SurfaceFade } from '@/components/ui/SurfaceFade';
 import { Text } from '@/components/ui/Text';
@@ -34,7 +35,7 @@ export function BestRaidOption({ option, onPress }: BestRaidOptionProps): ReactN
         </View>
         <View className="-mt-7 flex-row items-center gap-2 pl-4 pr-3">
           <View className="flex-1 gap-0.5">
-            <Text variant="title">{locale.localizeText(map.name)}</Text>
+            <FittedText variant="title">{locale.localizeText(map.name)}</FittedText>
             <Text variant="label" color="primary">
               {formatRaidReasons(option, locale)}
             </Text>
@@ -49,6 +50,7 @@ export function BestRaidOption({ option, onPress }: BestRaidOptionProps): ReactN
               key={id}
               role="link"
               isCompact
+              isSelected
               icon="flag-variant"
               iconColor="primary"
               label={locale.localizeText(name)}

@@ -2,13 +2,12 @@ import uniq from 'lodash/uniq';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
+import { ChipButton } from '@/components/ui/ChipButton';
 import { ListRow } from '@/components/ui/ListRow';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import type { MapSources } from '@/domain/farming/mapRanking';
 import { useLocale } from '@/hooks/useLocale';
 import { useOpenScreen } from '@/hooks/useOpenScreen';
+import { findMostFrequent } from '@/utils/findMostFrequent';
 
 import { formatMapReasons } from './farmingText';
 import { RankedMapThumbnail } from './RankedMapThumbnail';
@@ -21,33 +20,32 @@ export function MapSourcesRow({ sources, rank }: MapSourcesRowProps): ReactNode 
   const openScreen = useOpenScreen();
   const { map, questId } = sources;
   const itemId = sources.itemPoints[0]?.itemId;
-  const enemyIds = uniq(sources.enemyPoints.map((point) => point.enemyId));
-  const enemyId = enemyIds.length === 1 ? enemyIds[0] : undefined;
+  const enemyId = findMostFrequent(sources.enemyPoints.flatMap((point) => point.enemyId ?? []));
   const areaNames = uniq(sources.areas.map(({ name }) => name));
   return (
-    <View testID={`map-sources-${map.id}`} className="pt-1.5">
+    <View testID={`map-sources-${map.id}`} className="py-1">
       <ListRow
         title={locale.localizeText(map.name)}
         subtitle={formatMapReasons(sources, locale)}
         leading={<RankedMapThumbnail map={map} rank={rank} />}
         onPress={() => openScreen('MapView', { mapId: map.id, questId, itemId, enemyId })}
       />
-      <View className="flex-row flex-wrap px-3 pb-1.5">
-        {areaNames.map((areaName) => (
-          <Touchable
-            key={areaName}
-            role="link"
-            aria-label={areaName}
-            onPress={() => openScreen('MapView', { mapId: map.id, areaName })}
-            className="min-h-11 w-1/2 flex-row items-center gap-1 px-0.5 py-1"
-          >
-            <Icon name="map-marker" color="warning" size={16} />
-            <Text variant="secondary" color="foreground" className="flex-1">
-              {areaName}
-            </Text>
-          </Touchable>
-        ))}
-      </View>
+      {areaNames.length > 0 && (
+        <View className="flex-row flex-wrap gap-x-2 px-4 pb-2">
+          {areaNames.map((areaName) => (
+            <ChipButton
+              key={areaName}
+              role="link"
+              isCompact
+              isSelected
+              icon="map-marker"
+              iconColor="warning"
+              label={areaName}
+              onPress={() => openScreen('MapView', { mapId: map.id, areaName })}
+            />
+          ))}
+        </View>
+      )}
     </View>
   );
 }

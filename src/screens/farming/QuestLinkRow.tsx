@@ -11,12 +11,15 @@ import { joinDetails } from '@/utils/joinDetails';
 type QuestLinkRowProps = { quest: Quest };
 
 export function QuestLinkRow({ quest }: QuestLinkRowProps): ReactNode {
-  const { t, localizeText } = useLocale();
+  const { t, localizeText, translateTerm } = useLocale();
   const openScreen = useOpenScreen();
   return (
     <ListRow
       title={localizeText(quest.name)}
-      subtitle={joinDetails(t('goals.kinds.quest'), quest.trader.name)}
+      subtitle={joinDetails(
+        t('goals.kinds.quest'),
+        translateTerm('terms.traderNames', quest.trader.name),
+      )}
       leading={<IconTile {...GOAL_STYLES.quest} />}
       onPress={() => openScreen('QuestDetail', { questId: quest.id })}
     />
