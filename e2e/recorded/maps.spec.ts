@@ -1,10 +1,22 @@
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
+
+import { hasIntersection } from '@/domain/maps/geometry';
+import type { Bounds } from '@/types/geometry';
 
 import { test } from '../support/fixtures';
 import { getCenter, openMap } from '../support/mapPage';
 
 const ZOOM_STEP_COUNT = 5;
 const ZOOM_SETTLE_MS = 800;
+
+function listRenderedBounds(page: Page, selector: string) {
+  return page.locator(selector).evaluateAll((elements) =>
+    elements.map((element): Bounds => {
+      const { left, top, right, bottom } = element.getBoundingClientRect();
+      return [left, top, right, bottom];
+    }),
+  );
+}
 
 test('centres a search result above its sheet', async ({ page }) => {
   await openMap(page, '/maps/dam_battlegrounds');
@@ -30,4 +42,18 @@ test('mounts at most 150 markers at every zoom on Dam', async ({ page }) => {
     await page.getByRole('button', { name: 'Zoom in' }).click();
     await page.waitForTimeout(ZOOM_SETTLE_MS);
   }
+});
+
+test('draws no marker over a rendered area label', async ({ page }) => {
+  await openMap(page, '/maps/dam_battlegrounds');
+  await page.getByRole('button', { name: 'Zoom in' }).click();
+  await page.getByTestId('map-area-label').first().waitFor();
+  await page.waitForTimeout(ZOOM_SETTLE_MS);
+
+  const labels = await listRenderedBounds(page, '[data-testid="map-area-label"]');
+  const markers = await listRenderedBounds(page, '[data-testid^="map-marker-"] > *');
+
+  expect(
+    labels.filter((label) => markers.some((marker) => hasIntersection(label, marker))),
+  ).toEqual([]);
 });

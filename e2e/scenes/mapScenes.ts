@@ -80,6 +80,7 @@ const CALIBRATION_SCENES: Scene[] = Object.entries(mapAreas).flatMap(([mapId, ar
 });
 
 async function zoomIn(page: Page, t: TFunction, stepCount: number) {
+  await waitForMarkers(page);
   for (let step = 0; step < stepCount; step++) {
     await page.getByRole('button', { name: t('maps.zoomIn'), exact: true }).click();
     await page.waitForTimeout(CAMERA_SETTLE_MS);

@@ -5,7 +5,7 @@ import { useMemo } from 'react';
 import { DATASETS } from '@/services/sync/datasets';
 import type { Enemy } from '@/types/enemy';
 import type { Item } from '@/types/item';
-import type { MapPoint } from '@/types/map';
+import type { MapPoint, PointSubject } from '@/types/map';
 import type { Quest } from '@/types/quest';
 import { indexById } from '@/utils/collections';
 
@@ -14,8 +14,8 @@ import { useDataset } from './useDataset';
 import { useLocale } from './useLocale';
 
 export type MapPointText = {
-  /** Returns the loaded game records that `point` refers to. */
-  getLinkedRecords(point: MapPoint): { enemy?: Enemy; quest?: Quest; item?: Item };
+  /** Returns the loaded game records that `subject` refers to. */
+  getLinkedRecords(subject: PointSubject): { enemy?: Enemy; quest?: Quest; item?: Item };
   /** Returns the name of the enemy or item of `point`, or else of its kind. */
   getKindName(point: MapPoint): string;
   getPointTitle(point: MapPoint): string;

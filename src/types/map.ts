@@ -57,14 +57,23 @@ export type MapPoint = Point & {
   conditions?: string[];
 };
 
+/** The game record that a point stands for. */
+export type PointSubject = Pick<MapPoint, 'enemyId' | 'questSlug' | 'itemId'>;
+
 export type MapFilter = { hiddenTypes: MapPointType[]; hiddenKinds: string[] };
 
 /** Points that are shown instead of the filtered ones, whatever their layer or condition. */
-export type PointGroup = { title: string; points: readonly MapPoint[]; isRoute?: boolean };
+export type PointGroup = {
+  title: string;
+  points: readonly MapPoint[];
+  subject?: PointSubject;
+  isRoute?: boolean;
+};
 
 export type MapSelection =
   | { kind: 'point'; point: MapPoint }
   | { kind: 'area'; area: MapArea }
+  /** The marker is on the first of `points`. */
   | { kind: 'cluster'; points: readonly MapPoint[] };
 
 /** What a map view is directed at. Its sheet describes `selection`, or else `group`. */

@@ -244,6 +244,12 @@ describe('map links', () => {
     },
   );
 
+  it('links an enemy that has no point on the map', async () => {
+    await renderTestMap('?enemyId=warden');
+
+    expect(getMapSheet().getByRole('button', { name: /Weak points and loot/ })).toBeOnTheScreen();
+  });
+
   it.each(['nowhere', 'constructor', '__proto__'])('reports map %s as not found', async (mapId) => {
     await renderApp({ path: `/maps/${mapId}` });
 

@@ -5,12 +5,14 @@ import Svg, { Polyline } from 'react-native-svg';
 import { COLORS } from '@/constants/theme';
 import { getFloor } from '@/domain/maps/floors';
 import { getBoundsCenter, getEnclosingBounds, getFittingScale } from '@/domain/maps/geometry';
+import { ROUTE_STOP_SIZE } from '@/domain/maps/markerSizes';
 import { getPreviewBounds } from '@/domain/maps/preview';
+import { layOutStopBadges } from '@/domain/maps/routeLayout';
 import { listTilePyramid, selectTileZoom } from '@/domain/maps/tiles';
-import type { Bounds, Point, Size } from '@/types/geometry';
+import type { Bounds, Size } from '@/types/geometry';
 import type { GameMap, MapPoint } from '@/types/map';
 
-import { ROUTE_STOP_SIZE, RouteStopBadge } from './RouteStopBadge';
+import { RouteStopBadge } from './RouteStopBadge';
 import { TileImage } from './TileImage';
 import { Icon } from '../ui/Icon';
 
@@ -23,7 +25,7 @@ export type MapPreviewContentProps = {
   /** Fully visible. The default encloses `stops`, or else is the playable area. */
   bounds?: Bounds;
   /** Numbered from 1 and joined by a line. The floor of the first stop is shown. */
-  stops?: readonly (Point & Partial<MapPoint>)[];
+  stops?: readonly MapPoint[];
 };
 
 export function MapPreviewContent({
@@ -43,7 +45,10 @@ export function MapPreviewContent({
 
   const floor = getFloor(map, stops[0]?.floorId);
   const tiles = listTilePyramid(map, floor, selectTileZoom(floor, scale), visibleBounds);
-  const positions = stops.map(({ x, y }) => ({ x: (x - minX) * scale, y: (y - minY) * scale }));
+  const positions = layOutStopBadges(stops, scale).map(({ x, y }) => ({
+    x: (x - minX) * scale,
+    y: (y - minY) * scale,
+  }));
   const lineProps = {
     points: positions.map(({ x, y }) => `${x},${y}`).join(' '),
     fill: 'none',

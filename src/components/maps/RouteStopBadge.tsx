@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Text } from '../ui/Text';
+import { ROUTE_STOP_SIZE } from '@/domain/maps/markerSizes';
 
-export const ROUTE_STOP_SIZE = 28;
+import { Text } from '../ui/Text';
 
 type RouteStopBadgeProps = { stopNumber: number; isExtract: boolean };
 

@@ -1,26 +1,20 @@
-import KDBush from 'kdbush';
 import clamp from 'lodash/clamp';
-import minBy from 'lodash/minBy';
-import sortBy from 'lodash/sortBy';
 
 import type { Bounds, Point } from '@/types/geometry';
-import type { MapPoint, MapPointType } from '@/types/map';
+import type { MapPoint } from '@/types/map';
 
-import { getBoundsCenter, getDistance } from './geometry';
+import { MARKER_SPACING } from './markerSizes';
+import { createNeighborGrid } from './spatialIndex';
 
-/** The smallest distance between two cluster markers, in screen points. */
-export const MARKER_SPACING = 40;
-const MAX_CLUSTER_RADIUS = 116;
-/** Smaller than the default, because clustering runs thousands of short-range queries. */
-const TREE_NODE_SIZE = 8;
-/** Tuned on Dam, whose 7,000 points form about 20 clusters in the first view. */
+/** Half the width of the narrowest screen. */
+const MAX_CLUSTER_RADIUS = 160;
+/** Tuned on Dam, whose 7,000 points form about 20 markers in the first view. */
 const RADIUS_FACTOR = 270;
 const RADIUS_EXPONENT = 0.2;
-/** The rarer types claim their positions first. Extracts are never clustered. */
-const CLUSTERED_TYPES: MapPointType[] = ['quest', 'enemy', 'spawn', 'landmark', 'loot'];
 
-export type Cluster = {
-  /** One of `points`. It gives the marker its position. */
+/** A marker, at the position of `seed`. */
+export type Cluster = Point & {
+  /** The first of `points`. */
   seed: MapPoint;
   /** All of one type. */
   points: MapPoint[];
@@ -28,18 +22,14 @@ export type Cluster = {
   coveredPoints: MapPoint[];
 };
 
-type SpatialIndex<T> = { entries: readonly T[]; tree: KDBush };
+/** The points of one type, and the distance in screen points within which they are clustered. */
+export type ClusterLayer = { points: readonly MapPoint[]; radius: number };
 
-function buildTree(positions: readonly Point[]): KDBush {
-  const tree = new KDBush(positions.length, TREE_NODE_SIZE);
-  for (const { x, y } of positions) tree.add(x, y);
-  return tree.finish();
-}
-
-export function buildPointIndex(points: readonly MapPoint[]): SpatialIndex<MapPoint> {
-  const entries = CLUSTERED_TYPES.flatMap((type) => points.filter((point) => point.type === type));
-  return { entries, tree: buildTree(entries) };
-}
+type ClusterOptions = {
+  scale: number;
+  /** A point under a label becomes a seed only when it can join no cluster. */
+  isUnderLabel(point: Point): boolean;
+};
 
 /** Returns a radius in screen points that grows with the density of points on the screen. */
 export function getClusterRadius(pointCount: number, bounds: Bounds, scale: number): number {
@@ -48,75 +38,48 @@ export function getClusterRadius(pointCount: number, bounds: Bounds, scale: numb
   return clamp(radius, MARKER_SPACING, MAX_CLUSTER_RADIUS);
 }
 
-type ClusterOptions = {
-  scale: number;
-  /** In screen points; at least `MARKER_SPACING`. */
-  radius: number;
-  /** Other markers and labels. A point within one prefers a distant seed to becoming a seed. */
-  obstacles: readonly Bounds[];
-};
-
-/**
- * Clusters greedily. A point joins the nearest seed of its type within `radius`, or else a seed of
- * another type within `MARKER_SPACING`, or else becomes a seed. So no two markers overlap.
- */
-export function buildClusterIndex(
-  { entries: points, tree }: SpatialIndex<MapPoint>,
-  { scale, radius, obstacles }: ClusterOptions,
-): SpatialIndex<Cluster> {
+function clusterLayer(
+  { points, radius }: ClusterLayer,
+  earlierClusters: readonly Cluster[],
+  { scale, isUnderLabel }: ClusterOptions,
+): Cluster[] {
+  const earlierGrid = createNeighborGrid(MARKER_SPACING / scale, earlierClusters);
+  const layerGrid = createNeighborGrid<Cluster>(radius / scale);
+  // An obstructed point joins a more distant cluster, except in a close view, where it separates.
+  const extendedRadius = Math.max(2 * radius - MARKER_SPACING, radius);
+  const extendedGrid = createNeighborGrid<Cluster>(extendedRadius / scale);
   const clusters: Cluster[] = [];
-  const clusterIndexes = new Uint32Array(points.length);
-  const joinCosts = new Float64Array(points.length).fill(Infinity);
-  const obstructedIndexes = new Set(obstacles.flatMap((bounds) => tree.range(...bounds)));
 
-  function addSeed(seed: MapPoint): void {
-    for (const index of tree.within(seed.x, seed.y, radius / scale)) {
-      const point = points[index]!;
-      const distance = getDistance(seed, point) * scale;
-      const isSameType = point.type === seed.type;
-      const joinCost = isSameType ? distance : radius + distance;
-      if ((isSameType || distance < MARKER_SPACING) && joinCost < joinCosts[index]!) {
-        joinCosts[index] = joinCost;
-        clusterIndexes[index] = clusters.length;
-      }
-    }
-    clusters.push({ seed, points: [], coveredPoints: [] });
+  function addCluster(seed: MapPoint): void {
+    const cluster = { x: seed.x, y: seed.y, seed, points: [seed], coveredPoints: [] };
+    clusters.push(cluster);
+    layerGrid.addEntry(cluster);
+    extendedGrid.addEntry(cluster);
   }
 
-  points.forEach((point, index) => {
-    if (joinCosts[index] === Infinity && !obstructedIndexes.has(index)) addSeed(point);
-  });
-
-  const seedTree = buildTree(clusters.map(({ seed }) => seed));
-  // Equals `radius` when that is minimal, so that a close view still separates these points.
-  const extendedRadius = (2 * radius - MARKER_SPACING) / scale;
-  for (const index of obstructedIndexes) {
-    if (joinCosts[index] !== Infinity) continue;
-    const point = points[index]!;
-    const candidates = seedTree
-      .within(point.x, point.y, extendedRadius)
-      .filter((candidate) => clusters[candidate]!.seed.type === point.type);
-    const nearest = minBy(candidates, (candidate) => getDistance(clusters[candidate]!.seed, point));
-    if (nearest === undefined) addSeed(point);
-    else clusterIndexes[index] = nearest;
+  const obstructedPoints: MapPoint[] = [];
+  for (const point of points) {
+    const cluster = layerGrid.findNearest(point);
+    if (cluster) cluster.points.push(point);
+    else if (earlierGrid.findNearest(point) || isUnderLabel(point)) obstructedPoints.push(point);
+    else addCluster(point);
   }
 
-  points.forEach((point, index) => {
-    const cluster = clusters[clusterIndexes[index]!]!;
-    if (point.type === cluster.seed.type) cluster.points.push(point);
-    else cluster.coveredPoints.push(point);
-  });
-  return { entries: clusters, tree: buildTree(clusters.map(({ seed }) => seed)) };
+  for (const point of obstructedPoints) {
+    const members =
+      extendedGrid.findNearest(point)?.points ?? earlierGrid.findNearest(point)?.coveredPoints;
+    if (members) members.push(point);
+    else addCluster(point);
+  }
+  return clusters;
 }
 
-/** Returns the clusters within `bounds`; if there are more than `maxCount`, the most central ones. */
-export function queryClusters(
-  { entries, tree }: SpatialIndex<Cluster>,
-  bounds: Bounds,
-  maxCount: number,
-): Cluster[] {
-  const clusters = tree.range(...bounds).map((index) => entries[index]!);
-  if (clusters.length <= maxCount) return clusters;
-  const center = getBoundsCenter(bounds);
-  return sortBy(clusters, ({ seed }) => getDistance(seed, center)).slice(0, maxCount);
+/**
+ * Clusters greedily, in the order of `layers`. A point joins the nearest cluster of its layer, or
+ * else is covered by a marker of an earlier layer, or else becomes a seed. So no markers overlap.
+ */
+export function buildClusters(layers: readonly ClusterLayer[], options: ClusterOptions): Cluster[] {
+  let clusters: Cluster[] = [];
+  for (const layer of layers) clusters = clusters.concat(clusterLayer(layer, clusters, options));
+  return clusters;
 }

@@ -11,7 +11,8 @@ export function listFocusLocations({
 }: MapFocus): readonly (MapPoint | MapArea)[] {
   if (selection?.kind === 'point') return [selection.point];
   if (selection?.kind === 'area') return [selection.area];
-  return (selection ?? group)?.points ?? [];
+  if (selection?.kind === 'cluster') return selection.points.slice(0, 1);
+  return group?.points ?? [];
 }
 
 /** Returns `currentFloorId`, unless every location of `focus` is on another floor. */

@@ -29,6 +29,15 @@ export function getCenteredBounds({ x, y }: Point, { width, height }: Size): Bou
   return [x - width / 2, y - height / 2, x + width / 2, y + height / 2];
 }
 
+/** Returns `bounds` enlarged by `margin` on each side. */
+export function expandBounds(bounds: Bounds, margin: number): Bounds {
+  return [bounds[0] - margin, bounds[1] - margin, bounds[2] + margin, bounds[3] + margin];
+}
+
+export function isWithinBounds({ x, y }: Point, bounds: Bounds): boolean {
+  return x >= bounds[0] && x <= bounds[2] && y >= bounds[1] && y <= bounds[3];
+}
+
 export function hasIntersection(first: Bounds, second: Bounds): boolean {
   return (
     first[0] < second[2] && second[0] < first[2] && first[1] < second[3] && second[1] < first[3]

@@ -2,111 +2,155 @@ import * as fc from 'fast-check';
 import times from 'lodash/times';
 
 import type { Bounds } from '@/types/geometry';
-import type { MapArea, MapPoint } from '@/types/map';
+import { MAP_POINT_TYPES, type MapArea, type MapPoint, type PointGroup } from '@/types/map';
 
-import { MARKER_SPACING } from './clusters';
-import { getDistance } from './geometry';
-import { createMarkerQuery } from './markerLayout';
-import { createMapArea, createMapPoint } from '../../../tests/support/mapBuilders';
+import { createMarkerQuery, type MarkerLayout } from './markerLayout';
+import { createGameMap, createMapArea, createMapPoint } from '../../../tests/support/mapBuilders';
+import { listOverlaps } from '../../../tests/support/markerOverlaps';
 
 const BOUNDS: Bounds = [0, 0, 4000, 4000];
+const PROPERTY_OPTIONS = { seed: 1 };
 
+const coordinates = { x: fc.nat(300), y: fc.nat(300) };
 const pointLists = fc
-  .array(
-    fc.record({ x: fc.nat(300), y: fc.nat(300), type: fc.constantFrom('loot', 'enemy', 'quest') }),
-    { maxLength: 80, size: 'max' },
-  )
+  .array(fc.record({ ...coordinates, type: fc.constantFrom(...MAP_POINT_TYPES) }), {
+    maxLength: 80,
+    size: 'max',
+  })
   .map((records) => records.map((fields, index) => createMapPoint(`p${index}`, fields)));
+const areaLists = fc
+  .array(fc.record(coordinates))
+  .map((records) => records.map((fields, index) => createMapArea(`Area ${index}`, fields)));
 
-function createQuery(points: MapPoint[], areas: MapArea[] = []) {
-  return createMarkerQuery({ points, areas, playableBounds: BOUNDS, minLabelScale: 0.2 });
+function createQuery(points: MapPoint[], areas: MapArea[] = [], group?: PointGroup) {
+  const map = createGameMap({ bounds: BOUNDS, areas });
+  return createMarkerQuery({ map, floorId: 'surface', points, group, overviewScale: 0.05 });
 }
 
-it('puts every point in exactly one cluster', () => {
-  fc.assert(
-    fc.property(pointLists, (points) => {
-      const members = createQuery(points)(BOUNDS, 1).clusters.flatMap((cluster) => [
-        ...cluster.points,
-        ...cluster.coveredPoints,
-      ]);
+function listSeedIds({ clusters }: MarkerLayout) {
+  return clusters.map(({ seed }) => seed.id);
+}
+
+describe('for any points and areas', () => {
+  it('puts every point in exactly one cluster', () => {
+    const property = fc.property(pointLists, areaLists, (points, areas) => {
+      const { clusters } = createQuery(points, areas)(BOUNDS, 1);
+      const members = clusters.flatMap((cluster) => [...cluster.points, ...cluster.coveredPoints]);
 
       expect(members.map(({ id }) => id).sort()).toEqual(points.map(({ id }) => id).sort());
-    }),
-  );
+    });
+    fc.assert(property, PROPERTY_OPTIONS);
+  });
+
+  it('overlaps no two markers or labels', () => {
+    const property = fc.property(pointLists, areaLists, (points, areas) => {
+      expect(listOverlaps(createQuery(points, areas)(BOUNDS, 1), 1)).toEqual([]);
+    });
+    fc.assert(property, PROPERTY_OPTIONS);
+  });
+
+  it('overlaps no two badges or labels of a route', () => {
+    const property = fc.property(pointLists, areaLists, (points, areas) => {
+      const route = { title: 'Route', points: points.slice(0, 20), isRoute: true };
+
+      expect(listOverlaps(createQuery([], areas, route)(BOUNDS, 1), 1)).toEqual([]);
+    });
+    fc.assert(property, PROPERTY_OPTIONS);
+  });
 });
 
-it('keeps cluster markers apart', () => {
-  fc.assert(
-    fc.property(pointLists, (points) => {
-      const seeds = createQuery(points)(BOUNDS, 1).clusters.map(({ seed }) => seed);
-      const distances = seeds.flatMap((seed, index) =>
-        seeds.slice(index + 1).map((other) => getDistance(seed, other)),
-      );
+describe('clusters', () => {
+  it.each([
+    [1, 0.1],
+    [2, 2],
+  ])('forms %d from two points 50 pixels apart at scale %s', (expectedCount, scale) => {
+    const query = createQuery([createMapPoint('a'), createMapPoint('b', { x: 50 })]);
 
-      expect(Math.min(...distances)).toBeGreaterThanOrEqual(MARKER_SPACING);
-    }),
-  );
+    expect(query(BOUNDS, scale).clusters).toHaveLength(expectedCount);
+  });
+
+  it('counts only points of one type', () => {
+    const [spot, crate] = [createMapPoint('spot', { type: 'quest' }), createMapPoint('crate')];
+
+    expect(createQuery([crate, spot])(BOUNDS, 1).clusters).toMatchObject([
+      { points: [spot], coveredPoints: [crate] },
+    ]);
+  });
+
+  it('omits those outside the bounds', () => {
+    const query = createQuery([createMapPoint('near'), createMapPoint('far', { x: 3000 })]);
+
+    expect(listSeedIds(query([0, 0, 500, 500], 1))).toEqual(['near']);
+  });
+
+  it('returns at most 149 for 80,000 points', () => {
+    const points = times(80_000, (index) =>
+      createMapPoint(`p${index}`, { x: (index % 400) * 10, y: Math.floor(index / 400) * 20 }),
+    );
+
+    expect(createQuery(points)(BOUNDS, 1).clusters).toHaveLength(149);
+  });
 });
 
-it.each([
-  [0.1, 1],
-  [2, 2],
-])('separates two points 50 pixels apart according to scale %s', (scale, expectedCount) => {
-  const query = createQuery([createMapPoint('a'), createMapPoint('b', { x: 50 })]);
+describe('extracts', () => {
+  const lift = createMapPoint('lift', { type: 'extract' });
 
-  expect(query(BOUNDS, scale).clusters).toHaveLength(expectedCount);
+  it.each([
+    ['clusters two whose markers would overlap', 33, ['lift']],
+    ['separates two whose markers fit side by side', 34, ['lift', 'hatch']],
+  ])('%s', (_title, x, expectedIds) => {
+    const query = createQuery([lift, { ...lift, id: 'hatch', x }]);
+
+    expect(listSeedIds(query(BOUNDS, 1))).toEqual(expectedIds);
+  });
+
+  it('marks an extract instead of a quest spot at its position', () => {
+    const query = createQuery([createMapPoint('spot', { type: 'quest' }), lift]);
+
+    expect(listSeedIds(query(BOUNDS, 1))).toEqual(['lift']);
+  });
+
+  it('marks a point of a group instead of an extract at its position', () => {
+    const group = { title: 'Quest', points: [createMapPoint('spot', { type: 'quest' })] };
+
+    expect(listSeedIds(createQuery([lift], [], group)(BOUNDS, 1))).toEqual(['spot']);
+  });
+
+  it('counts a point under an extract in a nearby cluster', () => {
+    const [covered, nearby] = [
+      createMapPoint('covered', { x: 300 }),
+      createMapPoint('nearby', { x: 900 }),
+    ];
+
+    const { clusters } = createQuery([lift, covered, nearby])(BOUNDS, 0.05);
+
+    expect(clusters.map(({ points }) => points)).toEqual([[lift], [nearby, covered]]);
+  });
 });
 
-it('counts only points of one type in a cluster', () => {
-  const [spot, crate] = [createMapPoint('spot', { type: 'quest' }), createMapPoint('crate')];
+describe('labels', () => {
+  const field = createMapArea('Field', { x: 1000, y: 1000 });
+  const depot = createMapArea('Depot', { x: 1100, y: 1000, lootZones: ['Industrial'] });
 
-  expect(createQuery([crate, spot])(BOUNDS, 1).clusters).toEqual([
-    { seed: spot, points: [spot], coveredPoints: [crate] },
-  ]);
-});
+  it.each([
+    ['omits all in the first view', 0.05, []],
+    ['prefers the area with a loot zone when only one fits', 0.1, ['Depot']],
+    ['includes all that fit', 1, ['Depot', 'Field']],
+  ])('%s', (_title, scale, expectedNames) => {
+    const { labels } = createQuery([], [field, depot])(BOUNDS, scale);
 
-it('never clusters extracts', () => {
-  const extracts = ['a', 'b'].map((id) => createMapPoint(id, { type: 'extract' }));
+    expect(labels.map(({ area }) => area.name)).toEqual(expectedNames);
+  });
 
-  expect(createQuery(extracts)(BOUNDS, 0.1)).toMatchObject({ extracts, clusters: [] });
-});
+  it('moves one below a marker on its area', () => {
+    const query = createQuery([createMapPoint('crate', { x: 1000, y: 1000 })], [field]);
 
-it('puts no marker under an extract when a cluster is near', () => {
-  const query = createQuery([
-    createMapPoint('lift', { type: 'extract' }),
-    createMapPoint('covered'),
-    createMapPoint('clear', { x: 1500 }),
-  ]);
+    expect(query(BOUNDS, 1).labels).toMatchObject([{ x: 1000, y: 1032 }]);
+  });
 
-  expect(query(BOUNDS, 0.035).clusters.map(({ seed }) => seed.id)).toEqual(['clear']);
-});
+  it('breaks a long name into two balanced lines', () => {
+    const query = createQuery([], [createMapArea('Abandoned Housing Project')]);
 
-it('omits points outside the bounds', () => {
-  const query = createQuery([createMapPoint('near'), createMapPoint('far', { x: 3000 })]);
-
-  expect(query([0, 0, 500, 500], 1).clusters.map(({ seed }) => seed.id)).toEqual(['near']);
-});
-
-it('limits the markers of 80,000 points', () => {
-  const points = times(80_000, (index) =>
-    createMapPoint(`p${index}`, { x: (index % 400) * 10, y: Math.floor(index / 400) * 20 }),
-  );
-
-  expect(createQuery(points)(BOUNDS, 1).clusters).toHaveLength(129);
-});
-
-it.each([
-  [0.1, []],
-  [0.25, ['Depot']],
-  [1, ['Depot', 'Field']],
-])('labels the areas that fit at scale %s, those with loot zones first', (scale, expectedNames) => {
-  const query = createQuery(
-    [],
-    [
-      createMapArea('Field', { x: 1000, y: 1000 }),
-      createMapArea('Depot', { x: 1100, y: 1000, lootZones: ['Industrial'] }),
-    ],
-  );
-
-  expect(query(BOUNDS, scale).areas.map(({ name }) => name)).toEqual(expectedNames);
+    expect(query(BOUNDS, 1).labels).toMatchObject([{ lines: ['Abandoned', 'Housing Project'] }]);
+  });
 });

@@ -1,71 +1,103 @@
 import memoize from 'lodash/memoize';
+import sortBy from 'lodash/sortBy';
+import union from 'lodash/union';
 
 import type { Bounds } from '@/types/geometry';
-import type { MapArea, MapPoint } from '@/types/map';
+import type { GameMap, MapPoint, MapPointType, PointGroup } from '@/types/map';
+import { appendToList } from '@/utils/collections';
 
-import { getLabelBounds, selectLabelledAreas } from './areaLabels';
-import {
-  buildClusterIndex,
-  buildPointIndex,
-  type Cluster,
-  getClusterRadius,
-  MARKER_SPACING,
-  queryClusters,
-} from './clusters';
-import { getCenteredBounds, hasIntersection } from './geometry';
+import { type AreaLabelLayout, createLabelHitTest, layOutLabels } from './areaLabels';
+import { buildClusters, type Cluster, type ClusterLayer, getClusterRadius } from './clusters';
+import { isOnFloor } from './floors';
+import { listMarkedPoints } from './focus';
+import { hasIntersection } from './geometry';
+import { MARKER_SIZE } from './markerSizes';
+import { layOutStopBadges, type StopBadgeLayout } from './routeLayout';
+import { createRangeQuery } from './spatialIndex';
 
-/** With the stops of a route and the selected point, at most 150 markers are mounted. */
-const MAX_MARKER_COUNT = 129;
+/** With the selected point, at most 150 markers are mounted. */
+const MAX_CLUSTER_COUNT = 149;
+/** Area names appear from this multiple of the scale of the first view. */
+const LABEL_ZOOM_FACTOR = 1.25;
+/** The rarer types take their positions first. */
+const TYPE_ORDER: MapPointType[] = ['extract', 'quest', 'enemy', 'spawn', 'landmark', 'loot'];
 
 type MarkerSource = {
+  map: GameMap;
+  floorId: string;
+  /** The points of the floor that pass the filter. */
   points: readonly MapPoint[];
-  areas: readonly MapArea[];
-  playableBounds: Bounds;
-  /** Areas are labelled from this scale on. */
-  minLabelScale: number;
+  group?: PointGroup;
+  /** The scale of the first view. */
+  overviewScale: number;
 };
 
-type VisibleMarkers = { clusters: Cluster[]; extracts: MapPoint[]; areas: MapArea[] };
+/** No two elements overlap. A route has `stopBadges` instead of `clusters`. */
+export type MarkerLayout = {
+  clusters: Cluster[];
+  labels: AreaLabelLayout[];
+  stopBadges: StopBadgeLayout[];
+};
 
-type MarkerQuery = (bounds: Bounds, scale: number) => VisibleMarkers;
+type MarkerQuery = (bounds: Bounds, scale: number) => MarkerLayout;
+
+/** Omits the clusters nearest to the edges of `bounds`, which are outside the screen. */
+function limitClusters(clusters: Cluster[], bounds: Bounds): Cluster[] {
+  if (clusters.length <= MAX_CLUSTER_COUNT) return clusters;
+  const [minX, minY, maxX, maxY] = bounds;
+  return sortBy(clusters, ({ x, y }) => -Math.min(x - minX, maxX - x, y - minY, maxY - y)).slice(
+    0,
+    MAX_CLUSTER_COUNT,
+  );
+}
 
 /** Returns a viewport query. It lays out the whole map once per scale, so a pan moves no marker. */
 export function createMarkerQuery({
+  map,
+  floorId,
   points,
-  areas,
-  playableBounds,
-  minLabelScale,
+  group,
+  overviewScale,
 }: MarkerSource): MarkerQuery {
-  const pointIndex = buildPointIndex(points);
-  const allExtracts = points.filter(({ type }) => type === 'extract');
+  const markedPoints = listMarkedPoints(points, group, floorId);
+  const pointsByType = new Map<MapPointType, MapPoint[]>();
+  for (const point of markedPoints) appendToList(pointsByType, point.type, point);
+  const groupTypes = group?.points.map(({ type }) => type);
+  const floorAreas = map.areas.filter((area) => isOnFloor(area, floorId));
 
-  function getExtractBounds(extract: MapPoint, scale: number): Bounds {
-    const side = (2 * MARKER_SPACING) / scale;
-    return getCenteredBounds(extract, { width: side, height: side });
+  function listLayers(scale: number): ClusterLayer[] {
+    const radius = getClusterRadius(markedPoints.length, map.bounds, scale);
+    return union(groupTypes, TYPE_ORDER).map((type) => ({
+      points: pointsByType.get(type) ?? [],
+      // Extracts are clustered only where their markers would overlap.
+      radius: type === 'extract' ? MARKER_SIZE : radius,
+    }));
   }
 
-  const getLayout = memoize((scale: number) => {
-    const labelledAreas = scale >= minLabelScale ? selectLabelledAreas(areas, scale) : [];
-    const obstacles = [
-      ...allExtracts.map((extract) => getExtractBounds(extract, scale)),
-      ...labelledAreas.map((area) => getLabelBounds(area, scale, MARKER_SPACING)),
-    ];
-    const radius = getClusterRadius(points.length, playableBounds, scale);
-    return {
-      labelledAreas,
-      clusterIndex: buildClusterIndex(pointIndex, { scale, radius, obstacles }),
-    };
+  const layOutLevel = memoize((scale: number) => {
+    const areas = scale >= overviewScale * LABEL_ZOOM_FACTOR ? floorAreas : [];
+    // The first label pass reserves space, which the clusters avoid where they can. The second
+    // moves or omits each label that a marker still overlaps.
+    const initialLabels = layOutLabels(
+      areas,
+      scale,
+      createRangeQuery(pointsByType.get('extract') ?? []),
+    );
+    const isUnderLabel = createLabelHitTest(initialLabels, scale);
+    const queryClusters = createRangeQuery(
+      buildClusters(listLayers(scale), { scale, isUnderLabel }),
+    );
+    const stopBadges = group?.isRoute ? layOutStopBadges(group.points, scale) : [];
+    const queryMarkers = group?.isRoute ? createRangeQuery(stopBadges) : queryClusters;
+    return { queryClusters, stopBadges, labels: layOutLabels(areas, scale, queryMarkers) };
   });
 
   return (bounds, scale) => {
-    const { labelledAreas, clusterIndex } = getLayout(scale);
-    const extracts = allExtracts
-      .filter((extract) => hasIntersection(getExtractBounds(extract, scale), bounds))
-      .slice(0, MAX_MARKER_COUNT);
+    const { queryClusters, stopBadges, labels } = layOutLevel(scale);
     return {
-      clusters: queryClusters(clusterIndex, bounds, MAX_MARKER_COUNT - extracts.length),
-      extracts,
-      areas: labelledAreas.filter((area) => hasIntersection(getLabelBounds(area, scale), bounds)),
+      clusters: limitClusters(queryClusters(bounds), bounds),
+      labels: labels.filter((label) => hasIntersection(label.bounds, bounds)),
+      stopBadges,
     };
   };
 }

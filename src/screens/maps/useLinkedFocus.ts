@@ -8,7 +8,7 @@ import type { Locale } from '@/i18n/locale';
 import { DATASETS } from '@/services/sync/datasets';
 import type { Enemy } from '@/types/enemy';
 import type { Item } from '@/types/item';
-import type { GameMap, MapFocus, MapPoint } from '@/types/map';
+import type { GameMap, MapFocus, MapPoint, PointGroup, PointSubject } from '@/types/map';
 import type { RootStackParams } from '@/types/navigation';
 import type { Quest } from '@/types/quest';
 
@@ -21,6 +21,20 @@ type LinkTargets = {
   item: Item | undefined;
   enemy: Enemy | undefined;
 };
+
+/** Returns the group of the `points` whose `field` is `value`. */
+function createGroup(
+  title: string,
+  points: readonly MapPoint[],
+  field: keyof PointSubject,
+  value: string | undefined,
+): PointGroup {
+  return {
+    title,
+    points: value ? points.filter((point) => point[field] === value) : [],
+    subject: { [field]: value },
+  };
+}
 
 function resolveFocus(
   { areaName, pointId, routePointIds, questId, itemId, enemyId }: MapViewParams,
@@ -38,16 +52,16 @@ function resolveFocus(
     return { selection, group: { title: t('maps.focus.route'), points: stops, isRoute: true } };
   }
   if (quest) {
-    const questPoints = points.filter(({ questSlug }) => questSlug && questSlug === quest.slug);
-    return { selection, group: { title: localizeText(quest.name), points: questPoints } };
+    const group = createGroup(localizeText(quest.name), points, 'questSlug', quest.slug);
+    return { selection, group };
   }
   if (item) {
-    const itemPoints = points.filter((candidate) => candidate.itemId === item.id);
-    return { selection, group: { title: localizeText(item.name), points: itemPoints } };
+    const group = createGroup(localizeText(item.name), points, 'itemId', item.id);
+    return { selection, group };
   }
   if (enemy) {
-    const enemyPoints = points.filter((candidate) => candidate.enemyId === enemy.id);
-    return { selection, group: { title: localizeText(enemy.name), points: enemyPoints } };
+    const group = createGroup(localizeText(enemy.name), points, 'enemyId', enemy.id);
+    return { selection, group };
   }
   const isTargetMissing =
     !point && Boolean(areaName ?? pointId ?? questId ?? itemId ?? enemyId ?? routePointIds);

@@ -3,12 +3,13 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getBoundsCenter, getEnclosingBounds, getFittingScale } from '@/domain/maps/geometry';
+import { quantizeScale } from '@/domain/maps/viewport';
 import { type PanZoom, usePanZoom } from '@/hooks/usePanZoom';
 import type { Bounds, Point } from '@/types/geometry';
 import type { GameMap } from '@/types/map';
 
 /** Scales are in screen points per map pixel. */
-const MAX_SCALE = 2.1;
+const SCALE_LIMIT = 2.5;
 const DETAIL_SCALE = 0.75;
 const ANIMATION_DURATION_MS = 400;
 
@@ -16,11 +17,14 @@ type Padding = { top: number; bottom: number; horizontal: number };
 
 /** Clears the search bar with the layer chips, and the toolbar. */
 const OVERVIEW_PADDING: Padding = { top: 104, bottom: 56, horizontal: 16 };
+const MULTI_FLOOR_OVERVIEW_PADDING: Padding = { ...OVERVIEW_PADDING, top: 148 };
 /** Clears the search bar with the floor switch, and the sheet. */
 const GROUP_PADDING: Padding = { top: 124, bottom: 244, horizontal: 44 };
 
 export type MapCamera = {
   panZoom: PanZoom;
+  /** The scale of the first view. */
+  overviewScale: number;
   /** Centres a single location on the screen, or fits several above the sheet. */
   showLocations(locations: readonly Point[]): void;
   /** Zooms in on the points of a cluster. Returns false when the scale is already the largest. */
@@ -42,8 +46,12 @@ export function useMapCamera(map: GameMap): MapCamera {
     };
   }
 
-  const overview = computeFit(map.bounds, OVERVIEW_PADDING);
-  const panZoom = usePanZoom({ minScale: overview.scale, maxScale: MAX_SCALE });
+  const overviewPadding = map.floors.length > 1 ? MULTI_FLOOR_OVERVIEW_PADDING : OVERVIEW_PADDING;
+  const overview = computeFit(map.bounds, overviewPadding);
+  // A group can span the whole map, and must still fit above its sheet.
+  const minScale = computeFit(map.bounds, GROUP_PADDING).scale;
+  const maxScale = quantizeScale(SCALE_LIMIT, overview.scale);
+  const panZoom = usePanZoom({ minScale, maxScale });
   const { scale, translateX, translateY, moveToPoint } = panZoom;
   const isLaidOut = panZoom.viewportSize !== undefined;
 
@@ -69,9 +77,9 @@ export function useMapCamera(map: GameMap): MapCamera {
   }
 
   function expandCluster(points: readonly Point[]): boolean {
-    if (scale.get() >= MAX_SCALE) return false;
+    if (scale.get() >= maxScale) return false;
     const bounds = getEnclosingBounds(points);
-    const targetScale = Math.max(computeFit(bounds, OVERVIEW_PADDING).scale, scale.get() * 2);
+    const targetScale = Math.max(computeFit(bounds, overviewPadding).scale, scale.get() * 2);
     moveToPoint(getBoundsCenter(bounds), targetScale, { durationMs: ANIMATION_DURATION_MS });
     return true;
   }
@@ -84,5 +92,5 @@ export function useMapCamera(map: GameMap): MapCamera {
     moveToPoint(center, scale.get() * factor);
   }
 
-  return { panZoom, showLocations, expandCluster, zoomByFactor };
+  return { panZoom, overviewScale: overview.scale, showLocations, expandCluster, zoomByFactor };
 }

@@ -47,7 +47,7 @@ export function useMapFocus(map: GameMap, camera: MapCamera, linkedFocus: MapFoc
 
   function selectCluster(points: readonly MapPoint[]): void {
     if (camera.expandCluster(points)) return;
-    setChosenFocus({ group: focus.group, selection: { kind: 'cluster', points } });
+    showFocus({ group: focus.group, selection: { kind: 'cluster', points } });
   }
 
   function closeFocus(): void {

@@ -5,8 +5,9 @@ import type { SharedValue } from 'react-native-reanimated';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { COLORS } from '@/constants/theme';
+import { applyOpacity, COLORS } from '@/constants/theme';
 import type { Cluster } from '@/domain/maps/clusters';
+import { MARKER_SIZE } from '@/domain/maps/markerSizes';
 import { useLocale } from '@/hooks/useLocale';
 import type { MapPoint } from '@/types/map';
 import { joinDetails } from '@/utils/joinDetails';
@@ -18,18 +19,23 @@ const MAX_DISPLAYED_COUNT = 999;
 
 type ClusterMarkerProps = {
   cluster: Cluster;
+  isSelected: boolean;
   scale: SharedValue<number>;
   onPress(points: readonly MapPoint[]): void;
 };
 
 export function ClusterMarker({
   cluster: { seed, points, coveredPoints },
+  isSelected,
   scale,
   onPress,
 }: ClusterMarkerProps): ReactNode {
   const { t } = useLocale();
   const { icon, color } = TYPE_STYLES[seed.type];
   const count = points.length;
+  // A cluster of extracts is filled like a single one, so that it stands out.
+  const isFilled = isSelected || seed.type === 'extract';
+  const contentColor = isFilled ? 'background' : color;
   return (
     <MapAnchor position={seed} scale={scale}>
       <Touchable
@@ -40,11 +46,16 @@ export function ClusterMarker({
         className="h-11 w-11 items-center justify-center"
       >
         <View
-          className="h-[34px] min-w-[34px] items-center justify-center rounded-full border-2 bg-background/90 px-1"
-          style={{ borderColor: COLORS[color] }}
+          className="items-center justify-center rounded-full border-2 px-0.5"
+          style={{
+            minWidth: MARKER_SIZE,
+            height: MARKER_SIZE,
+            borderColor: COLORS[contentColor],
+            backgroundColor: isFilled ? COLORS[color] : applyOpacity('background', 0.9),
+          }}
         >
-          {seed.type !== 'loot' && <Icon name={icon} color={color} size={11} />}
-          <Text variant="micro" color={color} allowFontScaling={false}>
+          {seed.type !== 'loot' && <Icon name={icon} color={contentColor} size={11} />}
+          <Text variant="micro" color={contentColor} allowFontScaling={false}>
             {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
           </Text>
         </View>

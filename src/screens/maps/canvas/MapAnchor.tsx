@@ -4,7 +4,7 @@ import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reani
 
 import type { Point } from '@/types/geometry';
 
-const TOUCH_TARGET_SIZE = 44;
+export const TOUCH_TARGET_SIZE = 44;
 
 const styles = StyleSheet.create({
   anchor: {

@@ -27,11 +27,12 @@ export function MapCanvas({
   map,
   floor,
   points,
-  camera: { panZoom },
+  camera,
   focusState,
   hasMarkers,
 }: MapCanvasProps): ReactNode {
-  const cell = useViewportCell(panZoom);
+  const { panZoom } = camera;
+  const cell = useViewportCell(camera);
   const viewport = cell &&
     panZoom.viewportSize && {
       scale: cell.scale,
@@ -54,7 +55,7 @@ export function MapCanvas({
           map={map}
           points={points}
           viewport={viewport}
-          panZoom={panZoom}
+          camera={camera}
           focusState={focusState}
         />
       )}

@@ -1,21 +1,20 @@
 import { type ReactNode, useMemo } from 'react';
 
-import { isOnFloor } from '@/domain/maps/floors';
-import { listMarkedPoints } from '@/domain/maps/focus';
+import type { Cluster } from '@/domain/maps/clusters';
 import { createMarkerQuery } from '@/domain/maps/markerLayout';
+import { applySelection } from '@/domain/maps/selectionLayout';
 import { useMapPointText } from '@/hooks/useMapPointText';
-import type { PanZoom } from '@/hooks/usePanZoom';
 import type { Bounds } from '@/types/geometry';
 import type { GameMap, MapPoint } from '@/types/map';
 
+import type { MapCamera } from '../useMapCamera';
 import type { MapFocusState } from '../useMapFocus';
 import { AreaLabel } from './AreaLabel';
 import { ClusterMarker } from './ClusterMarker';
 import { PointMarker } from './PointMarker';
-import { RouteLayer } from './RouteLayer';
+import { RouteSegment } from './RouteSegment';
+import { RouteStopMarker } from './RouteStopMarker';
 
-/** Area names appear from this multiple of the scale of the first view. */
-const LABEL_ZOOM_FACTOR = 1.25;
 /** From this scale on, the area names within the tiles are legible and replace the labels. */
 const MIN_EMBEDDED_LABEL_SCALE = 0.25;
 
@@ -23,7 +22,7 @@ type MarkerLayerProps = {
   map: GameMap;
   points: readonly MapPoint[];
   viewport: { bounds: Bounds; scale: number };
-  panZoom: PanZoom;
+  camera: MapCamera;
   focusState: MapFocusState;
 };
 
@@ -31,62 +30,76 @@ export function MarkerLayer({
   map,
   points,
   viewport,
-  panZoom: { scale, minScale },
+  camera: { panZoom, overviewScale },
   focusState,
 }: MarkerLayerProps): ReactNode {
+  const { scale } = panZoom;
   const { getPointTitle } = useMapPointText();
   const { focus, floorId, selectPoint, selectCluster } = focusState;
   const { group, selection } = focus;
   const queryMarkers = useMemo(
-    () =>
-      createMarkerQuery({
-        points: listMarkedPoints(points, group, floorId),
-        areas: map.areas.filter((area) => isOnFloor(area, floorId)),
-        playableBounds: map.bounds,
-        minLabelScale: minScale * LABEL_ZOOM_FACTOR,
-      }),
-    [points, group, map, floorId, minScale],
+    () => createMarkerQuery({ map, floorId, points, group, overviewScale }),
+    [map, floorId, points, group, overviewScale],
   );
-  const { clusters, extracts, areas } = queryMarkers(viewport.bounds, viewport.scale);
+  const layout = queryMarkers(viewport.bounds, viewport.scale);
+  const { clusters, labels, stopBadges } = applySelection(layout, selection, viewport.scale);
   const hasLabels = !map.hasEmbeddedLabels || viewport.scale < MIN_EMBEDDED_LABEL_SCALE;
   const selectedPoint = selection?.kind === 'point' ? selection.point : undefined;
+  const selectedSeed = selection?.kind === 'cluster' ? selection.points[0] : undefined;
+  const selectedArea = selection?.kind === 'area' ? selection.area : undefined;
 
-  function renderPoint(point: MapPoint, isSelected = false): ReactNode {
-    if (!isSelected && point.id === selectedPoint?.id) return null;
+  function renderPoint(point: MapPoint): ReactNode {
     return (
       <PointMarker
         key={point.id}
         point={point}
         title={getPointTitle(point)}
-        isSelected={isSelected}
+        isSelected={point === selectedPoint}
         scale={scale}
         onPress={selectPoint}
       />
     );
   }
 
-  const extractMarkers = extracts.map((extract) => renderPoint(extract));
+  function renderCluster(cluster: Cluster): ReactNode {
+    if (cluster.points.length === 1) return renderPoint(cluster.seed);
+    return (
+      <ClusterMarker
+        key={cluster.seed.id}
+        cluster={cluster}
+        isSelected={cluster.seed === selectedSeed}
+        scale={scale}
+        onPress={selectCluster}
+      />
+    );
+  }
+
   return (
     <>
+      {layout.stopBadges.map((start, index) => {
+        const end = layout.stopBadges[index + 1];
+        return end && <RouteSegment key={start.stop.id} start={start} end={end} scale={scale} />;
+      })}
       {hasLabels &&
-        areas.map((area) => <AreaLabel key={`${area.name}/${area.x}`} area={area} scale={scale} />)}
-      {/* Extracts are drawn below the points of a group, and above any other point. */}
-      {group && extractMarkers}
-      {clusters.map((cluster) =>
-        cluster.points.length === 1 ? (
-          renderPoint(cluster.seed)
-        ) : (
-          <ClusterMarker
-            key={cluster.seed.id}
-            cluster={cluster}
+        labels.map((label) => (
+          <AreaLabel
+            key={`${label.area.name}/${label.area.x}`}
+            label={label}
+            isSelected={label.area === selectedArea}
             scale={scale}
-            onPress={selectCluster}
           />
-        ),
-      )}
-      {!group && extractMarkers}
-      {group?.isRoute && <RouteLayer stops={group.points} scale={scale} onPress={selectPoint} />}
-      {selectedPoint && renderPoint(selectedPoint, true)}
+        ))}
+      {clusters.map(renderCluster)}
+      {stopBadges.map((badge) => (
+        <RouteStopMarker
+          key={badge.stop.id}
+          badge={badge}
+          title={getPointTitle(badge.stop)}
+          scale={scale}
+          onPress={selectPoint}
+        />
+      ))}
+      {selectedPoint && renderPoint(selectedPoint)}
     </>
   );
 }

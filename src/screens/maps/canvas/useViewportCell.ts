@@ -2,11 +2,12 @@ import { useDeferredValue, useState } from 'react';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { quantizeViewport, type ViewportCell } from '@/domain/maps/viewport';
-import type { PanZoom } from '@/hooks/usePanZoom';
+import { isSameCell, quantizeViewport, type ViewportCell } from '@/domain/maps/viewport';
+
+import type { MapCamera } from '../useMapCamera';
 
 /** Follows the transform on the UI thread, and renders only when it enters another cell. */
-export function useViewportCell(panZoom: PanZoom): ViewportCell | undefined {
+export function useViewportCell({ panZoom, overviewScale }: MapCamera): ViewportCell | undefined {
   const { translateX, translateY, scale, viewportSize } = panZoom;
   const [cell, setCell] = useState<ViewportCell>();
 
@@ -17,14 +18,11 @@ export function useViewportCell(panZoom: PanZoom): ViewportCell | undefined {
         x: (viewportSize.width / 2 - translateX.get()) / scale.get(),
         y: (viewportSize.height / 2 - translateY.get()) / scale.get(),
       };
-      return quantizeViewport(center, scale.get());
+      return quantizeViewport(center, scale.get(), overviewScale);
     },
     (current, previous) => {
-      const hasChanged =
-        current?.scale !== previous?.scale ||
-        current?.column !== previous?.column ||
-        current?.row !== previous?.row;
-      if (hasChanged) scheduleOnRN(setCell, current);
+      if (current && previous && isSameCell(current, previous)) return;
+      scheduleOnRN(setCell, current);
     },
   );
 

@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { SyncBanner } from '@/components/SyncBanner';
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
+import { NoticeCard } from '@/components/ui/NoticeCard';
 import { Text } from '@/components/ui/Text';
 import { COLORS } from '@/constants/theme';
 import { useLocale } from '@/hooks/useLocale';
@@ -37,20 +36,14 @@ export function PointsStatus({ mapId }: PointsStatusProps): ReactNode {
   }
   if (status === 'error') {
     return (
-      <Card role="alert" className="mx-4 my-1 flex-row items-center gap-3 px-4 py-3">
-        <View className="flex-1">
-          <Text variant="label">{t('maps.pointsFailed')}</Text>
-          <Text variant="secondary">
-            {isOnline ? t(`sync.failures.${failure}`) : t('maps.pointsOffline')}
-          </Text>
-        </View>
-        <Button
-          size="small"
-          label={t('common.retry')}
-          onPress={() => retrySync(datasets)}
-          className="max-w-[45%]"
+      <View role="alert" className="mx-4 my-1">
+        <NoticeCard
+          icon={isOnline ? 'cloud-alert-outline' : 'wifi-off'}
+          message={t('maps.pointsFailed')}
+          detail={isOnline ? t(`sync.failures.${failure}`) : t('maps.pointsOffline')}
+          action={{ label: t('common.retry'), onPress: () => retrySync(datasets) }}
         />
-      </Card>
+      </View>
     );
   }
   return (

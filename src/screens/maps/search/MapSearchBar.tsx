@@ -9,8 +9,10 @@ import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useLocale } from '@/hooks/useLocale';
 import type { GameMap } from '@/types/map';
 
-/** Keeps the status bar legible above bright terrain. */
-const SCRIM_COLOR = applyOpacity('background', 0.7);
+/** Keeps the status bar legible, and dims the markers and labels that pass under the controls. */
+const SCRIM_COLOR = applyOpacity('background', 0.75);
+/** From the status bar to the middle of the layer chips. */
+const SCRIM_HEIGHT = 84;
 /** A longer prompt does not fit the field, which then shows only the name of the map. */
 const MAX_PROMPT_LENGTH = 28;
 
@@ -38,7 +40,7 @@ export function MapSearchBar({
     <View className={hasBackground ? 'bg-background' : ''} style={{ paddingTop: insets.top }}>
       <View
         className="absolute inset-x-0 -top-px h-px"
-        style={{ boxShadow: `0 0 48px ${insets.top}px ${SCRIM_COLOR}` }}
+        style={{ boxShadow: `0 0 48px ${insets.top + SCRIM_HEIGHT}px ${SCRIM_COLOR}` }}
       />
       <View className="flex-row items-center gap-2 px-4 pb-1 pt-2">
         <BackButton className="bg-raised" />

@@ -14,13 +14,18 @@ import type { SearchEntry } from './useMapSearch';
 type SearchResultRowProps = { map: GameMap; entry: SearchEntry; onPress(entry: SearchEntry): void };
 
 export function SearchResultRow({ map, entry, onPress }: SearchResultRowProps): ReactNode {
-  const { t } = useLocale();
+  const { t, translateTerm } = useLocale();
   const describePoint = usePointDescription(map);
   const [point] = entry.points;
   const count = entry.points.length;
+  const { selection } = entry.focus;
+  const lootZones = selection?.kind === 'area' ? selection.area.lootZones : [];
 
   function getSubtitle(): string {
-    if (!point) return t('maps.area');
+    if (!point) {
+      const zoneNames = lootZones.map((zone) => translateTerm('terms.lootZones', zone));
+      return joinDetails(t('maps.area'), ...zoneNames);
+    }
     if (count === 1) return describePoint(point, entry.title);
     return joinDetails(t(`maps.types.${point.type}`), t('maps.pointCount', { count }));
   }

@@ -1,4 +1,5 @@
 import sortBy from 'lodash/sortBy';
+import upperFirst from 'lodash/upperFirst';
 import { useMemo } from 'react';
 
 import { getSubjectKey, groupPoints, type SimilarPoints } from '@/domain/maps/pointGroups';
@@ -31,7 +32,7 @@ function createPointEntry(
   const focus: MapFocus =
     points.length === 1
       ? { selection: { kind: 'point', point: firstPoint } }
-      : { group: { title, points } };
+      : { group: { title, points, subject: firstPoint } };
   return {
     key: `${firstPoint.id}/${key}`,
     title,
@@ -51,7 +52,7 @@ function listSubjectEntries(subject: SimilarPoints, text: MapPointText): SearchE
   const labelEntries = groupPoints(points, ({ label }) => label && normalizeText(label))
     .filter(({ key }) => !subjectNames.includes(key))
     .map((labelled) => ({
-      ...createPointEntry(labelled, labelled.firstPoint.label ?? title),
+      ...createPointEntry(labelled, upperFirst(labelled.firstPoint.label)),
       isFreeText: !hasProperName(firstPoint),
     }));
   return [createPointEntry(subject, title, englishTitle), ...labelEntries];

@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 
+import { FittedText } from '@/components/ui/FittedText';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import type { SheetHeaderProps } from '@/components/ui/SheetHeader';
@@ -30,9 +31,9 @@ export function DetailsHeader({
     <View className="flex-row items-center gap-3">
       <IconTile icon={icon} color={color} size={48} />
       <View className="flex-1">
-        <Text variant="heading" role="heading">
+        <FittedText variant="heading" role="heading">
           {title}
-        </Text>
+        </FittedText>
         {subtitle !== undefined && <Text variant="secondary">{subtitle}</Text>}
       </View>
       <IconButton

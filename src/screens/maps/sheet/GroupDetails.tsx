@@ -6,7 +6,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { useMapPointText } from '@/hooks/useMapPointText';
 import type { GameMap, MapPoint, PointGroup } from '@/types/map';
 
-import { getPointStyle, ROUTE_STYLE } from '../pointStyles';
+import { getPointStyle, type PointStyle, ROUTE_STYLE } from '../pointStyles';
 import { DetailsHeader } from './DetailsHeader';
 import { PointChips } from './PointChips';
 import { PointLink } from './PointLink';
@@ -23,7 +23,7 @@ type GroupDetailsProps = {
 
 export function GroupDetails({
   map,
-  group: { title, points, isRoute },
+  group: { title, points, subject, isRoute },
   onSelectPoint,
   onClose,
 }: GroupDetailsProps): ReactNode {
@@ -41,33 +41,24 @@ export function GroupDetails({
     return t('maps.routeStop', { stopNumber: index + 1, name: getLocationName(point) });
   }
 
-  if (!firstPoint) {
-    return (
-      <DetailsHeader
-        icon="map-marker-off"
-        color="warning"
-        title={title}
-        subtitle={t('maps.focus.none')}
-        onClose={onClose}
-      />
-    );
+  function getHeaderProps(): PointStyle & { subtitle: string } {
+    if (!firstPoint)
+      return { icon: 'map-marker-off', color: 'warning', subtitle: t('maps.focus.none') };
+    if (isRoute) return { ...ROUTE_STYLE, subtitle: t('maps.stopCount', { count }) };
+    return { ...getPointStyle(firstPoint), subtitle: t('maps.pointCount', { count }) };
   }
+
   return (
     <>
-      <DetailsHeader
-        {...(isRoute ? ROUTE_STYLE : getPointStyle(firstPoint))}
-        title={title}
-        subtitle={isRoute ? t('maps.stopCount', { count }) : t('maps.pointCount', { count })}
-        onClose={onClose}
-      />
-      {count <= MAX_LISTED_POINT_COUNT && (
+      <DetailsHeader {...getHeaderProps()} title={title} onClose={onClose} />
+      {count > 0 && count <= MAX_LISTED_POINT_COUNT && (
         <PointChips
           points={isRoute ? points : uniqBy(points, getLocationName)}
           getLabel={isRoute ? getStopLabel : getLocationName}
           onSelectPoint={onSelectPoint}
         />
       )}
-      {!isRoute && <PointLink point={firstPoint} />}
+      {subject && <PointLink subject={subject} />}
     </>
   );
 }

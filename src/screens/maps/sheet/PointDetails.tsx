@@ -1,3 +1,4 @@
+import upperFirst from 'lodash/upperFirst';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -51,7 +52,7 @@ export function PointDetails({
         subtitle={describePoint(point, title)}
         onClose={onClose}
       />
-      {hasDistinctLabel && <Text className="px-1">{point.label}</Text>}
+      {hasDistinctLabel && <Text className="px-1">{upperFirst(point.label)}</Text>}
       {point.isBehindLockedDoor && (
         <Chip
           icon="lock"
@@ -68,7 +69,7 @@ export function PointDetails({
           className="max-w-full self-start"
         />
       )}
-      <PointLink point={point} />
+      <PointLink subject={point} />
       {nearbyPoints.length > 0 && (
         <View className="gap-1 pt-2">
           <Text variant="section" role="heading" className="px-1">

@@ -7,15 +7,15 @@ import { ListRow } from '@/components/ui/ListRow';
 import { useLocale } from '@/hooks/useLocale';
 import { useMapPointText } from '@/hooks/useMapPointText';
 import { useOpenScreen } from '@/hooks/useOpenScreen';
-import type { MapPoint } from '@/types/map';
+import type { PointSubject } from '@/types/map';
 
-type PointLinkProps = { point: MapPoint };
+type PointLinkProps = { subject: PointSubject };
 
-/** A row that opens the enemy, quest or item of `point`, if it has one. The sheet's title names it. */
-export function PointLink({ point }: PointLinkProps): ReactNode {
+/** A row that opens the enemy, quest or item of `subject`, if it has one. The sheet's title names it. */
+export function PointLink({ subject }: PointLinkProps): ReactNode {
   const { t } = useLocale();
   const openScreen = useOpenScreen();
-  const { enemy, quest, item } = useMapPointText().getLinkedRecords(point);
+  const { enemy, quest, item } = useMapPointText().getLinkedRecords(subject);
   if (!enemy && !quest && !item) return null;
   return (
     <View className="mt-1 rounded-row bg-foreground/5">
