@@ -24,7 +24,7 @@ export function WeekCard({ summary, nowMs }: WeekCardProps): ReactNode {
   const { days, earnedValue, lostValue, extractedCount, diedCount, extractionPercent } = summary;
   return (
     <Card testID="week-card" className="gap-3 p-4">
-      <View className={hasTwoColumns ? 'flex-row items-center gap-2' : 'gap-2'}>
+      <View className={hasTwoColumns ? 'flex-row flex-wrap items-center gap-2' : 'gap-2'}>
         <View>
           <Text variant="section" role="heading">
             {t('expeditions.week.title')}
@@ -32,7 +32,7 @@ export function WeekCard({ summary, nowMs }: WeekCardProps): ReactNode {
           <CoinAmount amount={earnedValue} variant="hero" />
         </View>
         {extractionPercent !== undefined && (
-          <View className={hasTwoColumns ? 'flex-1 items-end gap-1' : 'flex-row flex-wrap gap-2'}>
+          <View className={hasTwoColumns ? 'grow items-end gap-1' : 'flex-row flex-wrap gap-2'}>
             <Chip
               label={t('expeditions.week.extracted', { count: extractedCount })}
               {...OUTCOME_STYLES.extracted}

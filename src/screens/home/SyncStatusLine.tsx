@@ -31,7 +31,7 @@ export function SyncStatusLine(): ReactNode {
         color={isCurrent ? 'primary' : 'muted'}
         size={14}
       />
-      <Text variant="secondary" className="shrink text-center">
+      <Text variant="secondary" maxFontSizeMultiplier={1.15} className="shrink text-center">
         {joinDetails(syncText, patch && t('sync.patch', { patch }))}
       </Text>
     </View>

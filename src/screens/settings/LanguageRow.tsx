@@ -20,7 +20,7 @@ export function LanguageRow(): ReactNode {
         title={t('settings.language')}
         leading={<Icon name="translate" color="muted" />}
         trailing={
-          <Text variant="secondary" className="max-w-[40%] text-right">
+          <Text variant="secondary" className="max-w-[50%] text-right">
             {LANGUAGE_ENDONYMS[language]}
           </Text>
         }

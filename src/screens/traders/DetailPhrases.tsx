@@ -25,7 +25,12 @@ export function DetailPhrases({ phrases, color }: DetailPhrasesProps): ReactNode
       <View className="-ml-2.5 flex-row flex-wrap">
         {phraseTexts.map((phraseText) => (
           <View key={phraseText.key} className="max-w-full flex-row">
-            <Text aria-hidden variant="secondary" color={color} className="w-2.5 text-center">
+            <Text
+              aria-hidden
+              variant="secondary"
+              color={color}
+              className="w-2.5 shrink-0 text-center"
+            >
               ·
             </Text>
             {phraseText}

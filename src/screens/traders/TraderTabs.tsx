@@ -6,7 +6,7 @@ import type { TraderIdentity } from '@/types/trader';
 
 import { TraderTab } from './TraderTab';
 
-const HORIZONTAL_PADDING = 4;
+const HORIZONTAL_PADDING = 6;
 const MIN_PORTRAIT_SIZE = 38;
 const MAX_PORTRAIT_SIZE = 52;
 /** The selection ring and the gaps inside and outside it, on both sides. */
