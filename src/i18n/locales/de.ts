@@ -1249,6 +1249,7 @@ export const de = {
       lance: 'Lance',
       shani: 'Shani',
       tianWen: 'Tian Wen',
+      researchStation: 'Forschungsstation',
     },
   },
   traders: {

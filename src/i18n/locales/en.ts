@@ -1235,6 +1235,7 @@ export const en = {
       lance: 'Lance',
       shani: 'Shani',
       tianWen: 'Tian Wen',
+      researchStation: 'Research Station',
     },
   },
   traders: {

@@ -1309,6 +1309,7 @@ export const es = {
       lance: 'Lance',
       shani: 'Shani',
       tianWen: 'Tian Wen',
+      researchStation: 'Estación de Investigación',
     },
   },
   traders: {

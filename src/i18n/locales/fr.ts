@@ -1329,6 +1329,7 @@ export const fr = {
       lance: 'Lance',
       shani: 'Shani',
       tianWen: 'Tian Wen',
+      researchStation: 'Station de recherche',
     },
   },
   traders: {

@@ -1171,6 +1171,7 @@ export const ja = {
       lance: 'ランス',
       shani: 'シャニ',
       tianWen: 'ティアン・ウェン',
+      researchStation: '研究ステーション',
     },
   },
   traders: {

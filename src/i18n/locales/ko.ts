@@ -1155,6 +1155,7 @@ export const ko = {
       lance: '랜스',
       shani: '샤니',
       tianWen: '티안 웬',
+      researchStation: '연구소',
     },
   },
   traders: {

@@ -1359,6 +1359,7 @@ export const pl = {
       lance: 'Lance',
       shani: 'Shani',
       tianWen: 'Tian Wen',
+      researchStation: 'Stacja badawcza',
     },
   },
   traders: {

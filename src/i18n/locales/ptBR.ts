@@ -1296,6 +1296,7 @@ export const ptBR = {
       lance: 'Lance',
       shani: 'Shani',
       tianWen: 'Tian Wen',
+      researchStation: 'Estação de Pesquisa',
     },
   },
   traders: {

@@ -1349,6 +1349,7 @@ export const ru = {
       lance: 'Лэнс',
       shani: 'Шани',
       tianWen: 'Тянь Вэнь',
+      researchStation: 'Станция исследований',
     },
   },
   traders: {

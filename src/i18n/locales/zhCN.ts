@@ -1084,6 +1084,7 @@ export const zhCN = {
       lance: '兰斯',
       shani: '萨尼',
       tianWen: '天玟',
+      researchStation: '研究站',
     },
   },
   traders: {
