@@ -13,6 +13,7 @@ const UNTRANSPILED_PACKAGES = [
   'kdbush',
   'memoize-one',
   'nativewind',
+  'quick-lru',
   'sonner-native',
   'standard-navigation',
 ];

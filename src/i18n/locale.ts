@@ -2,10 +2,13 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import type { TFunction } from 'i18next';
 import camelCase from 'lodash/camelCase';
 import memoize from 'lodash/memoize';
+import QuickLRU from 'quick-lru';
 
 import type { Language, LocalizedText } from '@/types/language';
 
 import { i18n } from './index';
+
+const MAX_CACHED_TRANSLATION_COUNT = 2000;
 
 type DateInput = string | number | Date;
 
@@ -36,8 +39,15 @@ function findTranslation(language: Language, key: string): string | undefined {
   return typeof translation === 'string' ? translation : undefined;
 }
 
+/** i18next resolves the key and formats its numbers on every call, and list rows repeat most calls. */
+function createCachedTranslator(language: Language): TFunction {
+  const t = memoize(i18n.getFixedT(language), (...parameters) => JSON.stringify(parameters));
+  t.cache = new QuickLRU({ maxSize: MAX_CACHED_TRANSLATION_COUNT });
+  return t;
+}
+
 function createLocale(language: Language): Locale {
-  const t = i18n.getFixedT(language);
+  const t = createCachedTranslator(language);
   const numberFormat = new Intl.NumberFormat(language);
   const collator = new Intl.Collator(language);
   const getDateFormat = memoize(
