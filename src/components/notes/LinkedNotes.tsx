@@ -34,7 +34,7 @@ export function LinkedNotes({ linkType, linkId }: LinkedNotesProps): ReactNode {
       onPressDetail={() => setIsSheetOpen(true)}
     >
       {notes.slice(0, PREVIEW_ROW_COUNT).map((note) => (
-        <NoteRow key={note.id} note={note} nowMs={nowMs} isLinkHidden />
+        <NoteRow key={note.id} note={note} nowMs={nowMs} />
       ))}
       <Button
         label={t('common.addNote')}
@@ -50,7 +50,7 @@ export function LinkedNotes({ linkType, linkId }: LinkedNotesProps): ReactNode {
         getRowKey={({ id }) => id}
         renderRow={(note) => (
           <View className="px-4 pb-2">
-            <NoteRow note={note} nowMs={nowMs} isLinkHidden />
+            <NoteRow note={note} nowMs={nowMs} />
           </View>
         )}
       />

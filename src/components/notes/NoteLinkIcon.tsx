@@ -3,20 +3,17 @@ import { View } from 'react-native';
 
 import type { NoteLink } from '@/types/note';
 
-import { useLinkTargets } from './useLinkTargets';
+import type { LinkTargets } from './useLinkTargets';
 import { EnemyPicture } from '../enemies/EnemyPicture';
 import { ItemIcon } from '../items/ItemIcon';
 import { MapThumbnail } from '../MapThumbnail';
 import { IconTile } from '../ui/IconTile';
 
-type NoteLinkIconProps = { link: NoteLink | undefined };
+type NoteLinkIconProps = { link: NoteLink; targets: LinkTargets };
 
-/** The picture of the linked record, or a note glyph when there is no link. */
-export function NoteLinkIcon({ link }: NoteLinkIconProps): ReactNode {
-  const targets = useLinkTargets();
-  switch (link?.linkType) {
-    case undefined:
-      return <IconTile icon="notebook-outline" color="primary" />;
+/** The picture of the linked record. */
+export function NoteLinkIcon({ link, targets }: NoteLinkIconProps): ReactNode {
+  switch (link.linkType) {
     case 'map': {
       const map = targets.map.get(link.linkId);
       if (!map) return <IconTile icon="map-outline" color="info" />;

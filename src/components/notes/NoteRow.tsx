@@ -13,7 +13,9 @@ import type { NoteRevision } from '@/types/note';
 
 import { NoteLinkIcon } from './NoteLinkIcon';
 import { NoteLinkName } from './NoteLinkName';
+import type { LinkTargets } from './useLinkTargets';
 import { Chip } from '../ui/Chip';
+import { IconTile } from '../ui/IconTile';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
@@ -32,16 +34,17 @@ type NoteRowProps = {
   nowMs: number;
   /** Moves the excerpt to the matching part of the body. */
   query?: string;
-  isLinkHidden?: boolean;
+  /** Without them the row does not show the note's link. */
+  linkTargets?: LinkTargets;
 };
 
 /** Its background is translucent, so that it is visible both on a screen and on a sheet. */
-export function NoteRow({ note, nowMs, query = '', isLinkHidden }: NoteRowProps): ReactNode {
+export function NoteRow({ note, nowMs, query = '', linkTargets }: NoteRowProps): ReactNode {
   const locale = useLocale();
   const { t } = locale;
   const openScreen = useOpenScreen();
   const isDraft = useNoteDraft(note.id) !== undefined;
-  const link = isLinkHidden ? undefined : parseNoteLink(note);
+  const link = parseNoteLink(note);
   const excerpt = getNoteExcerpt(note.body, query);
   return (
     <Touchable
@@ -49,7 +52,11 @@ export function NoteRow({ note, nowMs, query = '', isLinkHidden }: NoteRowProps)
       onPress={() => openScreen('NoteEditor', { noteId: note.id })}
       className="flex-row items-start gap-3 rounded-row bg-foreground/[0.08] p-3"
     >
-      <NoteLinkIcon link={link} />
+      {link && linkTargets ? (
+        <NoteLinkIcon link={link} targets={linkTargets} />
+      ) : (
+        <IconTile icon="notebook-outline" color="primary" />
+      )}
       <View className="flex-1 gap-1">
         <Text variant="row" numberOfLines={3}>
           {note.title.trim() || t('notes.untitled')}
@@ -61,7 +68,9 @@ export function NoteRow({ note, nowMs, query = '', isLinkHidden }: NoteRowProps)
         )}
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
           {isDraft && <Chip icon="pencil" color="warning" label={t('notes.draft.label')} />}
-          {link && <NoteLinkName link={link} variant="caption" />}
+          {link && linkTargets && (
+            <NoteLinkName link={link} targets={linkTargets} variant="caption" />
+          )}
           <Text variant="caption" color="muted">
             {formatUpdateTime(locale, note.updatedAt, nowMs)}
           </Text>

@@ -8,7 +8,7 @@ import type { Item } from '@/types/item';
 import type { GameMap } from '@/types/map';
 import { indexById } from '@/utils/collections';
 
-type LinkTargets = {
+export type LinkTargets = {
   map: ReadonlyMap<string, GameMap>;
   item: ReadonlyMap<string, Item>;
   enemy: ReadonlyMap<string, Enemy>;

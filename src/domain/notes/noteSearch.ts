@@ -1,6 +1,3 @@
-import intersection from 'lodash/intersection';
-import union from 'lodash/union';
-
 import type { NoteRevision } from '@/types/note';
 
 import { normalizeText } from '../search/normalizeText';
@@ -50,5 +47,6 @@ export function searchNotes(
     ),
   );
   if (exactMatches.length === 0) return titleMatches;
-  return union(intersection(titleMatches, exactMatches), exactMatches);
+  const exactMatchSet = new Set(exactMatches);
+  return [...new Set([...titleMatches.filter((note) => exactMatchSet.has(note)), ...exactMatches])];
 }

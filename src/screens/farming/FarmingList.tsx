@@ -1,29 +1,23 @@
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ScreenList } from '@/components/ScreenList';
 import { ListSectionHeader } from '@/components/ui/ListSectionHeader';
 import { NoResultsState } from '@/components/ui/NoResultsState';
 import { SPACING } from '@/constants/theme';
-import { buildGroupedRows, buildItemRows, type FarmingRow } from '@/domain/farming/farmingRows';
-import { listNeededItems } from '@/domain/farming/nextRaid';
+import { buildItemRows, type FarmingRow } from '@/domain/farming/farmingRows';
 import { useItemSearch } from '@/hooks/useItemSearch';
-import { useKeepContext } from '@/hooks/useKeepDecisions';
 import { useLocale } from '@/hooks/useLocale';
 
 import { FarmingItemRow } from './FarmingItemRow';
 import { NextRaidSection } from './NextRaidSection';
-import { useAreSourcesLoaded } from './useAreSourcesLoaded';
-import { useFarmingIndex } from './useFarmingIndex';
+import type { FarmingOverview } from './useFarmingOverview';
 
-type FarmingListProps = { query: string; onClearQuery(): void };
+type FarmingListProps = { overview: FarmingOverview; query: string; onClearQuery(): void };
 
-export function FarmingList({ query, onClearQuery }: FarmingListProps): ReactNode {
+export function FarmingList({ overview, query, onClearQuery }: FarmingListProps): ReactNode {
   const { t, formatNumber } = useLocale();
-  const index = useFarmingIndex();
-  const areSourcesLoaded = useAreSourcesLoaded();
-  const keepContext = useKeepContext();
-  const neededItems = useMemo(() => listNeededItems(keepContext), [keepContext]);
+  const { index, areSourcesLoaded, neededItems, groupedRows } = overview;
   const items = useItemSearch(query);
   const isSearching = query !== '';
 
@@ -37,6 +31,7 @@ export function FarmingList({ query, onClearQuery }: FarmingListProps): ReactNod
       <View testID="farming-row" className="rounded-row bg-surface">
         <FarmingItemRow
           item={row.item}
+          sourceIndex={index}
           fallbackSubtitle={areSourcesLoaded ? t('farming.sources.unknown') : undefined}
         />
       </View>
@@ -45,7 +40,7 @@ export function FarmingList({ query, onClearQuery }: FarmingListProps): ReactNod
 
   return (
     <ScreenList
-      data={isSearching ? buildItemRows(items) : buildGroupedRows(items, neededItems, index)}
+      data={isSearching ? buildItemRows(items) : groupedRows}
       keyExtractor={({ key }) => key}
       getItemType={({ kind }) => kind}
       renderItem={({ item: row }) => renderRow(row)}

@@ -11,11 +11,14 @@ import { DATASETS, KEEP_RULE_DATASETS } from '@/services/sync/datasets';
 
 import { FarmingList } from './FarmingList';
 import { FARMING_DATASETS } from './useFarmingIndex';
+import { type FarmingOverview, useFarmingOverview } from './useFarmingOverview';
 
-export function FarmingScreen(): ReactNode {
+type SearchableScreenProps = { overview: FarmingOverview };
+
+/** Holds the query, so that a keystroke does not read the datasets of `overview` again. */
+function SearchableScreen({ overview }: SearchableScreenProps): ReactNode {
   const { t } = useLocale();
   const search = useCollapsibleSearch();
-  useMapPointPrefetch();
   return (
     <Screen
       title={t('farming.title')}
@@ -28,7 +31,16 @@ export function FarmingScreen(): ReactNode {
           <CollapsibleSearchField search={search} placeholder={t('farming.searchPlaceholder')} />
         </View>
       )}
-      <FarmingList query={search.query.trim()} onClearQuery={() => search.setQuery('')} />
+      <FarmingList
+        overview={overview}
+        query={search.query.trim()}
+        onClearQuery={() => search.setQuery('')}
+      />
     </Screen>
   );
+}
+
+export function FarmingScreen(): ReactNode {
+  useMapPointPrefetch();
+  return <SearchableScreen overview={useFarmingOverview()} />;
 }

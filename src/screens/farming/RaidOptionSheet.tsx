@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { ListSheet } from '@/components/ui/ListSheet';
 import type { RaidOption } from '@/domain/farming/nextRaid';
+import { useItemSourceIndex } from '@/hooks/useItemSourceIndex';
 import { useLocale } from '@/hooks/useLocale';
 import { useOpenScreen } from '@/hooks/useOpenScreen';
 
@@ -15,6 +16,7 @@ type RaidOptionSheetProps = { option: RaidOption; isOpen: boolean; onClose(): vo
 /** Every active quest and needed item that one map serves. */
 export function RaidOptionSheet({ option, ...sheetProps }: RaidOptionSheetProps): ReactNode {
   const locale = useLocale();
+  const sourceIndex = useItemSourceIndex();
   const openScreen = useOpenScreen();
   return (
     <ListSheet
@@ -33,7 +35,11 @@ export function RaidOptionSheet({ option, ...sheetProps }: RaidOptionSheetProps)
       rows={[...option.quests, ...option.neededItems]}
       getRowKey={(row) => ('item' in row ? `item:${row.item.id}` : `quest:${row.id}`)}
       renderRow={(row) =>
-        'item' in row ? <FarmingItemRow item={row.item} /> : <QuestLinkRow quest={row} />
+        'item' in row ? (
+          <FarmingItemRow item={row.item} sourceIndex={sourceIndex} />
+        ) : (
+          <QuestLinkRow quest={row} />
+        )
       }
     />
   );

@@ -40,9 +40,11 @@ export function LinkField({ link, onChange }: LinkFieldProps): ReactNode {
             className="flex-1 flex-row items-center gap-3 py-2.5 pl-3"
           >
             {/* A removed record has no picture, and its chip needs the width. */}
-            {targets[link.linkType].has(link.linkId) && <NoteLinkIcon link={link} />}
+            {targets[link.linkType].has(link.linkId) && (
+              <NoteLinkIcon link={link} targets={targets} />
+            )}
             <View className="flex-1 gap-1">
-              <NoteLinkName link={link} variant="row" />
+              <NoteLinkName link={link} targets={targets} variant="row" />
             </View>
           </Touchable>
           <IconButton

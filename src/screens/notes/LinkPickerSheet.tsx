@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
 import { NoteLinkIcon } from '@/components/notes/NoteLinkIcon';
+import { useLinkTargets } from '@/components/notes/useLinkTargets';
 import { ChipButton } from '@/components/ui/ChipButton';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -17,6 +18,7 @@ type LinkPickerSheetProps = { isOpen: boolean; onClose(): void; onSelect(link: N
 
 export function LinkPickerSheet({ isOpen, onClose, onSelect }: LinkPickerSheetProps): ReactNode {
   const { t, localizeText } = useLocale();
+  const targets = useLinkTargets();
   const [query, setQuery] = useState('');
   const [selectedType, setSelectedType] = useState<NoteLinkType>();
   const appliedQuery = query.trim();
@@ -43,7 +45,7 @@ export function LinkPickerSheet({ isOpen, onClose, onSelect }: LinkPickerSheetPr
         <ListRow
           title={localizeText(name)}
           subtitle={t(`notes.link.types.${link.linkType}`)}
-          leading={<NoteLinkIcon link={link} />}
+          leading={<NoteLinkIcon link={link} targets={targets} />}
           hasChevron={false}
           onPress={() => selectLink(link)}
         />

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { NoteRow } from '@/components/notes/NoteRow';
 import { useLatestRevisions } from '@/components/notes/useLatestRevisions';
+import { useLinkTargets } from '@/components/notes/useLinkTargets';
 import { Screen } from '@/components/Screen';
 import { ScreenList } from '@/components/ScreenList';
 import { Button, type ButtonProps } from '@/components/ui/Button';
@@ -24,7 +25,8 @@ export function NotesScreen(): ReactNode {
   const [query, setQuery] = useState('');
   const appliedQuery = query.trim();
   const allNotes = useLatestRevisions();
-  const notes = useNoteSearch(allNotes, appliedQuery);
+  const linkTargets = useLinkTargets();
+  const notes = useNoteSearch(allNotes, linkTargets, appliedQuery);
   const createAction: ButtonProps = {
     label: t('notes.newNote'),
     icon: 'plus',
@@ -62,7 +64,9 @@ export function NotesScreen(): ReactNode {
       <ScreenList
         data={notes}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <NoteRow note={item} nowMs={nowMs} query={appliedQuery} />}
+        renderItem={({ item }) => (
+          <NoteRow note={item} nowMs={nowMs} query={appliedQuery} linkTargets={linkTargets} />
+        )}
         scrollResetKey={`${appliedQuery}:${notes[0]?.id}`}
         ListEmptyComponent={<NoResultsState onClearFilters={() => setQuery('')} />}
       />

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
 
-import { useLinkTargets } from '@/components/notes/useLinkTargets';
+import type { LinkTargets } from '@/components/notes/useLinkTargets';
 import { parseNoteLink } from '@/domain/notes/noteContent';
 import { cacheNoteBodies, searchNotes } from '@/domain/notes/noteSearch';
 import { buildSearchIndex } from '@/domain/search/searchIndex';
@@ -26,10 +26,10 @@ function useBodyCaching(notes: readonly NoteRevision[]): void {
 /** Returns the `notes` whose title, linked name or body matches `query`; all of them if it is empty. */
 export function useNoteSearch(
   notes: readonly NoteRevision[],
+  targets: LinkTargets,
   query: string,
 ): readonly NoteRevision[] {
   const locale = useLocale();
-  const targets = useLinkTargets();
   // Built before the first keystroke, but not for each change that the editor on top makes to `notes`.
   const isIndexNeeded = useIsFocused() || query !== '';
   useBodyCaching(notes);
