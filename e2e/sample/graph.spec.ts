@@ -35,6 +35,19 @@ test('a tapped node animates to the centre', async ({ page }) => {
   expect(await countPositionsAfterTap(await openGraph(page))).toBeGreaterThan(3);
 });
 
+test('a tapped node moves in the first frame', async ({ page }) => {
+  const node = await openGraph(page);
+
+  const distance = await node.evaluate(async (element: HTMLElement) => {
+    const startX = element.getBoundingClientRect().x;
+    element.click();
+    await new Promise(requestAnimationFrame);
+    return element.getBoundingClientRect().x - startX;
+  });
+
+  expect(distance).toBeGreaterThan(5);
+});
+
 test('a tapped node jumps to the centre under Reduce Motion', async ({ page }) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
 

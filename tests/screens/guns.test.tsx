@@ -145,6 +145,16 @@ describe('Track parts', () => {
     expect(screen.getByText(/^Hold 1 for your goals/)).toBeOnTheScreen();
   });
 
+  it('offers no consumption of an owned part on its goal card', async () => {
+    const { restartApp } = await renderDraft({ progress: { inventory: { banana_mag: 1 } } });
+
+    await pressRole('button', 'Track parts');
+    await restartApp({ path: '/goals' });
+
+    expect(screen.getAllByText('Gun build part')).toHaveLength(2);
+    expect(screen.queryByText('Done, use up the materials')).toBeNull();
+  });
+
   it('is disabled once every part is tracked', async () => {
     await renderDraft();
 

@@ -16,8 +16,8 @@ const COMPOUND_LINK = /(en|er|ungs|ions|keits)$/;
 const MIN_PART_LENGTH = 4;
 
 const CJK = /[\u3000-\uFFEF]/;
-const CJK_NON_STARTER = /^[ー・ァィゥェォッャュョンっゃゅょ、。）」\w]/;
-const CJK_NON_TERMINATOR = /[（「]$/;
+const CJK_NON_STARTER = /^[ー・ァィゥェォッャュョンっゃゅょ、。）」”\w]/;
+const CJK_NON_TERMINATOR = /[（「“]$/;
 const KATAKANA = /[\u30A0-\u30FF]/;
 
 /** `penalty` is 0 at a probable boundary between the parts of a compound, and higher elsewhere. */

@@ -16,11 +16,11 @@ export function useCenterHistory(initialItemId: string): CenterHistory {
   });
 
   function pushCenter(itemId: string): void {
-    // The tapped node draws the first frame of its move before the next graph renders.
+    const appendCenter = (ids: string[]): string[] =>
+      ids.at(-1) === itemId ? ids : [...ids, itemId];
+    // The tapped node draws the first two frames of its move before the next graph renders.
     requestAnimationFrame(() =>
-      startTransition(() =>
-        setVisitedIds((ids) => (ids.at(-1) === itemId ? ids : [...ids, itemId])),
-      ),
+      requestAnimationFrame(() => startTransition(() => setVisitedIds(appendCenter))),
     );
   }
 
