@@ -1,10 +1,13 @@
+import sumBy from 'lodash/sumBy';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { countBranchPoints } from '@/domain/skills/skillRules';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useLocale } from '@/hooks/useLocale';
 import type { SkillTree } from '@/types/skill';
+import { estimateTextWidth } from '@/utils/estimateTextWidth';
 
 import { BranchCanvas } from './BranchCanvas';
 import { getBranchColor } from './branchColors';
@@ -16,6 +19,9 @@ import { SkillDetails } from './SkillDetails';
 import { SkillPanelLayout } from './SkillPanelLayout';
 import { useSkillPlanner } from './useSkillPlanner';
 
+/** On a narrow screen, wider branch names leave no room for their point counts. */
+const MAX_NARROW_NAMES_WIDTH_EM = 17;
+
 type SkillPlannerProps = { tree: SkillTree };
 
 export function SkillPlanner({ tree }: SkillPlannerProps): ReactNode {
@@ -24,12 +30,15 @@ export function SkillPlanner({ tree }: SkillPlannerProps): ReactNode {
   const { build, invalidSkills, selectedNode, deallocation } = planner;
   const [branchId, setBranchId] = useState(tree.branches[0]?.id ?? '');
 
+  const isNarrow = useIsNarrow();
+  const namesWidthEm = sumBy(tree.branches, ({ name }) => estimateTextWidth(localizeText(name)));
+  const hasPointCounts = !isNarrow || namesWidthEm <= MAX_NARROW_NAMES_WIDTH_EM;
   const segments = tree.branches.map(({ id, name }) => {
     const points = countBranchPoints(tree, build.ranks, id);
     return {
       value: id,
       label: localizeText(name),
-      detail: points > 0 ? formatNumber(points) : undefined,
+      detail: hasPointCounts && points > 0 ? formatNumber(points) : undefined,
       detailColor: getBranchColor(tree, id),
     };
   });
