@@ -78,7 +78,7 @@ export function BranchCanvas({
           icon={isOverview ? 'magnify-plus-outline' : 'magnify-minus-outline'}
           accessibilityLabel={isOverview ? t('skills.zoomIn') : t('skills.showWholeBranch')}
           onPress={toggleOverview}
-          className="absolute bottom-2 right-4 bg-control"
+          className="absolute bottom-5 right-2 bg-control"
         />
       )}
     </View>
