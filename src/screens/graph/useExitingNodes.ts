@@ -1,9 +1,11 @@
 import differenceBy from 'lodash/differenceBy';
 import { useEffect, useState } from 'react';
 
+import { TIMING_CONFIG } from '@/constants/motion';
 import type { GraphLayout } from '@/domain/graph/graphLayout';
 
-const EXIT_DURATION_MS = 800;
+/** The exit animation, plus a margin for its late start. */
+const EXIT_DURATION_MS = TIMING_CONFIG.duration + 100;
 
 /** `origin` is that of the previous layout, so that the content of the nodes does not render again. */
 type ExitingNodes = Pick<GraphLayout, 'nodes' | 'origin'>;
