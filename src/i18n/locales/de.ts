@@ -317,7 +317,7 @@ export const de = {
       craft: 'Herstellung',
       research: 'Forschung',
     },
-    projectPhase: '{{project}}, Phase {{phase}}',
+    projectPhase: '{{project}}, Phase {{phase}}',
     progress: {
       materials_one: '{{current, number}} von {{count, number}} Material',
       materials_other: '{{current, number}} von {{count, number}} Materialien',
@@ -610,7 +610,7 @@ export const de = {
         tracked: '{{quantity, number}} für verfolgte Ziele nötig',
       },
       hold: 'Behalte {{quantity, number}} für deine Ziele',
-      comparison: 'Recycling {{recycleValue, number}} vs. Verkauf {{sellValue, number}}',
+      comparison: 'Recycling {{recycleValue, number}} vs. Verkauf {{sellValue, number}}',
       noSellValue: 'Recycling bringt {{recycleValue, number}} · kein Verkaufspreis bekannt',
       noYield: 'Verkauf bringt {{sellValue, number}} · kein Recycling-Ertrag',
       noValues: 'Kein Verkaufspreis bekannt · kein Recycling-Ertrag',

@@ -342,7 +342,7 @@ export const ru = {
       craft: 'Создание',
       research: 'Исследование',
     },
-    projectPhase: '{{project}}, этап {{phase}}',
+    projectPhase: '{{project}}, этап {{phase}}',
     progress: {
       materials_one: '{{current, number}} из {{count, number}} материала',
       materials_few: '{{current, number}} из {{count, number}} материалов',
@@ -667,7 +667,7 @@ export const ru = {
         tracked: 'Для отслеживаемых целей нужно {{quantity, number}} шт.',
       },
       hold: 'Оставьте {{quantity, number}} шт. для своих целей',
-      comparison: 'Переработка: {{recycleValue, number}}, продажа: {{sellValue, number}}',
+      comparison: 'Переработка: {{recycleValue, number}}, продажа: {{sellValue, number}}',
       noSellValue: 'Переработка: {{recycleValue, number}} · цена продажи не указана',
       noYield: 'Продажа: {{sellValue, number}} · переработка ничего не дает',
       noValues: 'Цена продажи не указана · переработка ничего не дает',
