@@ -16,8 +16,10 @@ export function ProgressBar({
   className = '',
 }: ProgressBarProps): ReactNode {
   const percent = total > 0 ? clamp((value / total) * 100, 0, 100) : 0;
+  // At exactly -100%, rounding can leave one pixel of the fill visible.
+  const offsetPercent = percent > 0 ? percent - 100 : -101;
   const fillStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(`${percent - 100}%`, TIMING_CONFIG) }],
+    transform: [{ translateX: withTiming(`${offsetPercent}%`, TIMING_CONFIG) }],
   }));
   return (
     <View

@@ -32,7 +32,7 @@ export function CenterItemCard({ item }: CenterItemCardProps): ReactNode {
     <Touchable
       testID="graph-center-card"
       onPress={() => openScreen('ItemDetail', { itemId: item.id })}
-      className="min-h-[72px] flex-1 flex-row items-center gap-2.5 rounded-row bg-surface px-2.5 py-1.5"
+      className={`min-h-[76px] flex-1 flex-row items-center gap-2.5 rounded-row bg-surface py-2 pr-1.5 ${hasIcon ? 'pl-3' : 'pl-3.5'}`}
     >
       {hasIcon && <ItemIcon item={item} size={48} />}
       <View className="flex-1 gap-0.5">
