@@ -698,7 +698,7 @@ export const de = {
       quest: 'Aufgaben und Belohnungen',
       item: 'Wert und Verwendung',
     },
-    focus: { route: 'Farm-Route', none: 'Das ist auf dieser Karte nicht markiert.' },
+    focus: { route: 'Farm-Route', none: 'Auf dieser Karte nicht markiert.' },
     filter: {
       title: 'Marker filtern',
       condition: 'Kartenbedingung',

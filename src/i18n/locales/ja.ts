@@ -58,7 +58,7 @@ export const ja = {
     advice: {
       attackLegsFirst: 'まずは脚の関節を狙おう。胴体よりはるかに大きなダメージが入る。',
       hitCoreDuringLaser: 'レーザーのなぎ払い中はコアが露出する。射線の外から撃とう。',
-      moveAwayFromMortars: '3発の迫撃砲弾が着弾したら、2秒以内に離れよう。',
+      moveAwayFromMortars: '迫撃砲弾3発の着弾後、2秒以内に離れよう。',
       guardsHarvester: 'ハーベスターを守っている。',
       avoidCloseRange: '距離を保とう。近づくとEMPや叩きつけで反撃してくる。',
       waitOutShield: 'シールドは外からの攻撃を約1分間防ぐ。その間に回復とリロードを。',
@@ -278,7 +278,7 @@ export const ja = {
     otherSources: 'その他の入手方法',
     craft: '自分で製作',
     noSource: {
-      message: 'このアイテムの入手先はゲームデータにありません。',
+      message: 'ゲームデータに入手先がありません。',
       action: '見つけた場所をメモ',
     },
   },
@@ -632,7 +632,7 @@ export const ja = {
     activeQuestCount_other: '進行中のクエスト{{count, number}}件',
     stopCount_other: '経由地{{count, number}}か所',
     searchPlaceholder: '{{name}}を検索',
-    noResults: 'その名前の地点やエリアはこのマップにありません。',
+    noResults: '該当する地点やエリアはありません。',
     loadingPoints: 'マーカーを読み込み中…',
     pointsFailed: 'マーカーを読み込めませんでした',
     pointsOffline: '一度接続して、このマップのマーカーをダウンロードしてください。',
