@@ -449,8 +449,8 @@ export const de = {
     noCost: 'Keine Kosten angegeben',
     outpostRooms_one: 'Benötigt {{count, number}} Außenposten-Raum',
     outpostRooms_other: 'Benötigt {{count, number}} Außenposten-Räume',
-    stashSlots_one: 'Dein Lager hat {{count, number}} Platz',
-    stashSlots_other: 'Dein Lager hat {{count, number}} Plätze',
+    stashSlots_one: 'Lagergröße: {{count, number}} Platz',
+    stashSlots_other: 'Lagergröße: {{count, number}} Plätze',
     unlocks_one: 'Schaltet {{count, number}} Item frei',
     unlocks_other: 'Schaltet {{count, number}} Items frei',
     build: {

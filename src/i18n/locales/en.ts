@@ -441,8 +441,8 @@ export const en = {
     noCost: 'No cost listed',
     outpostRooms_one: 'Needs {{count, number}} outpost room',
     outpostRooms_other: 'Needs {{count, number}} outpost rooms',
-    stashSlots_one: 'Your stash holds {{count, number}} slot',
-    stashSlots_other: 'Your stash holds {{count, number}} slots',
+    stashSlots_one: 'Stash size: {{count, number}} slot',
+    stashSlots_other: 'Stash size: {{count, number}} slots',
     unlocks_one: 'Unlocks {{count, number}} item',
     unlocks_other: 'Unlocks {{count, number}} items',
     build: {

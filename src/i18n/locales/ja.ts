@@ -953,7 +953,7 @@ export const ja = {
     choice: '{{total, number}}個中{{limit, number}}個選択',
     removeRank: '「{{name}}」のランクを下げる',
     free: '「{{name}}」をリセット',
-    freed_other: 'スキル{{count, number}}個をリセットしました',
+    freed_other: 'スキル{{count, number}}個をリセット',
     refunded_other: '{{count, number}}ポイント返還',
     showWholeBranch: '系統全体を表示',
     zoomIn: '拡大',
