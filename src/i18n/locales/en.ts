@@ -177,7 +177,7 @@ export const en = {
       readTitle: 'Some saved data couldn’t be opened',
       writeTitle: 'Couldn’t save your change',
       invalidValue:
-        'It was damaged, so Keepsack set it aside as a backup. Everything else is as you left it.',
+        'It was damaged, so Keepsack set it aside as a backup. Everything else is intact.',
       newerVersion: 'It comes from a newer version of Keepsack, so it was set aside as a backup.',
       readFailed:
         'Your phone’s storage didn’t answer. Nothing was overwritten. Restart Keepsack to try again.',
@@ -1113,7 +1113,7 @@ export const en = {
       stale: 'Couldn’t update.',
       incomplete: 'Some game data is missing.',
       memoryOnly: 'Couldn’t save game data for offline use.',
-      lastSynced: 'Last synced {{when}}.',
+      lastSynced: 'Last sync {{when}}.',
     },
     offline: {
       title: 'You’re offline',
@@ -1263,7 +1263,7 @@ export const en = {
     barter: {
       reward: 'You get',
       cost: 'Hand in',
-      requiredValue: 'Hand in {{value, number}} worth of…',
+      requiredValue: 'Hand in {{value, number}} worth of:',
       forValue: 'Barter for items worth {{value, number}}',
       unitValue: '{{value, number}} each',
       valueShare: 'Counts {{value, number}} toward {{total, number}}',

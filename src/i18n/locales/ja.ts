@@ -165,7 +165,7 @@ export const ja = {
       tooLarge: '入力できる上限は{{max, number}}です。',
     },
     storageFaults: {
-      readTitle: '一部の保存データを開けませんでした',
+      readTitle: '一部の保存データを開けません',
       writeTitle: '変更を保存できませんでした',
       invalidValue:
         '破損していたため、バックアップとして退避しました。ほかのデータはそのままです。',
