@@ -368,6 +368,7 @@ export const de = {
       message: 'Aktiviere „Herstellen“ und „Recyceln“, um zu sehen, wohin dieses Item führt.',
       action: 'Alle Verbindungen zeigen',
     },
+    overflowCount: '{{total, number}} mehr',
   },
   guns: {
     title: 'Waffenplaner',

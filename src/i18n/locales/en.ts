@@ -361,6 +361,7 @@ export const en = {
       message: 'Turn crafting and recycling on to see where this item leads.',
       action: 'Show all links',
     },
+    overflowCount: '{{total, number}} more',
   },
   guns: {
     title: 'Gun builder',

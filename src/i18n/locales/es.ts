@@ -389,6 +389,7 @@ export const es = {
       message: 'Activa la fabricación y el reciclaje para ver adónde lleva este objeto.',
       action: 'Ver todas las conexiones',
     },
+    overflowCount: '{{total, number}} más',
   },
   guns: {
     title: 'Armería',

@@ -392,6 +392,7 @@ export const fr = {
       message: 'Activez la fabrication et le recyclage pour voir où mène cet objet.',
       action: 'Afficher tous les liens',
     },
+    overflowCount: '{{total, number}} de plus',
   },
   guns: {
     title: 'Armurerie',

@@ -338,6 +338,7 @@ export const ja = {
       message: '製作とリサイクルをオンにすると、つながりを確認できます。',
       action: 'すべて表示',
     },
+    overflowCount: 'ほか{{total, number}}件',
   },
   guns: {
     title: '武器ビルダー',

@@ -333,6 +333,7 @@ export const ko = {
       message: '제작과 재활용을 켜면 이 아이템의 연결을 볼 수 있습니다.',
       action: '모든 연결 표시',
     },
+    overflowCount: '그 외 {{total, number}}개',
   },
   guns: {
     title: '총기 빌더',

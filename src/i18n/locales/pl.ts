@@ -394,6 +394,7 @@ export const pl = {
       message: 'Włącz wytwarzanie i recykling, aby zobaczyć powiązania tego przedmiotu.',
       action: 'Pokaż wszystkie powiązania',
     },
+    overflowCount: 'jeszcze {{total, number}}',
   },
   guns: {
     title: 'Kreator broni',

@@ -378,6 +378,7 @@ export const ptBR = {
       message: 'Ative fabricação e reciclagem para ver aonde este item leva.',
       action: 'Ver todas as conexões',
     },
+    overflowCount: 'mais {{total, number}}',
   },
   guns: {
     title: 'Montar arma',

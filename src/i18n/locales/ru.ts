@@ -398,6 +398,7 @@ export const ru = {
       message: 'Включите создание и переработку, чтобы увидеть связи предмета.',
       action: 'Показать все связи',
     },
+    overflowCount: 'еще {{total, number}}',
   },
   guns: {
     title: 'Сборка оружия',

@@ -300,6 +300,7 @@ export const zhCN = {
       message: '开启制作和回收，即可查看该物品的关联。',
       action: '显示全部关联',
     },
+    overflowCount: '还有{{total, number}}项',
   },
   guns: {
     title: '枪械改装',
