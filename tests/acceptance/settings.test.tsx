@@ -54,5 +54,5 @@ it('check 12: shows the last sync time in the banner after a failed sync', async
   await failSyncAfterOneHour();
 
   const syncTime = getLocale('en').formatPastTime(RECORDING_TIME, Date.now());
-  expect(screen.getByText(`Couldn’t update. Last synced ${syncTime}.`)).toBeOnTheScreen();
+  expect(screen.getByText(`Couldn’t update. Last sync ${syncTime}.`)).toBeOnTheScreen();
 });

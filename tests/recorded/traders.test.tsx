@@ -87,6 +87,6 @@ it('reads the Anvil II barter as a value to hand in', async () => {
   await renderTrader('cassio');
 
   expect(screen.getByRole('button', { name: /Anvil II/ })).toHaveTextContent(
-    /Hand in 20,000 worth of…/,
+    /Hand in 20,000 worth of:/,
   );
 });

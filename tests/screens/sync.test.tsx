@@ -82,7 +82,7 @@ it('shows the offline banner with the last sync time above cached content', asyn
 
   await restartApp({ scenario: { network: 'offline' } });
 
-  expect(screen.getByText(/^You’re offline\. Last synced today at/)).toBeOnTheScreen();
+  expect(screen.getByText(/^You’re offline\. Last sync today at/)).toBeOnTheScreen();
 });
 
 it('lists the items when the quests fail to load', async () => {

@@ -168,7 +168,7 @@ describe('value barter', () => {
     const overrides = { gold_bar: { label: 'keep', updatedAt: '' } } as const;
     await renderApp({ path: '/traders?traderId=vesper', progress: { overrides } });
 
-    await pressRole('button', /Hand in 18,000 worth of…/);
+    await pressRole('button', /Hand in 18,000 worth of:/);
 
     const row = within(screen.getByTestId('barter-cost-items')).getByRole('button', {
       name: /Gold Bar/,
