@@ -1039,7 +1039,7 @@ export const de = {
       or: '{{first}} oder {{second}}',
     },
     refusals: {
-      prerequisite: 'Zuerst freischalten: {{names}}',
+      prerequisite: 'Benötigt: {{names}}',
       choice: 'Bereits gewählt: {{names}}',
       gate_one: 'Investiere noch {{count, number}} Punkt in {{branch}}',
       gate_other: 'Investiere noch {{count, number}} Punkte in {{branch}}',
