@@ -48,3 +48,9 @@ it('shows an empty state for an item with no links', async () => {
 
   expect(screen.getByRole('heading', { name: 'This item stands alone' })).toBeOnTheScreen();
 });
+
+it('hides Fit to screen for an item with no links', async () => {
+  await renderApp({ path: '/items/engraved_pocket_watch/graph' });
+
+  expect(screen.queryByRole('button', { name: 'Fit to screen' })).not.toBeOnTheScreen();
+});

@@ -40,6 +40,13 @@ export type NeighborOptions = {
   neededItemIds: ReadonlySet<string>;
 };
 
+/** Returns whether the unfiltered graph of `itemId` has an edge. */
+export function hasNeighbors(itemId: string, index: ItemIndex): boolean {
+  return [index.linksByOutputId.get(itemId), index.linksByInputId.get(itemId)].some((links) =>
+    links?.some(({ kind }) => kind in EDGE_KINDS_BY_LINK_KIND),
+  );
+}
+
 /**
  * Returns the items linked to `itemId` on `side`: needed items first, then by link kind and weight.
  * An item that is linked both ways belongs only to the side of its craft edge.

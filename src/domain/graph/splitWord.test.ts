@@ -10,6 +10,7 @@ it.each([
   ['Дифференциальный', ['Дифферен-', 'циальный']],
   ['Zanieczyszczony', ['Zanieczysz-', 'czony']],
   ['高性能電気パーツ', ['高性能電気', 'パーツ']],
+  ['レシーバーキット', ['レシーバー', 'キット']],
   ['增强型“远日点”', ['增强型', '“远日点”']],
 ])('splits %s into %j', (word, expectedParts) => {
   expect(splitWord(word, MAX_WIDTH_EM)).toEqual(expectedParts);

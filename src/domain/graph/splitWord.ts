@@ -19,6 +19,8 @@ const CJK = /[\u3000-\uFFEF]/;
 const CJK_NON_STARTER = /^[ー・ァィゥェォッャュョンっゃゅょ、。）」”\w]/;
 const CJK_NON_TERMINATOR = /[（「“]$/;
 const KATAKANA = /[\u30A0-\u30FF]/;
+/** Last parts of katakana compounds, whose boundary the script does not show. */
+const KATAKANA_SUFFIX = /^(キット|パーツ|ユニット)/;
 
 /** `penalty` is 0 at a probable boundary between the parts of a compound, and higher elsewhere. */
 type WordBreak = { head: string; tail: string; penalty: number };
@@ -40,12 +42,18 @@ function listHyphenBreaks(word: string): WordBreak[] {
   });
 }
 
+function isCjkCompoundBoundary(word: string, index: number): boolean {
+  const isScriptChange =
+    KATAKANA.test(word.charAt(index - 1)) !== KATAKANA.test(word.charAt(index));
+  return isScriptChange || KATAKANA_SUFFIX.test(word.slice(index));
+}
+
 function listCjkBreaks(word: string): WordBreak[] {
   return range(1, word.length)
     .map((index) => ({
       head: word.slice(0, index),
       tail: word.slice(index),
-      penalty: KATAKANA.test(word.charAt(index - 1)) === KATAKANA.test(word.charAt(index)) ? 1 : 0,
+      penalty: isCjkCompoundBoundary(word, index) ? 0 : 1,
     }))
     .filter(({ head, tail }) => !CJK_NON_TERMINATOR.test(head) && !CJK_NON_STARTER.test(tail));
 }

@@ -3,6 +3,7 @@ import { type ReactNode, useRef } from 'react';
 import { NotFoundState } from '@/components/NotFoundState';
 import { Screen } from '@/components/Screen';
 import { IconButton } from '@/components/ui/IconButton';
+import { hasNeighbors } from '@/domain/graph/graphNeighbors';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useLastKnownName } from '@/hooks/useLastKnownName';
 import { useLocale } from '@/hooks/useLocale';
@@ -19,15 +20,16 @@ export function DependencyGraphScreen({ route }: StackScreenProps<'DependencyGra
   const { t } = useLocale();
   const canvasRef = useRef<GraphCanvasHandle>(null);
   const { centerId, pushCenter } = useCenterHistory(route.params.itemId);
-  const center = useCatalog().itemsById.get(centerId);
-  const isFound = center !== undefined;
+  const catalog = useCatalog();
+  const center = catalog.itemsById.get(centerId);
+  const hasGraph = hasNeighbors(centerId, catalog);
   const lastKnownName = useLastKnownName('item', centerId);
 
   return (
     <Screen
       title={t('graph.title')}
       headerRight={
-        isFound && (
+        hasGraph && (
           <IconButton
             icon="fit-to-screen-outline"
             accessibilityLabel={t('graph.fitToScreen')}

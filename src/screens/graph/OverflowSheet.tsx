@@ -37,7 +37,7 @@ export function OverflowSheet({
       title={localizeText(node.parent.name)}
       subtitle={joinDetails(
         t(`graph.sides.${node.side}`),
-        t('items.resultCount', { count: node.neighbors.length }),
+        t('graph.overflowCount', { total: node.neighbors.length }),
       )}
       rows={node.neighbors}
       getRowKey={({ item }) => item.id}
