@@ -43,6 +43,8 @@ function GoalOverview({
   const { itemsById } = useCatalog();
   const pictureCount = useIsNarrow() ? 1 : 2;
   const missingItems = summary.shortfalls.filter(({ missingQuantity }) => missingQuantity > 0);
+  const { current, total } = summary.completion;
+  const isComplete = total > 0 && current === total;
   return (
     <>
       <View className="flex-row items-end gap-3">
@@ -58,6 +60,7 @@ function GoalOverview({
             <Badge label={formatNumber(missingQuantity)} />
           </View>
         ))}
+        {isComplete && <IconTile icon="check" color="primary" size={44} />}
       </View>
       <GoalProgress completion={summary.completion} />
     </>

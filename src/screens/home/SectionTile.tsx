@@ -27,7 +27,7 @@ export function SectionTile({ sectionId, summary }: SectionTileProps): ReactNode
     <Touchable
       aria-label={`${title}, ${summary}`}
       onPress={openSection}
-      className="min-w-[104px] grow basis-[30%] rounded-row bg-surface py-2.5 pl-3 pr-1.5"
+      className="min-w-[104px] grow basis-[30%] rounded-row bg-surface py-2.5 pl-3 pr-1"
     >
       <Icon name={section.icon} color={section.color} size={24} />
       <FittedText variant="label" maxFontSizeMultiplier={1.1} className="mt-1">
