@@ -21,7 +21,7 @@ export function InventoryRow({ item, subtitle }: InventoryRowProps): ReactNode {
         hasChevron={false}
         subtitle={<View className="mt-1 min-h-11 justify-center pr-[108px]">{subtitle}</View>}
       />
-      <View className="absolute bottom-2 right-1.5 px-2.5">{stepper}</View>
+      <View className="absolute bottom-2.5 right-1.5 px-2.5">{stepper}</View>
     </View>
   );
 }
