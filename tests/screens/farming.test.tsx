@@ -22,6 +22,11 @@ const LEDGER_PROGRESS: Partial<PlayerProgress> = {
   quests: { cooking_the_books: { status: 'active', objectiveCounts: {} } },
 };
 
+const ARMORY_PROGRESS: Partial<PlayerProgress> = {
+  demandScope: 'tracked',
+  goals: [{ kind: 'hideout', refId: 'armory', targetLevel: 2 }],
+};
+
 function spyOnMapPoints() {
   const fetchMapPoints = jest.fn(fakeGameData.fetchMapPoints);
   return { fetchMapPoints, services: { gameData: { ...fakeGameData, fetchMapPoints } } };
@@ -42,6 +47,12 @@ describe('the list', () => {
     await pressElement(screen.getByTestId('best-raid-option'));
 
     expect(screen.getByRole('button', { name: /Cooking the Books/ })).toBeOnTheScreen();
+  });
+
+  it('counts the needed items that exceed the preview of the best map', async () => {
+    await renderApp({ path: '/farming', progress: ARMORY_PROGRESS });
+
+    expect(screen.getByLabelText('6 items you need')).toHaveTextContent('+1');
   });
 
   it('starts with what the player still needs', async () => {

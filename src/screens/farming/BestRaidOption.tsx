@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { ItemIcon } from '@/components/items/ItemIcon';
 import { MapThumbnail } from '@/components/MapThumbnail';
@@ -18,6 +18,8 @@ import { joinDetails } from '@/utils/joinDetails';
 import { formatRaidReasons } from './farmingText';
 
 const PREVIEW_ITEM_COUNT = 5;
+/** In a narrower window the tile of the hidden count takes the space of the last item. */
+const MIN_FULL_PREVIEW_WIDTH = 375;
 const PREVIEW_QUEST_COUNT = 2;
 
 type BestRaidOptionProps = { option: RaidOption; onPress(): void };
@@ -26,6 +28,10 @@ export function BestRaidOption({ option, onPress }: BestRaidOptionProps): ReactN
   const locale = useLocale();
   const openScreen = useOpenScreen();
   const { map, neededItems, quests } = option;
+  const { width } = useWindowDimensions();
+  const previewItemCount =
+    width < MIN_FULL_PREVIEW_WIDTH ? PREVIEW_ITEM_COUNT - 1 : PREVIEW_ITEM_COUNT;
+  const hiddenItemCount = neededItems.length - previewItemCount;
   return (
     <View className="gap-2 pb-3">
       <Touchable testID="best-raid-option" onPress={() => onPress()}>
@@ -61,7 +67,7 @@ export function BestRaidOption({ option, onPress }: BestRaidOptionProps): ReactN
       )}
       {neededItems.length > 0 && (
         <View className="flex-row gap-2.5 pl-4 pt-1.5">
-          {neededItems.slice(0, PREVIEW_ITEM_COUNT).map(({ item, missingQuantity }) => (
+          {neededItems.slice(0, previewItemCount).map(({ item, missingQuantity }) => (
             <Touchable
               key={item.id}
               aria-label={joinDetails(
@@ -74,6 +80,17 @@ export function BestRaidOption({ option, onPress }: BestRaidOptionProps): ReactN
               <Badge label={locale.formatNumber(missingQuantity)} />
             </Touchable>
           ))}
+          {hiddenItemCount > 0 && (
+            <Touchable
+              aria-label={locale.t('farming.nextRaid.itemCount', { count: neededItems.length })}
+              onPress={() => onPress()}
+              className="h-11 w-11 items-center justify-center rounded-xl bg-control"
+            >
+              <Text variant="label" allowFontScaling={false}>
+                +{locale.formatNumber(hiddenItemCount)}
+              </Text>
+            </Touchable>
+          )}
         </View>
       )}
     </View>

@@ -30,6 +30,7 @@ export function RaidOptionSheet({ option, ...sheetProps }: RaidOptionSheetProps)
           variant="secondary"
           size="small"
           onPress={() => openScreen('MapView', { mapId: option.map.id })}
+          className="mt-1"
         />
       }
       rows={[...option.quests, ...option.neededItems]}
