@@ -78,8 +78,8 @@ export function MapView({ map, params }: MapViewProps): ReactNode {
       ) : (
         <>
           {!focus.group && <LayerChips />}
-          <PointsStatus mapId={map.id} />
           <FloorSwitch floors={map.floors} floorId={floorId} onChange={focusState.selectFloor} />
+          <PointsStatus mapId={map.id} />
           {hasFocus ? (
             <FocusSheet map={map} points={filteredPoints} focusState={focusState} />
           ) : (

@@ -47,7 +47,7 @@ export function PointsStatus({ mapId }: PointsStatusProps): ReactNode {
     );
   }
   return (
-    <View className="mx-4 overflow-hidden rounded-control bg-background">
+    <View className="mx-4 mt-1 overflow-hidden rounded-control bg-background">
       <SyncBanner datasets={datasets} />
     </View>
   );
