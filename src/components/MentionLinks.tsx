@@ -19,6 +19,7 @@ const LINK_STYLES: Record<ProseMention['kind'], { icon: IconName; iconColor: Col
 
 type MentionLinksProps = {
   mentions: readonly ProseMention[];
+  /** For links inside a card: smaller, and outlined to contrast with the card's surface. */
   isCompact?: boolean;
   className: string;
 };
@@ -51,6 +52,7 @@ export function MentionLinks({
           {...LINK_STYLES[mention.kind]}
           role="link"
           isCompact={isCompact}
+          isSelected={isCompact}
           label={formatName(mention)}
           onPress={() => openMention(mention)}
         />
