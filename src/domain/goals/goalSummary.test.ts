@@ -11,24 +11,25 @@ const catalog = createCatalog({
 const benchGoal = { kind: 'hideout', refId: 'bench', targetLevel: 2 };
 const labGoal = { kind: 'hideout', refId: 'lab', targetLevel: 1 };
 
-function summarize(progress) {
+function summarizeProgress(progress) {
   return summarizeGoals(buildKeepContext(catalog, createProgress(progress)));
 }
 
 it('counts the materials of every level up to the target, without the surplus', () => {
-  const [summary] = summarize({ goals: [benchGoal], inventory: { gear: 1, wire: 99 } });
+  const [summary] = summarizeProgress({ goals: [benchGoal], inventory: { gear: 1, wire: 99 } });
 
   expect(summary.completion).toEqual({ unit: 'materials', current: 5, total: 10 });
 });
 
 it('selects the goal with the largest completed share', () => {
   expect(
-    findClosestGoal(summarize({ goals: [benchGoal, labGoal], inventory: { wire: 3 } }))?.goal,
+    findClosestGoal(summarizeProgress({ goals: [benchGoal, labGoal], inventory: { wire: 3 } }))
+      ?.goal,
   ).toBe(labGoal);
 });
 
 it('never selects a goal whose record was removed', () => {
   expect(
-    findClosestGoal(summarize({ goals: [{ kind: 'quest', refId: 'removed' }] })),
+    findClosestGoal(summarizeProgress({ goals: [{ kind: 'quest', refId: 'removed' }] })),
   ).toBeUndefined();
 });

@@ -13,7 +13,7 @@ import {
 const coin = createItem('coin', { sellValue: 1 });
 const stations = [createStation('bench', [{ gear: 4 }, { gear: 2 }])];
 
-function decide({ item = {}, datasets = {}, progress = {} }) {
+function decideItemLabel({ item = {}, datasets = {}, progress = {} }) {
   const gear = createItem('gear', { sellValue: 100, ...item });
   const catalog = createCatalog({ items: [gear, coin], ...datasets });
   return decideKeepLabel(gear, buildKeepContext(catalog, createProgress(progress)));
@@ -29,24 +29,29 @@ it.each([
   'labels sell value $sellValue and recycle value $recycleValue as $expected',
   ({ sellValue, recycleValue, expected }) => {
     expect(
-      decide({ item: { sellValue, recycle: createIngredients({ coin: recycleValue }) } }).label,
+      decideItemLabel({ item: { sellValue, recycle: createIngredients({ coin: recycleValue }) } })
+        .label,
     ).toBe(expected);
   },
 );
 
 it('labels an item with neither a price nor a yield as sell', () => {
-  expect(decide({ item: { sellValue: undefined } }).label).toBe('sell');
+  expect(decideItemLabel({ item: { sellValue: undefined } }).label).toBe('sell');
 });
 
 it('subtracts the inventory from the demand of all unbuilt levels', () => {
-  expect(decide({ datasets: { stations }, progress: { inventory: { gear: 1 } } })).toMatchObject({
+  expect(
+    decideItemLabel({ datasets: { stations }, progress: { inventory: { gear: 1 } } }),
+  ).toMatchObject({
     label: 'keep',
     remainingDemand: 5,
   });
 });
 
 it('applies the label to the surplus only when the inventory covers the demand', () => {
-  expect(decide({ datasets: { stations }, progress: { inventory: { gear: 6 } } })).toMatchObject({
+  expect(
+    decideItemLabel({ datasets: { stations }, progress: { inventory: { gear: 6 } } }),
+  ).toMatchObject({
     label: 'sell',
     isSurplusOnly: true,
     requiredQuantity: 6,
@@ -58,23 +63,23 @@ it('counts only levels up to the target in the tracked scope', () => {
     demandScope: 'tracked',
     goals: [{ kind: 'hideout', refId: 'bench', targetLevel: 1 }],
   };
-  expect(decide({ datasets: { stations }, progress }).remainingDemand).toBe(4);
+  expect(decideItemLabel({ datasets: { stations }, progress }).remainingDemand).toBe(4);
 });
 
 it('gives an override precedence over demand and still reports the demand', () => {
   const progress = { overrides: { gear: { label: 'scrap', updatedAt: '' } } };
-  expect(decide({ datasets: { stations }, progress })).toMatchObject({
+  expect(decideItemLabel({ datasets: { stations }, progress })).toMatchObject({
     label: 'scrap',
     remainingDemand: 6,
   });
 });
 
 it.each(['quests', 'stations', 'projects'])('gives no label until %s are loaded', (datasetName) => {
-  expect(decide({ datasets: { [datasetName]: undefined } }).label).toBeUndefined();
+  expect(decideItemLabel({ datasets: { [datasetName]: undefined } }).label).toBeUndefined();
 });
 
 it('labels a needed item as keep while another dataset is not loaded', () => {
-  expect(decide({ datasets: { stations, quests: undefined } }).label).toBe('keep');
+  expect(decideItemLabel({ datasets: { stations, quests: undefined } }).label).toBe('keep');
 });
 
 const gearCost = createIngredients({ gear: 3 });
@@ -109,5 +114,5 @@ it.each([
     { projects: { tower: { donePhases: [1], isSkipped: false } } },
   ],
 ])('computes the demand with %s as %i', (_, expected, datasets, progress) => {
-  expect(decide({ datasets, progress }).remainingDemand).toBe(expected);
+  expect(decideItemLabel({ datasets, progress }).remainingDemand).toBe(expected);
 });
