@@ -5,6 +5,7 @@ import { OfferItemIcon } from '@/components/traders/OfferItemIcon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { ResolvedOfferItem } from '@/domain/traders/offerIndex';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useLocale } from '@/hooks/useLocale';
 import { useOpenScreen } from '@/hooks/useOpenScreen';
 import { formatOfferItem } from '@/i18n/offerText';
@@ -14,7 +15,7 @@ import { DetailPhrases, type DetailPhrasesProps } from './DetailPhrases';
 type OfferItemRowProps = {
   offerItem: ResolvedOfferItem;
   details: DetailPhrasesProps['phrases'];
-  /** Placed beside the name, or below a name that needs the whole line. */
+  /** Placed beside the name or, in a narrow window, after the details. */
   trailing: ReactNode;
 };
 
@@ -22,6 +23,7 @@ type OfferItemRowProps = {
 export function OfferItemRow({ offerItem, details, trailing }: OfferItemRowProps): ReactNode {
   const locale = useLocale();
   const openScreen = useOpenScreen();
+  const isNarrow = useIsNarrow();
   const { item } = offerItem;
   return (
     <Touchable
@@ -30,14 +32,19 @@ export function OfferItemRow({ offerItem, details, trailing }: OfferItemRowProps
       className="flex-row items-center gap-3 px-4 py-2"
     >
       <OfferItemIcon offerItem={offerItem} size={44} />
-      <View className="flex-1">
+      <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-0.5">
           <Text variant="row" className="shrink">
             {formatOfferItem(offerItem, locale)}
           </Text>
-          {trailing}
+          {!isNarrow && trailing}
         </View>
-        <DetailPhrases phrases={details} />
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+          <View className="grow basis-[120px]">
+            <DetailPhrases phrases={details} />
+          </View>
+          {isNarrow && trailing}
+        </View>
       </View>
     </Touchable>
   );
