@@ -33,7 +33,7 @@ export function GameDataRow(): ReactNode {
           />
         }
       />
-      <View className="mx-4 mb-3.5 gap-3 rounded-control bg-background/50 p-3">
+      <View className="mx-4 mb-3.5 gap-4 rounded-control bg-background/50 p-3">
         <SourceStatus sourceId="arctracker" />
         <SourceStatus sourceId="metaforge" />
       </View>

@@ -21,14 +21,14 @@ export function PurchaseControls(): ReactNode {
           isLoading={activeRequest === 'restorePurchases'}
           isDisabled={activeRequest === 'purchaseRemoveAds'}
           onPress={() => sendRequest('restorePurchases')}
-          className="max-w-full grow-[2]"
+          className="min-w-[45%] max-w-full grow"
         />
         <Button
           label={price === undefined ? t('purchase.buy') : t('purchase.buyFor', { price })}
           isLoading={activeRequest === 'purchaseRemoveAds'}
           isDisabled={activeRequest === 'restorePurchases' || isStoreUnavailable}
           onPress={() => sendRequest('purchaseRemoveAds')}
-          className="max-w-full grow-[3]"
+          className="min-w-[45%] max-w-full grow"
         />
       </View>
       {reportedResult && <PurchaseNotice result={reportedResult} />}
