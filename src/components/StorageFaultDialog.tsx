@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { useForegroundEffect } from '@/hooks/useForegroundEffect';
 import { useLocale } from '@/hooks/useLocale';
@@ -41,10 +42,12 @@ export function StorageFaultDialog(): ReactNode {
       message={t(`common.storageFaults.${TEXT_KEYS[fault].message}`)}
       onClose={closeDialog}
     >
-      {fault === 'writeFailed' && (
-        <Button label={t('common.retry')} icon="refresh" onPress={retryWrites} />
-      )}
-      <Button label={t('common.close')} variant="secondary" onPress={closeDialog} />
+      <View className="gap-2">
+        {fault === 'writeFailed' && (
+          <Button label={t('common.retry')} icon="refresh" onPress={retryWrites} />
+        )}
+        <Button label={t('common.close')} variant="secondary" onPress={closeDialog} />
+      </View>
     </Dialog>
   );
 }

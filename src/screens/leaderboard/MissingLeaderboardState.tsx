@@ -28,7 +28,7 @@ export function MissingLeaderboardState(): ReactNode {
       <ActionBar>
         <Button
           label={t('leaderboard.missing.action')}
-          icon="trophy-outline"
+          icon="timer-sand"
           onPress={() => openScreen('Trials')}
           className="flex-1"
         />
