@@ -121,7 +121,11 @@ export const listCoreScenes: ListScenes = (dataSource) => {
     {
       name: 'graph-one-hop',
       path: `/items/${hubId}/graph`,
-      prepare: (page) => page.getByRole('checkbox').last().tap(),
+      prepare: (page, t) =>
+        page
+          .getByRole('radio', { checked: false })
+          .or(page.getByRole('checkbox', { name: t('graph.hopCount', { count: 2 }) }))
+          .tap(),
     },
     {
       name: 'graph-overflow',

@@ -54,3 +54,14 @@ it('hides Fit to screen for an item with no links', async () => {
 
   expect(screen.queryByRole('button', { name: 'Fit to screen' })).not.toBeOnTheScreen();
 });
+
+it('shows only the direct neighbours at one hop', async () => {
+  await openGraph('gear_assembly');
+  const queryIndirectNodes = () =>
+    screen.queryAllByRole('button', { name: /recycles into \d+ Scrap Metal/ });
+  expect(queryIndirectNodes()).not.toHaveLength(0);
+
+  await pressRole('radio', '1 hop');
+
+  expect(queryIndirectNodes()).toHaveLength(0);
+});

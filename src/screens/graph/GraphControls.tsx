@@ -1,3 +1,4 @@
+import sumBy from 'lodash/sumBy';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -8,8 +9,13 @@ import { EDGE_KINDS } from '@/domain/graph/graphNeighbors';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useLocale } from '@/hooks/useLocale';
 import { toggleValue } from '@/utils/collections';
+import { estimateTextWidth } from '@/utils/estimateTextWidth';
 
 import { EDGE_STYLES } from './edgeStyles';
+import { HopCountControl } from './HopCountControl';
+
+/** Wider edge labels use compact chips, so that the hop control stays in view. */
+const MAX_REGULAR_LABEL_WIDTH_EM = 10.5;
 
 export type GraphFilters = Pick<GraphOptions, 'edgeKinds' | 'hopCount'>;
 
@@ -18,13 +24,14 @@ type GraphControlsProps = { filters: GraphFilters; onChange(filters: GraphFilter
 export function GraphControls({ filters, onChange }: GraphControlsProps): ReactNode {
   const { t } = useLocale();
   const isNarrow = useIsNarrow();
+  const labelWidthEm = sumBy(EDGE_KINDS, (kind) => estimateTextWidth(t(`graph.edgeKinds.${kind}`)));
   return (
     <View className="px-4 pt-2.5">
       <ChipRow>
         {EDGE_KINDS.map((kind) => (
           <ChipButton
             key={kind}
-            isCompact={isNarrow}
+            isCompact={isNarrow || labelWidthEm > MAX_REGULAR_LABEL_WIDTH_EM}
             role="checkbox"
             label={t(`graph.edgeKinds.${kind}`)}
             icon={EDGE_STYLES[kind].icon}
@@ -35,12 +42,9 @@ export function GraphControls({ filters, onChange }: GraphControlsProps): ReactN
             }
           />
         ))}
-        <ChipButton
-          role="checkbox"
-          isCompact={isNarrow}
-          label={t('graph.hopCount', { count: 2 })}
-          isSelected={filters.hopCount === 2}
-          onPress={() => onChange({ ...filters, hopCount: filters.hopCount === 2 ? 1 : 2 })}
+        <HopCountControl
+          hopCount={filters.hopCount}
+          onChange={(hopCount) => onChange({ ...filters, hopCount })}
         />
       </ChipRow>
     </View>
