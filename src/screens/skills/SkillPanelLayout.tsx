@@ -28,7 +28,7 @@ export function SkillPanelLayout({ panel, children }: SkillPanelLayoutProps): Re
         className={`absolute bg-surface ${isNarrow ? 'inset-x-0 rounded-t-row' : 'inset-x-4 rounded-row border border-foreground/10'}`}
         style={isNarrow ? { bottom: 0, paddingBottom: safeAreaInset } : { bottom: cardInset }}
       >
-        <View className="justify-center px-3.5 py-2" style={{ minHeight }}>
+        <View className="justify-center px-3.5 py-1.5" style={{ minHeight }}>
           {panel}
         </View>
       </View>
