@@ -6,7 +6,7 @@ import { NoResultsState } from '@/components/ui/NoResultsState';
 import { SearchField } from '@/components/ui/SearchField';
 import type { CatalogWeapon } from '@/domain/guns/gunCatalog';
 import { countAttachments, resolveLoadout, setWeapon } from '@/domain/guns/loadout';
-import { groupWeaponFamilies } from '@/domain/guns/weaponFamilies';
+import { groupWeaponFamilies, type WeaponFamily } from '@/domain/guns/weaponFamilies';
 import { useLocale } from '@/hooks/useLocale';
 import { getLocalizedNames, useSearch } from '@/hooks/useSearch';
 import { useToast } from '@/hooks/useToast';
@@ -25,10 +25,31 @@ function getSearchNames({ item }: CatalogWeapon, locale: Locale): string[] {
   ];
 }
 
+/** Sorts by localized category, then by localized name, with `selectedFamilyId` first. */
+function sortFamilies(
+  families: readonly WeaponFamily[],
+  selectedFamilyId: string | undefined,
+  { compareText, localizeText, translateTerm }: Locale,
+): WeaponFamily[] {
+  const sortedFamilies = families
+    .map((family) => ({
+      family,
+      category: translateTerm('terms.categories', family.baseWeapon.item.category),
+      name: localizeText(family.baseWeapon.item.name),
+    }))
+    .sort(
+      (left, right) =>
+        compareText(left.category, right.category) || compareText(left.name, right.name),
+    )
+    .map(({ family }) => family);
+  return sortBy(sortedFamilies, ({ id }) => id !== selectedFamilyId);
+}
+
 type WeaponPickerProps = { loadout: GunLoadout; isOpen: boolean; onClose(): void };
 
 export function WeaponPicker({ loadout, isOpen, onClose }: WeaponPickerProps): ReactNode {
-  const { t } = useLocale();
+  const locale = useLocale();
+  const { t } = locale;
   const { showUndo } = useToast();
   const gunCatalog = useGunCatalog();
   const [query, setQuery] = useState('');
@@ -59,7 +80,7 @@ export function WeaponPicker({ loadout, isOpen, onClose }: WeaponPickerProps): R
       title={t('guns.picker.title')}
       isOpen={isOpen}
       onClose={closePicker}
-      rows={query === '' ? sortBy(families, ({ id }) => id !== selectedFamilyId) : families}
+      rows={query === '' ? sortFamilies(families, selectedFamilyId, locale) : families}
       getRowKey={({ id }) => id}
       renderRow={(family) => (
         <WeaponFamilyCard family={family} selectedId={loadout.weaponId} onSelect={selectWeapon} />

@@ -17,10 +17,13 @@ type UnlocksRowProps = { title: string; unlocks: readonly LevelUnlock[] | undefi
 
 /** A preview of what a level unlocks, which opens the full list in a sheet named `title`. */
 export function UnlocksRow({ title, unlocks }: UnlocksRowProps): ReactNode {
-  const { t } = useLocale();
+  const { t, compareText, localizeText } = useLocale();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   if (!unlocks) return null;
 
+  const sortedUnlocks = [...unlocks].sort((left, right) =>
+    compareText(localizeText(left.item.name), localizeText(right.item.name)),
+  );
   const label = t('hideout.unlocks', { count: unlocks.length });
   return (
     <>
@@ -35,7 +38,7 @@ export function UnlocksRow({ title, unlocks }: UnlocksRowProps): ReactNode {
           {label}
         </Text>
         <View className="flex-row gap-1">
-          {unlocks.slice(0, PREVIEW_ITEM_COUNT).map(({ item, kind }) => (
+          {sortedUnlocks.slice(0, PREVIEW_ITEM_COUNT).map(({ item, kind }) => (
             <ItemIcon key={`${kind}:${item.id}`} item={item} size={26} />
           ))}
         </View>
@@ -46,7 +49,7 @@ export function UnlocksRow({ title, unlocks }: UnlocksRowProps): ReactNode {
         subtitle={label}
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
-        rows={unlocks}
+        rows={sortedUnlocks}
         getRowKey={({ item, kind }) => `${kind}:${item.id}`}
         renderRow={({ item, kind }) => (
           <ItemListRow
