@@ -59,7 +59,7 @@ export function StationLevel({
         </Text>
         {coinCost !== undefined && <CoinAmount amount={coinCost} />}
         {level <= plan.builtLevel ? (
-          <Chip icon="check" color="foreground" label={t('hideout.built')} />
+          <Chip icon="check" color="foreground" label={t('hideout.built')} className="mr-1" />
         ) : (
           <TrackGoalButton
             goal={{ kind: 'hideout', refId: station.id, targetLevel: level }}
