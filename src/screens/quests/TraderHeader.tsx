@@ -33,7 +33,7 @@ export function TraderHeader({
         className="min-h-11 shrink flex-row items-center gap-3"
       >
         <QuestTraderPortrait trader={trader} size={42} />
-        <Text variant="heading" className="shrink">
+        <Text variant={isNarrow ? 'row' : 'heading'} className="shrink">
           {name}
         </Text>
       </Touchable>
@@ -45,17 +45,25 @@ export function TraderHeader({
         })}
         aria-expanded={isExpanded}
         onPress={() => onToggle()}
-        className="min-h-11 min-w-[100px] flex-1 flex-row items-center justify-end gap-2"
+        className={`min-h-11 flex-1 flex-row items-center justify-end gap-2 ${isNarrow ? 'min-w-[72px]' : 'min-w-[100px]'}`}
       >
-        <ProgressBar
-          key={trader.id}
-          value={doneCount}
-          total={questCount}
-          className={`flex-1 ${isNarrow ? 'max-w-10' : 'max-w-[72px]'}`}
-        />
-        <Text variant="secondary" isNumeric>
-          {formatNumber(doneCount)}/{formatNumber(questCount)}
-        </Text>
+        <View
+          className={
+            isNarrow
+              ? 'flex-col-reverse items-center gap-1'
+              : 'flex-1 flex-row items-center justify-end gap-2'
+          }
+        >
+          <ProgressBar
+            key={trader.id}
+            value={doneCount}
+            total={questCount}
+            className={isNarrow ? 'w-10' : 'max-w-[72px] flex-1'}
+          />
+          <Text variant="secondary" isNumeric>
+            {formatNumber(doneCount)}/{formatNumber(questCount)}
+          </Text>
+        </View>
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="muted" size={20} />
       </Touchable>
     </View>
