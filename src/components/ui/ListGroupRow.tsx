@@ -10,7 +10,8 @@ export function ListGroupRow({ isFirst, isLast, testID, children }: ListGroupRow
       testID={testID}
       className={`bg-surface ${isFirst ? 'rounded-t-card' : ''} ${isLast ? 'rounded-b-card' : ''}`}
     >
-      {!isFirst && <View className="mx-4 h-px bg-foreground/5" />}
+      {/* Transparent on the first row, since a 1 px height change leaves a gap after a recycled row. */}
+      <View className={`mx-4 h-px ${isFirst ? 'bg-transparent' : 'bg-foreground/5'}`} />
       {children}
     </View>
   );
