@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import type { ListScenes, Scene } from '../support/scene';
+import { ANIMATION_SETTLE_MS, type ListScenes, type Scene } from '../support/scene';
 import { tapButton } from '../support/tapButton';
 
 const LONG_PRESS_MS = 1000;
@@ -131,6 +131,8 @@ export const listSkillScenes: ListScenes = (dataSource) => {
       playerValues,
       async prepare(page, t) {
         await tapButton(page, t('builds.title'));
+        // A tap during the sheet's animation makes Playwright scroll its header out of view.
+        await page.waitForTimeout(ANIMATION_SETTLE_MS);
         await tapButton(page, t('builds.saveAsNew'));
         await page
           .getByRole('dialog')

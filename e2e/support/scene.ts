@@ -6,7 +6,7 @@ import type { Language } from '@/types/language';
 
 import type { DataSource } from './fixtures';
 
-const ANIMATION_SETTLE_MS = 1200;
+export const ANIMATION_SETTLE_MS = 1200;
 
 /** One state of one route. Screenshots, the accessibility scan and the error check visit every scene. */
 export type Scene = {
