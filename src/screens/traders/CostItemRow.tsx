@@ -6,7 +6,6 @@ import type { ResolvedOfferItem } from '@/domain/traders/offerIndex';
 import { countRequiredUnits } from '@/domain/traders/valueBarter';
 import { useLocale } from '@/hooks/useLocale';
 import { useProgressStore } from '@/stores/progressStore';
-import { joinDetails } from '@/utils/joinDetails';
 
 import { OfferItemRow } from './OfferItemRow';
 
@@ -20,19 +19,19 @@ export function CostItemRow({ costItem, requiredValue }: CostItemRowProps): Reac
   );
   const isInventoryVisible = quantity > 0 || requiredValue === undefined;
 
-  function formatBarterValue(): string {
-    if (requiredValue === undefined) return '';
-    if (barterValue === undefined) return t('traders.barter.unlistedValue');
-    return joinDetails(
+  function listBarterPhrases(): string[] {
+    if (requiredValue === undefined) return [];
+    if (barterValue === undefined) return [t('traders.barter.unlistedValue')];
+    return [
       t('traders.barter.unitValue', { value: barterValue }),
       t('traders.barter.requiredUnits', { count: countRequiredUnits(requiredValue, barterValue) }),
-    );
+    ];
   }
 
   return (
     <OfferItemRow
       offerItem={costItem}
-      details={[formatBarterValue(), isInventoryVisible && t('traders.inventory', { quantity })]}
+      details={[...listBarterPhrases(), isInventoryVisible && t('traders.inventory', { quantity })]}
       trailing={item && <KeepLabelChip item={item} />}
     />
   );
