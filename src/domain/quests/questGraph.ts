@@ -1,7 +1,5 @@
-import sortBy from 'lodash/sortBy';
-
 import type { Quest } from '@/types/quest';
-import { appendToList, indexById } from '@/utils/collections';
+import { appendToList, bucketSortBy, indexById } from '@/utils/collections';
 
 /** The prerequisite relation, without unknown ids and without cycles. */
 export type QuestGraph = {
@@ -42,7 +40,7 @@ export function buildQuestGraph(quests: readonly Quest[]): QuestGraph {
   }
 
   for (const quest of quests) visitQuest(quest);
-  const orderedQuests = sortBy(quests, ({ id }) => depthsById.get(id));
+  const orderedQuests = bucketSortBy(quests, ({ id }) => depthsById.get(id) ?? 0);
   return { orderedQuests, prerequisitesById, dependentsById };
 }
 

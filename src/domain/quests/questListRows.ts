@@ -4,6 +4,7 @@ import sortBy from 'lodash/sortBy';
 
 import type { Quest } from '@/types/quest';
 import type { TraderIdentity } from '@/types/trader';
+import { bucketSortBy } from '@/utils/collections';
 
 import {
   countQuestsByStatus,
@@ -47,7 +48,7 @@ export function buildQuestRows(
   const visibleIds = new Set(visibleQuests.map(({ id }) => id));
 
   return groupQuestsByTrader(context).flatMap((traderQuests) => {
-    const quests = sortBy(
+    const quests = bucketSortBy(
       traderQuests.filter(({ id }) => visibleIds.has(id)),
       ({ id }) => QUEST_STATUSES.indexOf(getQuestStatus(id, context)),
     );
