@@ -6,13 +6,13 @@ const STEP_COUNT = 12;
 const FRAME_MS = 16;
 
 /** Moves one finger along each of `paths` at the same time. */
-async function moveTouches(page: Page, paths: [from: Point, to: Point][]) {
+async function moveTouches(page: Page, paths: [from: Point, to: Point][], stepCount = STEP_COUNT) {
   const session = await page.context().newCDPSession(page);
-  for (let step = 0; step <= STEP_COUNT; step++) {
+  for (let step = 0; step <= stepCount; step++) {
     const touchPoints = paths.map(([from, to], id) => ({
       id,
-      x: from.x + ((to.x - from.x) * step) / STEP_COUNT,
-      y: from.y + ((to.y - from.y) * step) / STEP_COUNT,
+      x: from.x + ((to.x - from.x) * step) / stepCount,
+      y: from.y + ((to.y - from.y) * step) / stepCount,
     }));
     await session.send('Input.dispatchTouchEvent', {
       type: step === 0 ? 'touchStart' : 'touchMove',
@@ -23,8 +23,8 @@ async function moveTouches(page: Page, paths: [from: Point, to: Point][]) {
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
-export function performPan(page: Page, from: Point, to: Point) {
-  return moveTouches(page, [[from, to]]);
+export function performPan(page: Page, from: Point, to: Point, stepCount?: number) {
+  return moveTouches(page, [[from, to]], stepCount);
 }
 
 /** Pinches vertically about `focus`, from `startRadius` to `endRadius`. */
