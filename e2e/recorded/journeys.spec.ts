@@ -109,7 +109,7 @@ test('adds the materials of a gun with two attachments to the keep list in 8 tap
   await player.tapElement(page.getByRole('radio', { name: /^Extended Medium Mag II ·/ }));
   await player.tapElement(getButton(page, 'Track parts'));
 
-  await expect(page.getByText('Added 3 parts to your keep list')).toBeVisible();
+  await expect(page.getByText('Tracking 3 parts')).toBeVisible();
   await page.goto('/keep');
   await expect(page.getByTestId('keep-row-medium_gun_parts')).toContainText(
     'Needed 5 for your goals',
