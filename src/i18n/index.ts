@@ -4,6 +4,7 @@ import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
+import { formatNumber } from './formatNumber';
 import { de } from './locales/de';
 import { en } from './locales/en';
 import { es } from './locales/es';
@@ -37,3 +38,6 @@ void i18n.use(initReactI18next).init({
   // React renders interpolated values as text, so HTML escaping would only corrupt them.
   interpolation: { escapeValue: false },
 });
+
+// The built-in `number` format constructs and retains one `Intl.NumberFormat` for each distinct value.
+i18n.services.formatter?.add('number', formatNumber);

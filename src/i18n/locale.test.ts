@@ -44,3 +44,18 @@ it('inserts a name that looks like a placeholder as text', () => {
 
   expect(getLocale('en').t('common.deleteNamed', { name })).toBe(`Delete ${name}`);
 });
+
+it('formats an interpolated number in the language', () => {
+  expect(getLocale('de').t('common.coins', { count: 12400 })).toBe('12.400 Münzen');
+});
+
+it('reuses one number format for all interpolated values', () => {
+  const { t } = getLocale('fr');
+  t('common.coins', { count: 1 });
+  const createNumberFormat = jest.spyOn(Intl, 'NumberFormat');
+
+  t('common.coins', { count: 2 });
+
+  expect(createNumberFormat).not.toHaveBeenCalled();
+  createNumberFormat.mockRestore();
+});

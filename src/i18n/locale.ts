@@ -6,6 +6,7 @@ import QuickLRU from 'quick-lru';
 
 import type { Language, LocalizedText } from '@/types/language';
 
+import { formatNumber } from './formatNumber';
 import { i18n } from './index';
 
 const MAX_CACHED_TRANSLATION_COUNT = 2000;
@@ -48,7 +49,6 @@ function createCachedTranslator(language: Language): TFunction {
 
 function createLocale(language: Language): Locale {
   const t = createCachedTranslator(language);
-  const numberFormat = new Intl.NumberFormat(language);
   const collator = new Intl.Collator(language);
   const getDateFormat = memoize(
     (options: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(language, options),
@@ -66,7 +66,7 @@ function createLocale(language: Language): Locale {
     localizeText: (text) => text[language] || text.en,
     translateTerm: (keyPrefix, term) =>
       findTranslation(language, `${keyPrefix}.${getTermKey(term)}`) ?? term,
-    formatNumber: (value) => numberFormat.format(value),
+    formatNumber: (value) => formatNumber(value, language),
     formatDate,
     formatTime,
     formatPastTime(date, nowMs) {
