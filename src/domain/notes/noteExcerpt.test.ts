@@ -19,6 +19,6 @@ it.each(['depot', 'DÉPÔT'])('moves to an accented word for the query %j', (que
   expect(getNoteExcerpt(body, query)).toBe('…la cour vers le dépôt.');
 });
 
-it('bounds the length of the excerpt', () => {
-  expect(getNoteExcerpt('x'.repeat(10_000), '')).toHaveLength(240);
+it('ends a truncated excerpt with an ellipsis', () => {
+  expect(getNoteExcerpt('x'.repeat(10_000), '')).toBe(`${'x'.repeat(140)}…`);
 });

@@ -1,8 +1,8 @@
 import deburr from 'lodash/deburr';
 import escapeRegExp from 'lodash/escapeRegExp';
 
-/** More than two lines on any phone; the row adds the trailing ellipsis. */
-const EXCERPT_LENGTH = 240;
+/** Just over two lines on a wide phone, since a row also lays out the text that it truncates. */
+const EXCERPT_LENGTH = 140;
 const LEADING_CONTEXT_LENGTH = 24;
 
 /** Replaces each accented Latin letter with one plain letter, so that indexes stay valid. */
@@ -22,9 +22,7 @@ function findExcerptStart(body: string, term: string): number {
 export function getNoteExcerpt(body: string, query: string): string {
   const [firstTerm = ''] = query.trim().split(/\s/);
   const startIndex = findExcerptStart(body, firstTerm);
-  const excerpt = body
-    .slice(startIndex, startIndex + EXCERPT_LENGTH)
-    .replace(/\s+/g, ' ')
-    .trim();
-  return startIndex > 0 ? `…${excerpt}` : excerpt;
+  const endIndex = startIndex + EXCERPT_LENGTH;
+  const excerpt = body.slice(startIndex, endIndex).replace(/\s+/g, ' ').trim();
+  return `${startIndex > 0 ? '…' : ''}${excerpt}${endIndex < body.length ? '…' : ''}`;
 }
