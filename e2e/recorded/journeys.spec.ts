@@ -49,7 +49,9 @@ test('shows the labels of ten items in 10 taps', async ({ page, player }) => {
     if (index > 0) await player.tapElement(getButton(page, 'Clear search'));
     await typeText(page.getByRole('searchbox'), name);
 
-    const row = page.getByTestId('item-row').filter({ has: page.getByText(name, { exact: true }) });
+    const row = page
+      .getByTestId('item-row')
+      .filter({ visible: true, has: page.getByText(name, { exact: true }) });
     await expect(row.getByText(expectedLabel, { exact: true })).toBeInViewport();
   }
   expect(player.tapCount).toBe(10);

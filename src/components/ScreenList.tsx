@@ -1,24 +1,19 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { type NativeScrollEvent, type NativeSyntheticEvent, View } from 'react-native';
+import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 
 import { useScreenScrollProps } from '@/hooks/useScreenScrollProps';
 
 import { ListCell, ListRefContext } from './ListCell';
+import { RowSeparator } from './ui/RowSeparator';
 
 const DISABLED_POSITION_MAINTENANCE = { disabled: true };
 const SCROLL_DRAW_DISTANCE = 250;
 /** More rows than any screen shows, so that the list can always be scrolled to get the rest. */
 const UNSCROLLED_ROW_COUNT = 50;
-/** FlashList renders its spare rows again with each change of `data`, also those behind the keyboard. */
-const MAX_SPARE_ROW_COUNT = 1;
-
-function RowSeparator(): ReactNode {
-  return <View className="h-2" />;
-}
 
 type ScreenListProps<Row> = FlashListProps<Row> & {
-  /** The list scrolls to the top when this value changes, such as with a new query or filter. */
+  /** The list scrolls to the top when this value changes, such as with a new tab or filter. */
   scrollResetKey?: string;
   paddingTop?: number;
 };
@@ -26,7 +21,7 @@ type ScreenListProps<Row> = FlashListProps<Row> & {
 /**
  * The virtualized content of a `Screen`. Row components are recycled, so they keep no row state.
  * Until it is scrolled, it lays out the first rows only and mounts the visible ones only, so the cost
- * of a keystroke does not depend on the length of `data`.
+ * of a new tab or filter does not depend on the length of `data`.
  */
 export function ScreenList<Row>({
   data,
@@ -54,7 +49,6 @@ export function ScreenList<Row>({
         ref={listRef}
         data={isScrolled ? data : data?.slice(0, UNSCROLLED_ROW_COUNT)}
         drawDistance={isScrolled ? SCROLL_DRAW_DISTANCE : 0}
-        maxItemsInRecyclePool={MAX_SPARE_ROW_COUNT}
         onScroll={handleScroll}
         ItemSeparatorComponent={RowSeparator}
         maintainVisibleContentPosition={DISABLED_POSITION_MAINTENANCE}

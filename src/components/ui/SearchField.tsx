@@ -27,6 +27,7 @@ export function SearchField({
 }: SearchFieldProps): ReactNode {
   const { t } = useLocale();
   const inputRef = useRef<TextInput>(null);
+  const hasQuery = value !== '';
   useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }), []);
 
   function clearQuery(): void {
@@ -54,7 +55,7 @@ export function SearchField({
         className="h-[46px] min-w-0 flex-1 p-0 font-medium text-[16px] text-foreground outline-none"
         {...inputProps}
       />
-      {value !== '' && (
+      {hasQuery && (
         <IconButton
           icon="close-circle"
           color="muted"

@@ -1,19 +1,18 @@
 import type { ReactNode } from 'react';
 
-import type { CollapsibleSearch } from '@/hooks/useCollapsibleSearch';
 import { useLocale } from '@/hooks/useLocale';
 
 import { IconButton } from './IconButton';
 
-type SearchToggleButtonProps = { search: CollapsibleSearch };
+type SearchToggleButtonProps = { isOpen: boolean; onPress(): void };
 
-export function SearchToggleButton({ search }: SearchToggleButtonProps): ReactNode {
+export function SearchToggleButton({ isOpen, onPress }: SearchToggleButtonProps): ReactNode {
   const { t } = useLocale();
   return (
     <IconButton
-      icon={search.isOpen ? 'close' : 'magnify'}
-      accessibilityLabel={search.isOpen ? t('common.closeSearch') : t('common.search')}
-      onPress={search.toggleSearch}
+      icon={isOpen ? 'close' : 'magnify'}
+      accessibilityLabel={isOpen ? t('common.closeSearch') : t('common.search')}
+      onPress={onPress}
     />
   );
 }

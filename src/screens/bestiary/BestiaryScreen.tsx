@@ -3,7 +3,7 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { Screen } from '@/components/Screen';
-import { ScreenList } from '@/components/ScreenList';
+import { SearchableList } from '@/components/SearchableList';
 import { CollapsibleSearchField } from '@/components/ui/CollapsibleSearchField';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { NoResultsState } from '@/components/ui/NoResultsState';
@@ -43,10 +43,11 @@ export function BestiaryScreen(): ReactNode {
   const { t } = useLocale();
   const search = useCollapsibleSearch();
   const [tab, setTab] = useState<(typeof TABS)[number]>('enemies');
-  const enemies = useEnemySearch(search.query);
+  const query = search.query.trim();
+  const enemies = useEnemySearch(query);
 
   const emptyState =
-    search.query === '' ? (
+    query === '' ? (
       <EmptyState
         icon="skull-outline"
         title={t('bestiary.noBosses.title')}
@@ -60,7 +61,7 @@ export function BestiaryScreen(): ReactNode {
   return (
     <Screen
       title={t('bestiary.title')}
-      headerRight={<SearchToggleButton search={search} />}
+      headerRight={<SearchToggleButton isOpen={search.isOpen} onPress={search.toggleSearch} />}
       requiredDatasets={[DATASETS.enemies]}
       skeleton={<BestiarySkeleton />}
     >
@@ -73,7 +74,9 @@ export function BestiaryScreen(): ReactNode {
         />
       </View>
       {tab === 'enemies' && (
-        <ScreenList
+        <SearchableList
+          query={query}
+          isSearching={search.isOpen}
           data={chunk(enemies, 2)}
           keyExtractor={(row) => row.map(({ id }) => id).join()}
           renderItem={({ item: row }) => (
@@ -84,16 +87,16 @@ export function BestiaryScreen(): ReactNode {
               {row.length === 1 && <View className="flex-1" />}
             </View>
           )}
-          scrollResetKey={search.query}
           ListEmptyComponent={emptyState}
         />
       )}
       {tab === 'bosses' && (
-        <ScreenList
+        <SearchableList
+          query={query}
+          isSearching={search.isOpen}
           data={enemies.filter(isBoss)}
           keyExtractor={({ id }) => id}
           renderItem={({ item: boss }) => <BossCard boss={boss} />}
-          scrollResetKey={search.query}
           ListEmptyComponent={emptyState}
         />
       )}

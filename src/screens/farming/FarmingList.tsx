@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { ScreenList } from '@/components/ScreenList';
+import { SearchableList } from '@/components/SearchableList';
 import { ListSectionHeader } from '@/components/ui/ListSectionHeader';
 import { NoResultsState } from '@/components/ui/NoResultsState';
 import { SPACING } from '@/constants/theme';
@@ -13,13 +13,22 @@ import { FarmingItemRow } from './FarmingItemRow';
 import { NextRaidSection } from './NextRaidSection';
 import type { FarmingOverview } from './useFarmingOverview';
 
-type FarmingListProps = { overview: FarmingOverview; query: string; onClearQuery(): void };
+type FarmingListProps = {
+  overview: FarmingOverview;
+  query: string;
+  isSearching: boolean;
+  onClearQuery(): void;
+};
 
-export function FarmingList({ overview, query, onClearQuery }: FarmingListProps): ReactNode {
+export function FarmingList({
+  overview,
+  query,
+  isSearching,
+  onClearQuery,
+}: FarmingListProps): ReactNode {
   const { t, formatNumber } = useLocale();
   const { index, areSourcesLoaded, neededItems, groupedRows } = overview;
   const items = useItemSearch(query);
-  const isSearching = query !== '';
 
   function renderRow(row: FarmingRow): ReactElement {
     if (row.kind === 'header') {
@@ -39,17 +48,16 @@ export function FarmingList({ overview, query, onClearQuery }: FarmingListProps)
   }
 
   return (
-    <ScreenList
+    <SearchableList
+      query={query}
+      isSearching={isSearching}
       data={isSearching ? buildItemRows(items) : groupedRows}
       keyExtractor={({ key }) => key}
       getItemType={({ kind }) => kind}
       renderItem={({ item: row }) => renderRow(row)}
-      scrollResetKey={query}
       paddingTop={SPACING.rowGap}
-      ListHeaderComponent={
-        isSearching ? null : <NextRaidSection neededItems={neededItems} index={index} />
-      }
-      ListEmptyComponent={isSearching ? <NoResultsState onClearFilters={onClearQuery} /> : null}
+      ListHeaderComponent={<NextRaidSection neededItems={neededItems} index={index} />}
+      ListEmptyComponent={<NoResultsState onClearFilters={onClearQuery} />}
     />
   );
 }

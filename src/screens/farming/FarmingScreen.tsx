@@ -22,7 +22,7 @@ function SearchableScreen({ overview }: SearchableScreenProps): ReactNode {
   return (
     <Screen
       title={t('farming.title')}
-      headerRight={<SearchToggleButton search={search} />}
+      headerRight={<SearchToggleButton isOpen={search.isOpen} onPress={search.toggleSearch} />}
       requiredDatasets={[...KEEP_RULE_DATASETS, DATASETS.maps]}
       optionalDatasets={FARMING_DATASETS}
     >
@@ -34,6 +34,7 @@ function SearchableScreen({ overview }: SearchableScreenProps): ReactNode {
       <FarmingList
         overview={overview}
         query={search.query.trim()}
+        isSearching={search.isOpen}
         onClearQuery={() => search.setQuery('')}
       />
     </Screen>

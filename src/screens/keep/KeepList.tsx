@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { RemovedRecordRow } from '@/components/RemovedRecordRow';
-import { ScreenList } from '@/components/ScreenList';
+import { SearchableList } from '@/components/SearchableList';
 import { ListSectionHeader } from '@/components/ui/ListSectionHeader';
 import { NoResultsState } from '@/components/ui/NoResultsState';
 import { ADVICE_PREVIEW_COUNT, type KeepListRow } from '@/domain/keep/keepListRows';
@@ -13,9 +13,14 @@ import { KeepRow } from './KeepRow';
 import { useKeepListRows } from './useKeepListRows';
 import { ValueRow } from './ValueRow';
 
-type KeepListProps = { label: KeepLabel; query: string; onClearQuery(): void };
+type KeepListProps = {
+  label: KeepLabel;
+  query: string;
+  isSearching: boolean;
+  onClearQuery(): void;
+};
 
-export function KeepList({ label, query, onClearQuery }: KeepListProps): ReactNode {
+export function KeepList({ label, query, isSearching, onClearQuery }: KeepListProps): ReactNode {
   const { t } = useLocale();
   const [isAdviceExpanded, setIsAdviceExpanded] = useState(false);
   const rows = useKeepListRows(label, query, isAdviceExpanded);
@@ -48,12 +53,14 @@ export function KeepList({ label, query, onClearQuery }: KeepListProps): ReactNo
   }
 
   return (
-    <ScreenList
+    <SearchableList
+      query={query}
+      isSearching={isSearching}
       data={rows}
       keyExtractor={({ key }) => key}
       getItemType={({ kind }) => kind}
       renderItem={renderRow}
-      scrollResetKey={`${label}:${query}`}
+      scrollResetKey={label}
       ListEmptyComponent={
         query === '' ? (
           <KeepEmptyState label={label} />

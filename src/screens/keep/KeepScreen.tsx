@@ -38,7 +38,7 @@ export function KeepScreen(): ReactNode {
           onPress={() => openScreen('Goals')}
         />
       }
-      headerRight={<SearchToggleButton search={search} />}
+      headerRight={<SearchToggleButton isOpen={search.isOpen} onPress={search.toggleSearch} />}
       requiredDatasets={[DATASETS.items]}
       optionalDatasets={KEEP_RULE_DATASETS}
     >
@@ -55,6 +55,7 @@ export function KeepScreen(): ReactNode {
       <KeepList
         label={label}
         query={search.query.trim()}
+        isSearching={search.isOpen}
         onClearQuery={() => search.setQuery('')}
       />
     </Screen>

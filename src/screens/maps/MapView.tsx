@@ -71,6 +71,7 @@ export function MapView({ map, params }: MapViewProps): ReactNode {
       {searchResults ? (
         <MapSearchResults
           map={map}
+          query={query}
           entries={searchResults}
           onSelect={openSearchResult}
           onClose={() => setQuery('')}

@@ -5,7 +5,7 @@ import { NoteRow } from '@/components/notes/NoteRow';
 import { useLatestRevisions } from '@/components/notes/useLatestRevisions';
 import { useLinkTargets } from '@/components/notes/useLinkTargets';
 import { Screen } from '@/components/Screen';
-import { ScreenList } from '@/components/ScreenList';
+import { SearchableList } from '@/components/SearchableList';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { FullScreenState } from '@/components/ui/FullScreenState';
 import { NoResultsState } from '@/components/ui/NoResultsState';
@@ -61,13 +61,15 @@ export function NotesScreen(): ReactNode {
           {t('notes.count', { count: notes.length })}
         </Text>
       </View>
-      <ScreenList
+      <SearchableList
+        isSearching={appliedQuery !== ''}
+        query={appliedQuery}
         data={notes}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <NoteRow note={item} nowMs={nowMs} query={appliedQuery} linkTargets={linkTargets} />
         )}
-        scrollResetKey={`${appliedQuery}:${notes[0]?.id}`}
+        scrollResetKey={notes[0]?.id}
         ListEmptyComponent={<NoResultsState onClearFilters={() => setQuery('')} />}
       />
     </Screen>

@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { RemovedRecordRow } from '@/components/RemovedRecordRow';
-import { ScreenList } from '@/components/ScreenList';
+import { SearchableList } from '@/components/SearchableList';
 import { ListGroupRow } from '@/components/ui/ListGroupRow';
 import { NoResultsState } from '@/components/ui/NoResultsState';
 import { listRemovedRecordIds } from '@/domain/goals/removedRecords';
@@ -22,12 +22,20 @@ import { useQuestContext } from './useQuestContext';
 
 type QuestListProps = {
   quests: readonly Quest[];
+  query: string;
+  isSearching: boolean;
   /** Identifies the current query and filters; empty when there are none. */
   filterKey: string;
   onClearFilters(): void;
 };
 
-export function QuestList({ quests, filterKey, onClearFilters }: QuestListProps): ReactNode {
+export function QuestList({
+  quests,
+  query,
+  isSearching,
+  filterKey,
+  onClearFilters,
+}: QuestListProps): ReactNode {
   const catalog = useCatalog();
   const context = useQuestContext();
   const removedQuestIds = useProgressStore(
@@ -66,7 +74,9 @@ export function QuestList({ quests, filterKey, onClearFilters }: QuestListProps)
   }
 
   return (
-    <ScreenList
+    <SearchableList
+      query={query}
+      isSearching={isSearching}
       data={rows}
       keyExtractor={({ key }) => key}
       getItemType={({ kind }) => kind}

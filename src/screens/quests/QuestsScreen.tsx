@@ -44,7 +44,7 @@ export function QuestsScreen(): ReactNode {
   return (
     <Screen
       title={t('quests.title')}
-      headerRight={<SearchToggleButton search={search} />}
+      headerRight={<SearchToggleButton isOpen={search.isOpen} onPress={search.toggleSearch} />}
       requiredDatasets={[DATASETS.quests]}
     >
       <View className="gap-1.5 px-4 pt-2">
@@ -57,6 +57,8 @@ export function QuestsScreen(): ReactNode {
       </View>
       <QuestList
         quests={visibleQuests}
+        query={query}
+        isSearching={search.isOpen}
         filterKey={joinDetails(query, filters.status, filters.mapId)}
         onClearFilters={clearFilters}
       />

@@ -2,7 +2,7 @@ import sortBy from 'lodash/sortBy';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { ScreenList } from '@/components/ScreenList';
+import { SearchResultList } from '@/components/SearchResultList';
 import { CollapsibleSearchField } from '@/components/ui/CollapsibleSearchField';
 import { NoResultsState } from '@/components/ui/NoResultsState';
 import type { ResolvedOffer } from '@/domain/traders/offerIndex';
@@ -39,10 +39,8 @@ export function OfferSearch({
       <View className="px-4 py-3">
         <CollapsibleSearchField search={search} placeholder={t('traders.searchPlaceholder')} />
       </View>
-      <ScreenList
+      <SearchResultList
         data={sortBy(matches, ({ kind }) => kind === 'sell')}
-        keyExtractor={({ key }) => key}
-        getItemType={({ kind }) => kind}
         renderItem={({ item: offer }) => (
           <OfferCard
             offer={offer}

@@ -76,7 +76,7 @@ export function TraderBrowser({ linkedTraderId, linkedOfferId }: TraderBrowserPr
   return (
     <Screen
       title={t('traders.title')}
-      headerRight={<SearchToggleButton search={search} />}
+      headerRight={<SearchToggleButton isOpen={search.isOpen} onPress={search.toggleSearch} />}
       requiredDatasets={REQUIRED_DATASETS}
       optionalDatasets={[DATASETS.rotatingTraders]}
       skeleton={<TradersSkeleton />}

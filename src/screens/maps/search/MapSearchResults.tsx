@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView } from 'react-native';
 
-import { ScreenList } from '@/components/ScreenList';
+import { SearchResultList } from '@/components/SearchResultList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SPACING } from '@/constants/theme';
 import { useBackHandler } from '@/hooks/useBackHandler';
@@ -13,6 +13,7 @@ import type { SearchEntry } from './useMapSearch';
 
 type MapSearchResultsProps = {
   map: GameMap;
+  query: string;
   entries: readonly SearchEntry[];
   onSelect(entry: SearchEntry): void;
   onClose(): void;
@@ -20,6 +21,7 @@ type MapSearchResultsProps = {
 
 export function MapSearchResults({
   map,
+  query,
   entries,
   onSelect,
   onClose,
@@ -28,10 +30,10 @@ export function MapSearchResults({
   useBackHandler(true, onClose);
   return (
     <KeyboardAvoidingView behavior="padding" className="flex-1 bg-background">
-      <ScreenList
+      <SearchResultList
         data={entries}
-        keyExtractor={({ key }) => key}
         renderItem={({ item }) => <SearchResultRow map={map} entry={item} onPress={onSelect} />}
+        scrollResetKey={query}
         paddingTop={SPACING.rowGap}
         ListEmptyComponent={
           <EmptyState

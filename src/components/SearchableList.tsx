@@ -1,0 +1,42 @@
+import type { FlashListProps } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { ScreenList } from './ScreenList';
+import { SearchResultList, type SearchResultListProps } from './SearchResultList';
+import { RetainedView } from './ui/RetainedView';
+
+type SearchableListProps<Row> = SearchResultListProps<Row> &
+  Pick<FlashListProps<Row>, 'keyExtractor' | 'getItemType' | 'ListHeaderComponent'> & {
+    query: string;
+    /** True while `data` holds the results of `query`, which are shown without the header. */
+    isSearching: boolean;
+  };
+
+/** The full list stays mounted behind the results, so ending a search restores its scroll position. */
+export function SearchableList<Row>({
+  query,
+  isSearching,
+  scrollResetKey = '',
+  keyExtractor,
+  getItemType,
+  ListHeaderComponent,
+  ...listProps
+}: SearchableListProps<Row>): ReactNode {
+  return (
+    <View className="flex-1">
+      {isSearching && (
+        <SearchResultList {...listProps} scrollResetKey={`${scrollResetKey}:${query}`} />
+      )}
+      <RetainedView isHidden={isSearching}>
+        <ScreenList
+          {...listProps}
+          scrollResetKey={scrollResetKey}
+          keyExtractor={keyExtractor}
+          getItemType={getItemType}
+          ListHeaderComponent={ListHeaderComponent}
+        />
+      </RetainedView>
+    </View>
+  );
+}
