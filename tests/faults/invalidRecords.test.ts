@@ -15,11 +15,12 @@ const QUEST = 'quests.quests.errand';
 const STATION = 'hideout.hideoutModules.loom';
 const PROJECT = 'projects.projects.footbridge';
 const GRIP_COST = [{ itemId: 'cork_grip', quantity: 1 }];
+const INVALID_LANTERN = { [`items.items.${ALL_ITEM_IDS.indexOf('lantern')}.value`]: 'many' };
 
 /** Syncs responses in which each path of `valuesByPath` has the given value. */
 async function listUnlabelledItemIds(
   valuesByPath: Record<string, unknown>,
-  storage = createMemoryStorage(),
+  { storage = createMemoryStorage(), progress = createProgress() } = {},
 ) {
   const bodies = Object.entries(valuesByPath)
     .map(([path, value]) => ({ path: path.split('.'), value }))
@@ -28,7 +29,7 @@ async function listUnlabelledItemIds(
   const snapshots = KEEP_RULE_DATASETS.map((dataset) => getQueryState(sync, dataset).data);
   const [items, quests, stations, projects] = snapshots.map(({ records }) => records);
   const catalog = createCatalog({ items, quests, stations, projects, gaps: snapshots });
-  const itemsByLabel = groupItemsByLabel(buildKeepContext(catalog, createProgress()));
+  const itemsByLabel = groupItemsByLabel(buildKeepContext(catalog, progress));
   const labelledItems = Object.values(itemsByLabel).flat();
   return items.filter((item) => !labelledItems.includes(item)).map(({ id }) => id);
 }
@@ -92,6 +93,19 @@ describe('without a cached copy', () => {
 
     expect(await listUnlabelledItemIds(valuesByPath)).toEqual(expectedIds);
   });
+
+  it('a tracked craft of an invalid item leaves only the Keep labels', async () => {
+    const progress = createProgress({ goals: [{ kind: 'craft', refId: 'lantern', quantity: 1 }] });
+    const expectedIds = ALL_ITEM_IDS.filter((id) => !['lantern', 'twine'].includes(id));
+
+    expect(await listUnlabelledItemIds(INVALID_LANTERN, { progress })).toEqual(expectedIds);
+  });
+
+  it('a tracked craft of a removed item leaves every label', async () => {
+    const progress = createProgress({ goals: [{ kind: 'craft', refId: 'removed', quantity: 1 }] });
+
+    expect(await listUnlabelledItemIds(INVALID_LANTERN, { progress })).toEqual([]);
+  });
 });
 
 describe('with a cached copy', () => {
@@ -106,6 +120,6 @@ describe('with a cached copy', () => {
   ])('%s leaves %j unlabelled', async (_, expectedIds, valuesByPath) => {
     const storage = await createSyncedStorage();
 
-    expect(await listUnlabelledItemIds(valuesByPath, storage)).toEqual(expectedIds);
+    expect(await listUnlabelledItemIds(valuesByPath, { storage })).toEqual(expectedIds);
   });
 });

@@ -33,8 +33,8 @@ function selectLabel({ id, sellValue }: Item, context: KeepContext): KeepLabel |
   const override = context.progress.overrides[id];
   if (override) return override.label;
   if (getRemainingDemand(id, context) > 0) return 'keep';
-  const { isDemandKnown, undecidableItemIds, recycleValuesById } = context.catalog;
-  if (!isDemandKnown || undecidableItemIds.has(id)) return undefined;
+  const { undecidableItemIds, recycleValuesById } = context.catalog;
+  if (!context.isDemandKnown || undecidableItemIds.has(id)) return undefined;
   return selectValueLabel(sellValue, recycleValuesById.get(id));
 }
 
@@ -60,7 +60,7 @@ export function decideKeepLabel(item: Item, context: KeepContext): KeepDecision 
 function listLabels(context: KeepContext): (KeepLabel | undefined)[] {
   const { catalog, progress, scopedDemand } = context;
   const labels: (KeepLabel | undefined)[] = catalog.valueTable.valueLabels.slice();
-  if (!catalog.isDemandKnown) labels.fill(undefined);
+  if (!context.isDemandKnown) labels.fill(undefined);
   const itemIds = [
     ...Object.keys(progress.overrides),
     ...scopedDemand.keys(),

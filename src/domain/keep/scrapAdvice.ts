@@ -62,8 +62,8 @@ function collectExcludedIndexes({
  * a shortfall. They are ranked by the covered value minus the coins lost by recycling, with gear last.
  */
 export function rankScrapCandidates(context: KeepContext): Item[] {
-  const { items, valueTable, isDemandKnown } = context.catalog;
-  if (!isDemandKnown) return [];
+  const { items, valueTable } = context.catalog;
+  if (!context.isDemandKnown) return [];
   const { valueLabels, recycleLosses, gearFlags } = valueTable;
   const coveredValues = computeCoveredValues(context);
   const excludedIndexes = collectExcludedIndexes(context);

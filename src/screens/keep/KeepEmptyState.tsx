@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { KEEP_LABEL_STYLES } from '@/components/keep/keepLabelStyles';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { useCatalog } from '@/hooks/useCatalog';
+import { useKeepSelector } from '@/hooks/useKeepDecisions';
 import { useLocale } from '@/hooks/useLocale';
 import { useOpenScreen } from '@/hooks/useOpenScreen';
 import { useRuntime } from '@/hooks/useRuntime';
@@ -15,7 +15,7 @@ export function KeepEmptyState({ label }: KeepEmptyStateProps): ReactNode {
   const { t } = useLocale();
   const openScreen = useOpenScreen();
   const { datasetSync } = useRuntime();
-  const { isDemandKnown } = useCatalog();
+  const isDemandKnown = useKeepSelector((context) => context.isDemandKnown);
 
   if (!isDemandKnown) {
     return (

@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import difference from 'lodash/difference';
 import uniq from 'lodash/uniq';
 
@@ -17,14 +18,18 @@ function hasMissingRecords(
   return invalidRecordIds.some((id) => id === null || !recordsById.has(id));
 }
 
-/** A missing item affects the items that recycle into it, since their recycle value is too low. */
+/** A missing item is affected itself, as are the items whose recycle value is too low without it. */
 export function findItemGap(fetched: FetchedDataset<Item>, mergedItems: Item[]): DataGap {
   const itemsById = indexById(mergedItems);
   if (!hasMissingRecords(fetched, itemsById)) return {};
   const affectedItems = mergedItems.filter(({ recycle }) =>
     recycle.some(({ itemId }) => !itemsById.has(itemId)),
   );
-  return { isIncomplete: true, affectedItemIds: affectedItems.map(({ id }) => id) };
+  const missingIds = compact(fetched.invalidRecordIds).filter((id) => !itemsById.has(id));
+  return {
+    isIncomplete: true,
+    affectedItemIds: [...missingIds, ...affectedItems.map(({ id }) => id)],
+  };
 }
 
 /** An invalid quest, station or project affects the items that it requires and its cached copy does not. */
