@@ -5,16 +5,26 @@ import { useLocale } from '@/hooks/useLocale';
 
 import { FittedText } from './FittedText';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { Text, type TextVariant } from './Text';
 
-export type SheetHeaderProps = { title: string; subtitle?: string; onClose(): void };
+export type SheetHeaderProps = {
+  title: string;
+  titleVariant?: TextVariant;
+  subtitle?: string;
+  onClose(): void;
+};
 
-export function SheetHeader({ title, subtitle, onClose }: SheetHeaderProps): ReactNode {
+export function SheetHeader({
+  title,
+  titleVariant = 'title',
+  subtitle,
+  onClose,
+}: SheetHeaderProps): ReactNode {
   const { t } = useLocale();
   return (
     <View className="-mr-2 flex-row items-center gap-2">
       <View className="flex-1">
-        <FittedText variant="title" role="heading">
+        <FittedText variant={titleVariant} role="heading">
           {title}
         </FittedText>
         {subtitle !== undefined && <Text variant="secondary">{subtitle}</Text>}

@@ -1,12 +1,8 @@
 import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 
-import { FittedText } from '@/components/ui/FittedText';
-import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
-import type { SheetHeaderProps } from '@/components/ui/SheetHeader';
-import { Text } from '@/components/ui/Text';
-import { useLocale } from '@/hooks/useLocale';
+import { SheetHeader, type SheetHeaderProps } from '@/components/ui/SheetHeader';
 import { joinDetails } from '@/utils/joinDetails';
 
 import type { PointStyle } from '../pointStyles';
@@ -20,7 +16,6 @@ export function DetailsHeader({
   subtitle,
   onClose,
 }: DetailsHeaderProps): ReactNode {
-  const { t } = useLocale();
   const announcement = joinDetails(title, subtitle);
   // A non-modal sheet does not take the screen reader's focus.
   useEffect(() => {
@@ -31,18 +26,8 @@ export function DetailsHeader({
     <View className="flex-row items-center gap-3">
       <IconTile icon={icon} color={color} size={48} />
       <View className="flex-1">
-        <FittedText variant="heading" role="heading">
-          {title}
-        </FittedText>
-        {subtitle !== undefined && <Text variant="secondary">{subtitle}</Text>}
+        <SheetHeader title={title} titleVariant="heading" subtitle={subtitle} onClose={onClose} />
       </View>
-      <IconButton
-        icon="close"
-        color="muted"
-        accessibilityLabel={t('common.close')}
-        onPress={onClose}
-        className="-mx-2"
-      />
     </View>
   );
 }
