@@ -9,7 +9,7 @@ import { BackButton } from './BackButton';
 import { FittedText } from './ui/FittedText';
 
 /** A wider title uses a smaller type size, so that it fits between the buttons on a narrow phone. */
-const MAX_LARGE_TITLE_WIDTH_EM = 10;
+const MAX_LARGE_TITLE_WIDTH_EM = 9.5;
 
 export type ScreenHeaderProps = {
   /** Without a title the header has no hairline. */

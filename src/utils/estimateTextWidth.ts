@@ -1,13 +1,9 @@
-/** The average advance of a semibold glyph, in em. */
-const LATIN_WIDTH_EM = 0.6;
-const CYRILLIC_WIDTH_EM = 0.66;
-const CJK_WIDTH_EM = 1;
+import { measureText } from './measureText';
 
-const CYRILLIC = /[\u0400-\u04FF]/;
-const CJK = /[\u3000-\uFFEF]/;
+/** Covers the wider glyphs of Inter Bold, and those that `measureText` does not list. */
+const WEIGHT_TOLERANCE = 1.1;
 
-/** Returns the approximate width, in em, of `text` on one line. */
+/** Returns the width, in em, that `text` needs on one line in any of the app's font weights. */
 export function estimateTextWidth(text: string): number {
-  if (CJK.test(text)) return text.length * CJK_WIDTH_EM;
-  return text.length * (CYRILLIC.test(text) ? CYRILLIC_WIDTH_EM : LATIN_WIDTH_EM);
+  return measureText(text) * WEIGHT_TOLERANCE;
 }

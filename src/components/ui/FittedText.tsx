@@ -7,8 +7,6 @@ import { estimateWordWidth } from '@/utils/estimateWordWidth';
 import { MAX_FONT_SCALE, Text, TEXT_VARIANTS, type TextProps } from './Text';
 
 const MIN_FONT_SIZE = 11;
-/** Allows for a word with wider glyphs than the estimate assumes. */
-const WIDTH_TOLERANCE_EM = 0.3;
 
 type FittedTextProps = Omit<TextProps, 'style' | 'onLayout'>;
 
@@ -22,8 +20,7 @@ export function FittedText({ variant = 'body', ...props }: FittedTextProps): Rea
 
   const appliedScale = Math.min(fontScale, props.maxFontSizeMultiplier ?? MAX_FONT_SCALE);
   const text = Children.toArray(props.children).filter(isString).join('');
-  const wordWidthEm = estimateWordWidth(text) + WIDTH_TOLERANCE_EM;
-  const fittingSize = Math.floor(width / (wordWidthEm * appliedScale));
+  const fittingSize = Math.floor(width / (estimateWordWidth(text) * appliedScale));
   const isShrunk = fittingSize < TEXT_VARIANTS[variant].fontSize;
   const style = isShrunk ? { fontSize: Math.max(fittingSize, MIN_FONT_SIZE) } : undefined;
 

@@ -1,4 +1,5 @@
-import { measureText } from './measureText';
+import { measureText } from '@/utils/measureText';
+
 import { splitWord } from './splitWord';
 
 /** A label takes the first of these styles in which it has at most `PREFERRED_LINE_COUNT` lines. */

@@ -1,7 +1,7 @@
 import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
 
-import { measureText } from './measureText';
+import { measureText } from '@/utils/measureText';
 
 const VOWELS = 'aeiouyàáâãäąèéêęíîóôõöúûüаеёиоуыэюя';
 /** The consonant clusters that can start a syllable, or one consonant. */

@@ -15,7 +15,7 @@ import { EDGE_STYLES } from './edgeStyles';
 import { HopCountControl } from './HopCountControl';
 
 /** Wider edge labels use compact chips, so that the hop control stays in view. */
-const MAX_REGULAR_LABEL_WIDTH_EM = 10.5;
+const MAX_REGULAR_LABEL_WIDTH_EM = 10;
 
 export type GraphFilters = Pick<GraphOptions, 'edgeKinds' | 'hopCount'>;
 

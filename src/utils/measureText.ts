@@ -25,7 +25,7 @@ const ADVANCES_BY_GLYPH = new Map(
   ),
 );
 
-/** Returns the width of `text` in em, in the font of a node label. */
+/** Returns the width of `text` in em, on one line in Inter Medium. */
 export function measureText(text: string): number {
   let width = 0;
   for (const glyph of text) {
