@@ -2,6 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { test } from '../support/fixtures';
 
+const LIST_SETTLE_MS = 400;
 const LAST_BLUEPRINT = 'Tactical Mk. 3 (Defensive) Blueprint';
 
 function getRows(page: Page, testId: string | RegExp = 'item-row') {
@@ -44,6 +45,19 @@ test('search results fill the screen', async ({ page }) => {
   await page.getByRole('searchbox').fill('blueprint');
 
   await expect(getRows(page).nth(4)).toBeInViewport();
+});
+
+test('search results mount only the visible rows after their heights change', async ({ page }) => {
+  // At this height, the viewport ends between the old and the new offset of a row.
+  await page.setViewportSize({ width: 390, height: 797 });
+  await page.goto('/items');
+
+  for (const query of ['ste', 's', 'c', 'com', 'c', 'r', 'ru']) {
+    await page.getByRole('searchbox').fill(query);
+    await page.waitForTimeout(LIST_SETTLE_MS);
+  }
+
+  await expect(getRows(page)).toHaveCount(5);
 });
 
 test('search results scroll to the last match', async ({ page }) => {

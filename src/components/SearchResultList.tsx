@@ -2,15 +2,16 @@ import { type ComponentType, type ReactElement, type ReactNode, useState } from 
 import { FlatList, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 
 import { useScreenScrollProps } from '@/hooks/useScreenScrollProps';
+import { createRowMetrics } from '@/utils/rowMetrics';
 
+import { MeasuredCell, RowMetricsContext } from './MeasuredCell';
 import { RowSeparator } from './ui/RowSeparator';
 
 /** As many tall rows as fit above a keyboard. `FlatList` adds more when it has measured them. */
 const INITIAL_ROW_COUNT = 3;
 /** In viewport heights. */
 const SCROLLED_WINDOW_SIZE = 7;
-const MIN_ROW_HEIGHT = 44;
-const MAX_RESERVED_HEIGHT = 2000;
+const DEFAULT_ROW_HEIGHT = 110;
 
 export type SearchResultListProps<Row> = {
   data: readonly Row[];
@@ -33,12 +34,13 @@ export function SearchResultList<Row>({
   paddingTop = 0,
   ...listProps
 }: SearchResultListProps<Row>): ReactNode {
-  const { contentContainerStyle, ...scrollProps } = useScreenScrollProps(paddingTop);
+  const scrollProps = useScreenScrollProps(paddingTop);
+  // `FlatList` would keep stale offsets after the rows above change height. If its viewport then
+  // ends in a gap between them, it mounts every row.
+  const [metrics] = useState(() => createRowMetrics(DEFAULT_ROW_HEIGHT));
   const [scrolledKey, setScrolledKey] = useState<string>();
   const [resetCount, setResetCount] = useState(0);
   const isScrolled = scrolledKey !== undefined;
-  // `FlatList` ends at its last measured row, which would stop the first fling.
-  const reservedHeight = Math.min(data.length * MIN_ROW_HEIGHT, MAX_RESERVED_HEIGHT);
 
   // A new list starts at the top, without the rows that scrolling has mounted.
   if (isScrolled && scrolledKey !== scrollResetKey) {
@@ -51,20 +53,22 @@ export function SearchResultList<Row>({
   }
 
   return (
-    <FlatList
-      key={resetCount}
-      testID="search-results"
-      data={data}
-      keyExtractor={(_, index) => String(index)}
-      initialNumToRender={INITIAL_ROW_COUNT}
-      windowSize={isScrolled ? SCROLLED_WINDOW_SIZE : 1}
-      // On Android, clipping takes the focus from a row's input when the keyboard covers the row.
-      removeClippedSubviews={false}
-      onScroll={handleScroll}
-      ItemSeparatorComponent={RowSeparator}
-      contentContainerStyle={[contentContainerStyle, { minHeight: reservedHeight }]}
-      {...scrollProps}
-      {...listProps}
-    />
+    <RowMetricsContext value={metrics}>
+      <FlatList
+        key={resetCount}
+        data={data}
+        keyExtractor={(_, index) => String(index)}
+        CellRendererComponent={MeasuredCell}
+        getItemLayout={(_, index) => metrics.getRowLayout(index)}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        windowSize={isScrolled ? SCROLLED_WINDOW_SIZE : 1}
+        // On Android, clipping takes the focus from a row's input when the keyboard covers the row.
+        removeClippedSubviews={false}
+        onScroll={handleScroll}
+        ItemSeparatorComponent={RowSeparator}
+        {...scrollProps}
+        {...listProps}
+      />
+    </RowMetricsContext>
   );
 }

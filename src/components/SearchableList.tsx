@@ -11,13 +11,20 @@ type SearchableListProps<Row> = SearchResultListProps<Row> &
     query: string;
     /** True while `data` holds the results of `query`, which are shown without the header. */
     isSearching: boolean;
+    /** Mounts the result rows hidden, so that the first keystroke only has to update them. */
+    isSearchExpected?: boolean;
+    /** The default is `renderItem`. */
+    renderResult?: SearchResultListProps<Row>['renderItem'];
   };
 
 /** The full list stays mounted behind the results, so ending a search restores its scroll position. */
 export function SearchableList<Row>({
   query,
   isSearching,
+  isSearchExpected = false,
   scrollResetKey = '',
+  renderItem,
+  renderResult,
   keyExtractor,
   getItemType,
   ListHeaderComponent,
@@ -25,12 +32,19 @@ export function SearchableList<Row>({
 }: SearchableListProps<Row>): ReactNode {
   return (
     <View className="flex-1">
-      {isSearching && (
-        <SearchResultList {...listProps} scrollResetKey={`${scrollResetKey}:${query}`} />
+      {(isSearching || isSearchExpected) && (
+        <RetainedView isHidden={!isSearching}>
+          <SearchResultList
+            {...listProps}
+            renderItem={renderResult ?? renderItem}
+            scrollResetKey={`${scrollResetKey}:${query}`}
+          />
+        </RetainedView>
       )}
       <RetainedView isHidden={isSearching}>
         <ScreenList
           {...listProps}
+          renderItem={renderItem}
           scrollResetKey={scrollResetKey}
           keyExtractor={keyExtractor}
           getItemType={getItemType}

@@ -11,7 +11,10 @@ const MAX_QUERY_LENGTH = 100;
 
 export type SearchFieldHandle = { focus(): void };
 
-type SearchFieldProps = Pick<TextInputProps, 'autoFocus' | 'onFocus' | 'onSubmitEditing'> & {
+type SearchFieldProps = Pick<
+  TextInputProps,
+  'autoFocus' | 'onFocus' | 'onBlur' | 'onSubmitEditing'
+> & {
   value: string;
   placeholder: string;
   onChangeText(text: string): void;

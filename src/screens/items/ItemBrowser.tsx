@@ -31,6 +31,7 @@ export function ItemBrowser({
   const itemCount = useCatalog().items.length;
   const searchRef = useRef<SearchFieldHandle>(null);
   const [query, setQuery] = useState('');
+  const [isFieldFocused, setIsFieldFocused] = useState(false);
   const [filters, setFilters] = useState<ItemFilters>({});
   const appliedQuery = query.trim();
   const items = useFilteredItems(appliedQuery, filters, sortOrder);
@@ -65,6 +66,8 @@ export function ItemBrowser({
           ref={searchRef}
           value={query}
           onChangeText={setQuery}
+          onFocus={() => setIsFieldFocused(true)}
+          onBlur={() => setIsFieldFocused(false)}
           placeholder={t('items.searchPlaceholder', { count: itemCount })}
         />
         <ItemFilterBar filters={filters} onChange={setFilters} />
@@ -82,10 +85,12 @@ export function ItemBrowser({
       <SearchableList
         query={appliedQuery}
         isSearching={isSearching}
+        isSearchExpected={isFieldFocused}
         data={items}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => (
-          <ItemRow item={item} isReasonVisible={isSearching} detail={formatSortValue(item)} />
+        renderItem={({ item }) => <ItemRow item={item} detail={formatSortValue(item)} />}
+        renderResult={({ item }) => (
+          <ItemRow item={item} isReasonVisible detail={formatSortValue(item)} />
         )}
         scrollResetKey={JSON.stringify([filters, sortOrder])}
         ListEmptyComponent={<NoResultsState onClearFilters={clearFilters} />}

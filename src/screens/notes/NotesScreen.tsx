@@ -23,6 +23,7 @@ export function NotesScreen(): ReactNode {
   const openScreen = useOpenScreen();
   const nowMs = useNow(MINUTE_MS);
   const [query, setQuery] = useState('');
+  const [isFieldFocused, setIsFieldFocused] = useState(false);
   const appliedQuery = query.trim();
   const allNotes = useLatestRevisions();
   const linkTargets = useLinkTargets();
@@ -55,6 +56,8 @@ export function NotesScreen(): ReactNode {
         <SearchField
           value={query}
           onChangeText={setQuery}
+          onFocus={() => setIsFieldFocused(true)}
+          onBlur={() => setIsFieldFocused(false)}
           placeholder={t('notes.searchPlaceholder')}
         />
         <Text variant="section" aria-live="polite" className="px-1">
@@ -63,6 +66,7 @@ export function NotesScreen(): ReactNode {
       </View>
       <SearchableList
         isSearching={appliedQuery !== ''}
+        isSearchExpected={isFieldFocused}
         query={appliedQuery}
         data={notes}
         keyExtractor={({ id }) => id}
