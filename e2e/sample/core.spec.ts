@@ -43,7 +43,7 @@ test('a stepper stays in position while taps cover the demand', async ({ page })
 
   for (let tapCount = 1; tapCount < 4; tapCount++) await button.tap();
 
-  await expect(page.getByText(/Hold 4/)).toBeVisible();
+  await expect(page.getByRole('button', { name: /Hold 4/ })).toBeVisible();
   expect(await button.boundingBox()).toEqual(initialBox);
 });
 
