@@ -7,7 +7,7 @@ import { createRowMetrics } from '@/utils/rowMetrics';
 import { MeasuredCell, RowMetricsContext } from './MeasuredCell';
 import { RowSeparator } from './ui/RowSeparator';
 
-/** As many tall rows as fit above a keyboard. `FlatList` adds more when it has measured them. */
+/** As many tall rows as fit above a keyboard. `FlatList` adds more when it knows its height. */
 const INITIAL_ROW_COUNT = 3;
 /** In viewport heights. */
 const SCROLLED_WINDOW_SIZE = 7;

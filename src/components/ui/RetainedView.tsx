@@ -12,7 +12,9 @@ export function RetainedView({ isHidden, children }: RetainedViewProps): ReactNo
       aria-hidden={isHidden}
       // Flattening this view while it is visible would reattach its children when it is hidden.
       collapsable={false}
-      className={`absolute inset-0 ${isHidden ? 'pointer-events-none invisible' : ''}`}
+      className={`absolute inset-0 ${isHidden ? 'invisible' : ''}`}
+      // On a phone, `invisible` only sets the opacity.
+      style={{ pointerEvents: isHidden ? 'none' : 'auto' }}
     >
       {visibleChildren}
     </View>
