@@ -1,4 +1,3 @@
-import sortBy from 'lodash/sortBy';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -12,6 +11,7 @@ import { useOfferIndex } from '@/hooks/useOfferIndex';
 import { useSearch } from '@/hooks/useSearch';
 import type { Locale } from '@/i18n/locale';
 import { formatOfferItemName } from '@/i18n/offerText';
+import { bucketSortBy } from '@/utils/collections';
 
 import { OfferCard } from './OfferCard';
 
@@ -40,7 +40,7 @@ export function OfferSearch({
         <CollapsibleSearchField search={search} placeholder={t('traders.searchPlaceholder')} />
       </View>
       <SearchResultList
-        data={sortBy(matches, ({ kind }) => kind === 'sell')}
+        data={bucketSortBy(matches, ({ kind }) => Number(kind === 'sell'))}
         renderItem={({ item: offer }) => (
           <OfferCard
             offer={offer}

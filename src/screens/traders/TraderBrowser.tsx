@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 
 import { NotFoundState } from '@/components/NotFoundState';
 import { Screen } from '@/components/Screen';
@@ -36,8 +36,10 @@ export function TraderBrowser({ linkedTraderId, linkedOfferId }: TraderBrowserPr
   const [selectedKind, setSelectedKind] = useState<OfferKind>();
   const trader = traderId === undefined ? traders[0] : traders.find(({ id }) => id === traderId);
 
-  const linkedOffer = useOfferIndex().offers.find(
-    (offer) => offer.trader.id === linkedTraderId && offer.id === linkedOfferId,
+  const { offers } = useOfferIndex();
+  const linkedOffer = useMemo(
+    () => offers.find((offer) => offer.trader.id === linkedTraderId && offer.id === linkedOfferId),
+    [offers, linkedTraderId, linkedOfferId],
   );
   const [sheetState, setSheetState] = useState<{ offer?: ResolvedOffer; isOpen: boolean }>();
   const sheet = sheetState ?? { offer: linkedOffer, isOpen: linkedOffer?.kind === 'barter' };
