@@ -71,7 +71,8 @@ test('Fit to screen reverts a pan', async ({ page }) => {
   await performPan(page, { x: 200, y: 600 }, { x: 300, y: 600 });
   expect((await getCenter(node)).x).toBeGreaterThan(before.x + 50);
 
-  await page.getByRole('button', { name: 'Fit to screen' }).tap();
+  // Chromium can discard a tap that follows a fling, so this uses the mouse.
+  await page.getByRole('button', { name: 'Fit to screen' }).click();
 
   await expect.poll(async () => (await getCenter(node)).x).toBeCloseTo(before.x, 0);
 });
