@@ -47,6 +47,15 @@ test('search results fill the screen', async ({ page }) => {
   await expect(getRows(page).nth(4)).toBeInViewport();
 });
 
+test('search results with short rows fill the screen', async ({ page }) => {
+  await page.goto('/farming');
+  await page.getByRole('button', { name: 'Search', exact: true }).tap();
+
+  await page.getByRole('searchbox').fill('blueprint');
+
+  await expect(getRows(page, 'farming-row').nth(9)).toBeInViewport();
+});
+
 test('search results mount only the visible rows after their heights change', async ({ page }) => {
   // At this height, the viewport ends between the old and the new offset of a row.
   await page.setViewportSize({ width: 390, height: 797 });
